@@ -1,0 +1,46 @@
+import {z} from 'zod';
+import {id, listOf} from './fields';
+import type {RouteSpecs} from './route';
+
+const transfer = z.object({
+  tribeId: z.string(),
+  tribeName: z.string(),
+  ownerName: z.string(),
+  recipientName: z.string(),
+  toMe: z.boolean(),
+});
+export type Transfer = z.output<typeof transfer>;
+
+export const leavingRoutes = {
+  'GET /me/transfers': {
+    summary: 'Open offers of a tribe, made by me or to me',
+    access: 'signedIn',
+    response: listOf(transfer),
+  },
+  'PUT /tribes/:id/transfer': {
+    summary: 'Offer the tribe to a member, in place of any earlier offer',
+    access: {needs: 'owner'},
+    body: z.object({userId: id}),
+  },
+  'DELETE /tribes/:id/transfer': {
+    summary: 'Withdraw my offer, or decline one made to me',
+    access: {needs: 'member'},
+  },
+  'POST /tribes/:id/transfer/accept': {
+    summary: 'Become the owner of a tribe that was offered to me',
+    access: {needs: 'member'},
+  },
+  'DELETE /tribes/:id': {
+    summary: 'Delete a tribe. Its students keep their streaks and trophies',
+    access: {needs: 'owner'},
+  },
+  'GET /me/data': {
+    summary: 'Everything that the server holds about me, as a JSON file',
+    access: 'signedIn',
+    produces: 'application/json',
+  },
+  'DELETE /me': {
+    summary: 'Delete my account, unless I own a tribe',
+    access: 'signedIn',
+  },
+} as const satisfies RouteSpecs;

@@ -1,0 +1,84 @@
+import {z} from 'zod';
+import {limits} from '../limits';
+import {ROLES} from '../permissions';
+import {instant, line, listOf, pageQuery} from './fields';
+import type {RouteSpecs} from './route';
+import {membershipState} from './tribes';
+
+const person = z.object({
+  id: z.string().describe("The membership's id"),
+  userId: z.string(),
+  name: z.string(),
+  role: z.enum(ROLES),
+});
+export type RosterEntry = z.output<typeof person>;
+
+const member = person.extend({
+  status: membershipState.shape.status,
+  requestedAt: instant,
+  joinedAt: instant.nullable(),
+  lastAttendedAt: instant.nullable(),
+  atRisk: z.boolean().nullable().describe('Null without Pro'),
+});
+export type Member = z.output<typeof member>;
+
+export const memberRoutes = {
+  'GET /tribes/:id/members': {
+    summary:
+      'Members by name; `atRisk` is the active students who have stopped coming (Pro)',
+    access: {needs: 'members'},
+    query: pageQuery.extend({
+      status: z.enum(['active', 'pending', 'atRisk']).default('active'),
+      search: line(limits.search).default(''),
+    }),
+    response: listOf(member).extend({
+      activeCount: z.int(),
+      pendingCount: z.int(),
+      memberLimit: z.int(),
+    }),
+  },
+  'GET /tribes/:id/roster': {
+    summary: 'The name of every active member, for staff to choose from',
+    access: {needs: 'staff'},
+    response: listOf(person),
+  },
+  'POST /tribes/:id/approve-all': {
+    summary: 'Approve those waiting, earliest first, while there is room',
+    access: {needs: 'members'},
+    response: z.object({approved: z.int(), stillPending: z.int()}),
+  },
+  'GET /memberships/:id': {
+    summary: "A member's record in this tribe",
+    access: {needs: 'members'},
+    response: member.extend({classesAttended: z.int(), noShows: z.int()}),
+  },
+  'GET /memberships/:id/attendance': {
+    summary: 'The classes that a member attended in this tribe, latest first',
+    access: {needs: 'members'},
+    query: pageQuery,
+    response: listOf(
+      z.object({
+        id: z.string(),
+        discipline: z.string(),
+        startsAt: instant,
+        source: z.enum(['self', 'manual']),
+        walkIn: z.boolean(),
+      }),
+    ),
+  },
+  'POST /memberships/:id/approve': {
+    summary: 'Let someone in',
+    access: {needs: 'members'},
+    response: membershipState,
+  },
+  'POST /memberships/:id/reject': {
+    summary: 'Turn someone down',
+    access: {needs: 'members'},
+    response: membershipState,
+  },
+  'DELETE /memberships/:id': {
+    summary:
+      'Leave, withdraw an application, or remove a member; only the owner removes staff',
+    access: {needs: 'members', orSelf: true},
+  },
+} as const satisfies RouteSpecs;

@@ -1,0 +1,48 @@
+import {z} from 'zod';
+import {instant, listOf} from './fields';
+import type {RouteSpecs} from './route';
+import {permissions} from './tribes';
+
+const staffInvite = z.object({
+  id: z.string(),
+  code: z.string(),
+  permissions,
+  expiresAt: instant,
+});
+export type StaffInvite = z.output<typeof staffInvite>;
+
+const coinstructor = z.object({
+  id: z.string().describe("The membership's id"),
+  userId: z.string(),
+  name: z.string(),
+  permissions,
+});
+export type Coinstructor = z.output<typeof coinstructor>;
+
+export const staffRoutes = {
+  'GET /tribes/:id/staff': {
+    summary: 'Co-instructors, and the invitations not yet used',
+    access: {needs: 'owner'},
+    response: listOf(coinstructor).extend({invites: z.array(staffInvite)}),
+  },
+  'POST /tribes/:id/staff-invites': {
+    summary: 'Make a single-use code that carries the flags',
+    access: {needs: 'owner'},
+    body: z.object({permissions}),
+    response: staffInvite,
+    status: 201,
+  },
+  'DELETE /staff-invites/:id': {
+    summary: 'Withdraw an invitation',
+    access: {needs: 'owner'},
+  },
+  'PUT /memberships/:id/permissions': {
+    summary: "Set a co-instructor's flags",
+    access: {needs: 'owner'},
+    body: z.object({permissions}),
+  },
+  'DELETE /memberships/:id/permissions': {
+    summary: 'Make a co-instructor a student',
+    access: {needs: 'owner'},
+  },
+} as const satisfies RouteSpecs;

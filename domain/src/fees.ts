@@ -1,0 +1,80 @@
+import {code} from 'currency-codes';
+import {asTyped} from './text';
+
+export const FEE_STATUSES = ['paid', 'pending', 'overdue'] as const;
+export type FeeStatus = (typeof FEE_STATUSES)[number];
+
+export const FEE_NOTE = {min: 0, max: 200};
+const MAX_WHOLE_DIGITS = 9;
+
+/** A pending fee becomes overdue once its month has ended. */
+export function feeStatusIn(
+  {status, period}: {status: FeeStatus; period: string},
+  thisMonth: string,
+): FeeStatus {
+  return status === 'pending' && period < thisMonth ? 'overdue' : status;
+}
+
+export function tidyCurrency(text: string): string {
+  return asTyped(text).replace(/\s/g, '').toUpperCase();
+}
+
+/** By ISO 4217; undefined for an unknown currency. */
+export function decimalsOf(currency: string): number | undefined {
+  return code(tidyCurrency(currency))?.digits;
+}
+
+type AmountProblem =
+  | 'notANumber'
+  | 'ambiguous'
+  | 'ambiguousThousandths'
+  | 'tooManyDecimals'
+  | 'tooLarge';
+
+/** Gives whole minor units, or why the text cannot be read. */
+export function parseAmount(
+  typed: string,
+  decimals: number,
+): number | AmountProblem {
+  const text = asTyped(typed).replace(/\s|['’](?=\d{3})/g, '');
+  if (!/\d/.test(text)) return 'notANumber';
+  if (decimals > 0 && /^[1-9]\d{0,2}[.,]\d{3}$/.test(text))
+    return decimals < 3 ? 'ambiguous' : 'ambiguousThousandths';
+  // Thousands come in threes (lakhs in twos) with one mark; decimals follow the other.
+  const parts =
+    /^([1-9]\d{0,2}([.,])(?:\d{2,3}\2)*\d{3})(?:(?!\2)[.,](\d*))?$/.exec(
+      text,
+    ) ?? /^(\d*)(?:([.,])(\d*))?$/.exec(text);
+  if (!parts) return 'notANumber';
+  const [, grouped = '', , fraction = ''] = parts;
+  const whole = grouped.replace(/[.,]/g, '');
+  if (fraction.length > decimals) return 'tooManyDecimals';
+  if (Number(whole) >= 10 ** MAX_WHOLE_DIGITS) return 'tooLarge';
+  return Number(whole + fraction.padEnd(decimals, '0'));
+}
+
+/** As `86.40`. */
+export function formatAmount(amountMinor: number, currency: string): string {
+  const decimals = decimalsOf(currency) ?? 0;
+  return (amountMinor / 10 ** decimals).toFixed(decimals);
+}
+
+export const AMOUNT_PROBLEMS = {
+  notANumber: 'Enter an amount, such as 45 or 86.40',
+  ambiguousThousandths:
+    'That mark could mean thousands or decimals. Leave out a thousands mark, or put a 0 first, as in 01.250',
+  ambiguous:
+    'That mark could mean thousands or decimals. Leave out the thousands mark, or use two decimals',
+  tooManyDecimals: 'That has more decimals than this currency has',
+  tooLarge: `Use at most ${MAX_WHOLE_DIGITS} digits before the decimals`,
+} as const satisfies Record<AmountProblem, string>;
+
+export const UNKNOWN_CURRENCY = 'Enter a currency code, such as EUR or USD';
+
+/** An amount as a form shows it, which `parseAmount` reads back the same. */
+export function editableAmount(amountMinor: number, currency: string): string {
+  return formatAmount(amountMinor, currency).replace(
+    /^[1-9]\d{0,2}\.\d{3}$/,
+    '0$&',
+  );
+}

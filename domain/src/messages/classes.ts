@@ -1,0 +1,64 @@
+import type {Messages} from './message';
+
+export const classes = {
+  errors: {
+    class_full: {status: 409, message: 'Class full'},
+    class_has_check_ins: {
+      status: 409,
+      message: 'Someone has checked in, so this class cannot be moved.',
+    },
+    booking_closed: {
+      status: 422,
+      message: 'Booking closed when the class started.',
+    },
+    class_cancelled: {status: 422, message: 'This class was cancelled.'},
+    already_checked_in: {
+      status: 409,
+      message: 'Already checked in to this class.',
+    },
+    check_in_undone: {status: 409, message: 'That check-in was undone.'},
+    cannot_undo: {
+      status: 409,
+      message: 'This check-in can no longer be undone. Ask your instructor.',
+    },
+    not_checked_in: {status: 409, message: 'Check in to this class first.'},
+    outside_window: {
+      status: 422,
+      message: 'Check-in was not open at that time.',
+    },
+    not_a_member_then: {
+      status: 422,
+      message: 'That was before this membership began, or after it ended.',
+    },
+    removed_by_staff: {
+      status: 422,
+      message: 'Your instructor removed this check-in.',
+    },
+  },
+  notices: {
+    class_cancelled: {
+      title: 'Class cancelled',
+      body: '{{tribe}} cancelled {{classes}}.',
+      opens: 'today',
+      mail: true,
+    },
+    class_changed: {
+      title: 'Class changed',
+      body: '{{tribe}} changed {{before}}. It is now {{after}}.',
+      opens: 'today',
+      mail: true,
+    },
+    waitlist_promoted: {
+      title: 'You have a place',
+      body: 'A place came free in {{class}} at {{tribe}}, and it is yours. Cancel it if you cannot come.',
+      opens: 'today',
+      mail: true,
+    },
+    place_free: {
+      title: 'A place is free',
+      body: 'A place came free in {{class}} at {{tribe}}. The first to book has it.',
+      opens: 'today',
+      mail: true,
+    },
+  },
+} as const satisfies Messages;

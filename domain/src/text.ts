@@ -1,0 +1,38 @@
+const UNSEEN = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069]/g;
+
+/** One line as the person meant it: composed accents, single spaces, and empty if nothing shows. */
+export function tidyLine(text: string): string {
+  const line = text.normalize('NFC').replace(/\s+/g, ' ').trim();
+  return line.replace(UNSEEN, '').trim() === '' ? '' : line;
+}
+
+/** Undoes what copying and East Asian keyboards do to ASCII: unseen direction marks and full-width forms. */
+export function asTyped(text: string): string {
+  return text.normalize('NFKC').replace(UNSEEN, '');
+}
+
+export function tidyEmail(email: string): string {
+  return asTyped(email).trim().toLowerCase();
+}
+
+/** What sorting and searching compare: no case and no accents. */
+export function searchKey(text: string): string {
+  return tidyLine(text)
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase();
+}
+
+/** "Indoor cycling" and "indoorcycling " are one discipline. */
+export function disciplineKey(discipline: string): string {
+  return tidyLine(discipline).replace(/ /g, '').toLowerCase();
+}
+
+/** The first letters of the first and last words that have one. */
+export function initials(name: string): string {
+  const line = tidyLine(name);
+  const [first = [...line][0] ?? '', ...rest] = line
+    .split(' ')
+    .flatMap(word => /[\p{L}\p{N}]/u.exec(word) ?? []);
+  return (first + (rest.at(-1) ?? '')).toUpperCase();
+}
