@@ -1,0 +1,54 @@
+import {SIGN_IN_IDLE} from '../../platform/access/caller';
+import type {Job, ServerFeature} from '../../platform/feature';
+import type {HandlersOf} from '../../platform/http/handler';
+import type {Services} from '../../platform/services';
+import {
+  confirmEmail,
+  redeemMagicLink,
+  requestMagicLink,
+  resendConfirmation,
+} from './emailProof';
+import {readMe} from './me';
+import {setPassword, signIn, signUp} from './passwords';
+import {signOut} from './sessions';
+import {updateUser} from './users';
+
+const forgetExpiredSecrets: Job = ({write}) =>
+  write(async ({db, now}) => {
+    await db
+      .deleteFrom('sessions')
+      .where('lastUsedAt', '<=', now - SIGN_IN_IDLE)
+      .execute();
+    await db.deleteFrom('mailedLinks').where('expiresAt', '<=', now).execute();
+    await db.deleteFrom('throttles').where('resetsAt', '<=', now).execute();
+  });
+
+export function accountsFeature(services: Services): ServerFeature {
+  const {read, write} = services;
+  const mailConfigured = services.settings.SMTP_URL !== undefined;
+  const handlers: HandlersOf<'accounts'> = {
+    'GET /server': () => ({publicUrl: services.publicUrl(), mailConfigured}),
+    'POST /auth/sign-up': ({body, request}) =>
+      signUp(services, body, request.ip),
+    'POST /auth/sign-in': ({body, request}) =>
+      signIn(services, body, request.ip),
+    'POST /auth/sign-out': ({caller}) => write(tx => signOut(tx, caller)),
+    'POST /auth/magic-link': async ({body, request}) => {
+      await requestMagicLink(services, body, request.ip);
+      return {mailConfigured};
+    },
+    'POST /auth/magic-link/redeem': ({body}) =>
+      write(tx => redeemMagicLink(tx, body)),
+    'GET /me': ({caller, now}) => readMe(read, caller.id, now),
+    'PATCH /me': async ({caller, body, now}) => {
+      await write(tx => updateUser(tx, caller, body));
+      return readMe(read, caller.id, now);
+    },
+    'PUT /me/password': ({caller, body}) => setPassword(services, caller, body),
+    'POST /me/email-confirmation': ({caller}) =>
+      resendConfirmation(services, caller),
+    'POST /me/email-confirmation/redeem': ({caller, body}) =>
+      write(tx => confirmEmail(tx, caller, body.token)),
+  };
+  return {handlers, jobs: {forgetExpiredSecrets}};
+}

@@ -1,0 +1,125 @@
+import type {OutputOf} from '@group-fitness/domain/api/routes';
+import {hash, verify} from '@node-rs/argon2';
+import type {Caller} from '../../platform/access/caller';
+import {throttle, throttleGuess} from '../../platform/access/throttle';
+import {invalidInput, Refusal} from '../../platform/refusal';
+import type {Services} from '../../platform/services';
+import {newToken} from '../../platform/tokens';
+import {mailLink} from './mailedLinks';
+import {endSessions, openSession, type SignedIn} from './sessions';
+import {createUser} from './users';
+
+// Per 15 minutes. A whole studio shares one network address, so those limits are wide.
+const SIGN_UPS_PER_ADDRESS = 5000;
+const WRONG_PER_ADDRESS = 2000;
+const WRONG_PER_ACCOUNT = 100;
+const WRONG_PER_ACCOUNT_AND_ADDRESS = 10;
+
+let decoyHash: Promise<string> | undefined;
+
+/** Takes as long without a stored hash, so that timing does not tell who has an account. */
+async function matches(
+  stored: string | null | undefined,
+  password: string,
+): Promise<boolean> {
+  return verify(stored ?? (await (decoyHash ??= hash(newToken()))), password);
+}
+
+export async function signUp(
+  services: Services,
+  form: OutputOf<'POST /auth/sign-up', 'body'>,
+  ip: string,
+): Promise<SignedIn> {
+  await throttle(services, [[`sign-up ${ip}`, SIGN_UPS_PER_ADDRESS]]);
+  const passwordHash = await hash(form.password);
+  return services.write(async tx => {
+    const userId = await createUser(tx, form, {
+      email: form.email,
+      passwordHash,
+    });
+    await mailLink(tx, services.publicUrl(), {
+      email: form.email,
+      userId,
+      purpose: 'confirm',
+    });
+    return openSession(tx, userId, 'password');
+  });
+}
+
+export async function signIn(
+  services: Services,
+  {email, password}: OutputOf<'POST /auth/sign-in', 'body'>,
+  ip: string,
+): Promise<SignedIn> {
+  const user = await throttleGuess(
+    services,
+    [
+      [`password ${email} ${ip}`, WRONG_PER_ACCOUNT_AND_ADDRESS],
+      [`password ${email}`, WRONG_PER_ACCOUNT],
+      [`password ${ip}`, WRONG_PER_ADDRESS],
+    ],
+    async () => {
+      const found = await services.read.db
+        .selectFrom('users')
+        .select(['id', 'passwordHash'])
+        .where('email', '=', email)
+        .executeTakeFirst();
+      return (await matches(found?.passwordHash, password)) ? found : undefined;
+    },
+  );
+  if (!user) throw new Refusal('wrong_credentials');
+  return services.write(async tx => {
+    // The password may have been replaced or erased while it was being checked.
+    const unchanged = await tx.db
+      .updateTable('users')
+      .set({passwordHash: user.passwordHash})
+      .where('id', '=', user.id)
+      .where('passwordHash', '=', user.passwordHash)
+      .returning('id')
+      .executeTakeFirst();
+    if (!unchanged) throw new Refusal('wrong_credentials');
+    return openSession(tx, user.id, 'password');
+  });
+}
+
+export async function setPassword(
+  services: Services,
+  caller: Caller,
+  {password, currentPassword}: OutputOf<'PUT /me/password', 'body'>,
+): Promise<void> {
+  const current = await services.read.db
+    .selectFrom('sessions')
+    .innerJoin('users', 'users.id', 'sessions.userId')
+    .select(['passwordHash', 'mayResetUntil'])
+    .where('tokenHash', '=', caller.tokenHash)
+    .executeTakeFirst();
+  if (current?.passwordHash && services.clock() >= current.mayResetUntil) {
+    if (currentPassword === undefined)
+      throw invalidInput({currentPassword: 'Enter your current password'});
+    const right = await throttleGuess(
+      services,
+      [[`password ${caller.id}`, WRONG_PER_ACCOUNT_AND_ADDRESS]],
+      async () =>
+        (await matches(current.passwordHash, currentPassword))
+          ? true
+          : undefined,
+    );
+    if (!right) throw new Refusal('wrong_password');
+  }
+  const passwordHash = await hash(password);
+  await services.write(async tx => {
+    await tx.db
+      .updateTable('users')
+      .set({passwordHash})
+      .where('id', '=', caller.id)
+      .execute();
+    const stillSignedIn = await tx.db
+      .updateTable('sessions')
+      .set({mayResetUntil: 0})
+      .where('tokenHash', '=', caller.tokenHash)
+      .returning('userId')
+      .executeTakeFirst();
+    if (!stillSignedIn) throw new Refusal('unauthorized');
+    await endSessions(tx, caller.id, caller.tokenHash);
+  });
+}

@@ -1,0 +1,72 @@
+import {randomUUID} from 'node:crypto';
+import type {Newcomer} from '@group-fitness/domain/api/accounts';
+import type {OutputOf} from '@group-fitness/domain/api/routes';
+import {searchKey} from '@group-fitness/domain/text';
+import {localDate} from '@group-fitness/domain/time';
+import type {Caller} from '../../platform/access/caller';
+import type {Transaction} from '../../platform/database/database';
+import {toFlag} from '../../platform/database/values';
+import {invalidInput, Refusal} from '../../platform/refusal';
+import {changeGoal, startGoal} from '../progress/goals';
+
+function refuseFutureBirthday(
+  birthday: string | null | undefined,
+  now: number,
+  zone: string,
+): void {
+  if (birthday && birthday > localDate(now, zone))
+    throw invalidInput({birthday: 'Must not be in the future'});
+}
+
+export async function createUser(
+  tx: Transaction,
+  {name, birthday, timezone, weeklyGoal}: Newcomer,
+  {email, passwordHash}: {email: string; passwordHash: string | null},
+): Promise<string> {
+  refuseFutureBirthday(birthday, tx.now, timezone);
+  const id = randomUUID();
+  const created = await tx.db
+    .insertInto('users')
+    .values({
+      id,
+      email,
+      passwordHash,
+      name,
+      searchName: searchKey(name),
+      birthday,
+      weeklyGoal,
+      signUpZone: timezone,
+      createdAt: tx.now,
+    })
+    .onConflict(conflict => conflict.column('email').doNothing())
+    .returning('id')
+    .executeTakeFirst();
+  if (!created) throw new Refusal('email_taken');
+  await startGoal(tx, id, weeklyGoal);
+  return id;
+}
+
+export async function updateUser(
+  tx: Transaction,
+  caller: Caller,
+  changes: OutputOf<'PATCH /me', 'body'>,
+): Promise<void> {
+  const {name, birthday, weeklyGoal, prefersNoPhotos, celebrated} = changes;
+  if (Object.keys(changes).length === 0) return;
+  refuseFutureBirthday(birthday, tx.now, caller.homeZone);
+  await tx.db
+    .updateTable('users')
+    .set({
+      name,
+      searchName: name && searchKey(name),
+      birthday,
+      weeklyGoal,
+      prefersNoPhotos:
+        prefersNoPhotos === undefined ? undefined : toFlag(prefersNoPhotos),
+      celebrated: celebrated === undefined ? undefined : toFlag(celebrated),
+    })
+    .where('id', '=', caller.id)
+    .execute();
+  if (weeklyGoal !== undefined) await changeGoal(tx, caller, weeklyGoal);
+  tx.markStale({userIds: [caller.id]}, 'GET /me');
+}

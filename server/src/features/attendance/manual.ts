@@ -1,0 +1,110 @@
+// What staff do about other people's attendance.
+import {randomUUID} from 'node:crypto';
+import type {OutputOf} from '@group-fitness/domain/api/routes';
+import {
+  checkInWindow,
+  isBelievableTime,
+  tapRefusal,
+} from '@group-fitness/domain/checkIn';
+import type {TribeCaller} from '../../platform/access/guard';
+import type {Transaction} from '../../platform/database/database';
+import {lockClass} from '../../platform/database/locks';
+import {orNotFound, Refusal} from '../../platform/refusal';
+import {photoAccessChanged} from '../photos/hooks';
+import {changesOf, lastByStaff, recordChange} from './changes';
+import {wasMemberAt} from './membershipAt';
+import {addCheckIn, countArrival, removeCheckIn} from './rows';
+
+function announceRoll(tx: Transaction, tribeId: string): void {
+  tx.markStale(
+    {tribeId, needs: 'attendance'},
+    'GET /classes/:id/attendance',
+    'GET /classes/:id/attendance-changes',
+  );
+}
+
+/** Staff may correct a class at any time after its start. */
+export async function changeAttendance(
+  tx: Transaction,
+  {tribe, caller}: TribeCaller,
+  classId: string,
+  {
+    id = randomUUID(),
+    at = tx.now,
+    userId,
+    action,
+    reason,
+  }: OutputOf<'POST /classes/:id/attendance-changes', 'body'>,
+): Promise<{id: string; isRepeat: boolean}> {
+  const row = await lockClass(tx, classId);
+  const person = orNotFound(
+    await tx.db
+      .selectFrom('memberships')
+      .select(['id', 'role', 'joinedAt'])
+      .where('tribeId', '=', tribe.id)
+      .where('userId', '=', userId)
+      .executeTakeFirst(),
+  );
+  const previous = lastByStaff(await changesOf(tx, row, userId));
+  // A phone's clock may run a little ahead; the change must not outrank one made after it.
+  const madeAt = Math.min(at, tx.now);
+  if (
+    !(await recordChange(tx, row, {
+      id,
+      userId,
+      action,
+      reason,
+      byUserId: caller.id,
+      at: madeAt,
+    }))
+  )
+    return {id, isRepeat: true};
+  if (at < row.startsAt || !isBelievableTime(at, tx.now))
+    throw new Refusal('outside_window');
+  announceRoll(tx, tribe.id);
+
+  // A change that waited offline does not overrule a later one; it is only recorded.
+  if (previous && previous.at > at) return {id, isRepeat: false};
+  if (action === 'remove') {
+    await removeCheckIn(tx, classId, userId);
+    return {id, isRepeat: false};
+  }
+
+  const arrivedAt = Math.min(at, checkInWindow(row).closesAt);
+  if (tapRefusal(row, arrivedAt, arrivedAt) === 'class_cancelled')
+    throw new Refusal('class_cancelled');
+  if (
+    person.joinedAt === null &&
+    !(await wasMemberAt(tx, person, row.startsAt))
+  )
+    throw new Refusal('not_a_member_then');
+  const isStaff = person.role !== 'student';
+  const counted = await countArrival(tx, classId, isStaff);
+  await addCheckIn(tx, counted, tribe.timezone, {
+    id: randomUUID(),
+    userId,
+    at: arrivedAt,
+    source: 'manual',
+    isStaff,
+  });
+  return {id, isRepeat: false};
+}
+
+export async function confirmWalkIn(
+  tx: Transaction,
+  tribeId: string,
+  classId: string,
+  userId: string,
+): Promise<void> {
+  orNotFound(
+    await tx.db
+      .updateTable('checkIns')
+      .set({unconfirmed: 0})
+      .where('classId', '=', classId)
+      .where('userId', '=', userId)
+      .returning('id')
+      .executeTakeFirst(),
+  );
+  announceRoll(tx, tribeId);
+  photoAccessChanged(tx, userId);
+}

@@ -1,0 +1,83 @@
+import {
+  anniversaryYears,
+  morningOf,
+  type CelebrationKind,
+} from '@group-fitness/domain/community';
+import {formatDate, localDate} from '@group-fitness/domain/time';
+import type {Transaction} from '../../../platform/database/database';
+import type {TribeRow} from '../../../platform/database/locks';
+import {membersWith} from '../../members/active';
+import {notify} from '../../notices/notify';
+import {addPosts} from '../feed/posts';
+
+/** Birthdays, join anniversaries and the tribe's own that fall on `date`. */
+export async function markAnniversaries(
+  tx: Transaction,
+  {id: tribeId, name: tribe, timezone, createdAt}: TribeRow,
+  date: string,
+): Promise<void> {
+  const post = (
+    celebration: CelebrationKind,
+    userId: string | null,
+    years?: number,
+  ): Promise<void> =>
+    addPosts(tx, [
+      {
+        tribeId,
+        userId,
+        celebration,
+        detail: years?.toString(),
+        occasion: `${celebration} ${userId ?? tribeId} ${date}`,
+        shownAt: morningOf(date, timezone),
+      },
+    ]);
+  const members = await tx.db
+    .selectFrom('memberships')
+    .innerJoin('users', 'users.id', 'userId')
+    .select(['userId', 'name', 'birthday', 'joinedAt', 'role'])
+    .where('tribeId', '=', tribeId)
+    .where('status', '=', 'active')
+    .where('celebrated', '=', 1)
+    .$narrowType<{joinedAt: number}>()
+    .execute();
+
+  for (const {userId, name, birthday, joinedAt, role} of members) {
+    const joined = localDate(joinedAt, timezone);
+    if (joined > date) continue;
+    const them = {userIds: [userId], tribeId};
+    if (birthday && anniversaryYears(birthday, date) > 0) {
+      await post('birthday', userId);
+      await notify(tx, them, 'birthday', {tribe});
+      const staff = await membersWith(tx, tribeId, 'community');
+      await notify(
+        tx,
+        {
+          userIds: staff.filter(id => id !== userId),
+          tribeId,
+          aboutUserId: userId,
+        },
+        'member_birthday',
+        {tribe, name, day: formatDate(date, 'D MMMM')},
+      );
+    }
+    const years = anniversaryYears(joined, date);
+    // The owner's is the tribe's own.
+    if (years > 0 && role !== 'owner') {
+      await post('anniversary', userId, years);
+      await notify(tx, them, 'join_anniversary', {
+        tribe,
+        year: joined.slice(0, 4),
+      });
+    }
+  }
+
+  const age = anniversaryYears(localDate(createdAt, timezone), date);
+  if (age === 0) return;
+  await post('tribeAnniversary', null, age);
+  await notify(
+    tx,
+    {userIds: await membersWith(tx, tribeId, 'member'), tribeId},
+    'tribe_anniversary',
+    {tribe, years: String(age)},
+  );
+}

@@ -1,0 +1,65 @@
+import {
+  CELEBRATION_DAYS,
+  morningOf,
+  morningsDue,
+} from '@group-fitness/domain/community';
+import {addDays} from '@group-fitness/domain/dates';
+import {DAY, localDate} from '@group-fitness/domain/time';
+import type {Transaction} from '../../../platform/database/database';
+import {lockTribe} from '../../../platform/database/locks';
+import type {Job} from '../../../platform/feature';
+import {markAnniversaries} from './anniversaries';
+import {sendMonthlySummaries} from './monthlySummary';
+
+/** The date reached is saved with the work, under the tribe's lock, so no date is done twice. */
+async function catchUp(tx: Transaction, tribeId: string): Promise<void> {
+  const tribe = await lockTribe(tx, tribeId);
+  const reached = await tx.db
+    .selectFrom('mornings')
+    .select('lastDate')
+    .where('tribeId', '=', tribeId)
+    .executeTakeFirst();
+  let lastDate =
+    reached?.lastDate ??
+    addDays(localDate(tribe.createdAt, tribe.timezone), -1);
+
+  for (const date of morningsDue(lastDate, tribe.timezone, tx.now)) {
+    await markAnniversaries(tx, tribe, date);
+    if (date.endsWith('-01'))
+      await sendMonthlySummaries(tx, tribe, addDays(date, -1));
+    lastDate = date;
+  }
+
+  const progress = {
+    lastDate,
+    nextAt: morningOf(addDays(lastDate, 1), tribe.timezone),
+  };
+  await tx.db
+    .insertInto('mornings')
+    .values({tribeId, ...progress})
+    .onConflict(conflict => conflict.column('tribeId').doUpdateSet(progress))
+    .execute();
+  await tx.db
+    .deleteFrom('posts')
+    .where('tribeId', '=', tribeId)
+    .where('celebration', '!=', 'studentOfMonth')
+    .where('shownAt', '<', tx.now - CELEBRATION_DAYS * DAY)
+    .execute();
+  tx.markStale({tribeId}, 'GET /me/feed');
+}
+
+export const runMornings: Job = async ({read, write, clock, log}) => {
+  const due = await read.db
+    .selectFrom('tribes')
+    .leftJoin('mornings', 'tribeId', 'id')
+    .select('id')
+    .where(eb => eb('nextAt', 'is', null).or('nextAt', '<=', clock()))
+    .execute();
+  for (const {id} of due)
+    await write(tx => catchUp(tx, id)).catch((err: unknown) =>
+      log.error(
+        {err, tribeId: id},
+        "A tribe's automations failed and will be tried again",
+      ),
+    );
+};

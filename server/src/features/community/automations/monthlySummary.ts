@@ -1,0 +1,45 @@
+import {monthOf} from '@group-fitness/domain/dates';
+import {countDisciplines} from '@group-fitness/domain/streak';
+import {formatDate} from '@group-fitness/domain/time';
+import type {Transaction} from '../../../platform/database/database';
+import type {TribeRow} from '../../../platform/database/locks';
+import {notify} from '../../notices/notify';
+
+/** Tells each member who came in the month that ended on `lastDay` what they did in this tribe. */
+export async function sendMonthlySummaries(
+  tx: Transaction,
+  tribe: TribeRow,
+  lastDay: string,
+): Promise<void> {
+  const month = monthOf(lastDay);
+  const checkIns = await tx.db
+    .selectFrom('memberships')
+    .innerJoin('checkIns', join =>
+      join
+        .onRef('checkIns.userId', '=', 'memberships.userId')
+        .onRef('checkIns.tribeId', '=', 'memberships.tribeId'),
+    )
+    .select(['checkIns.userId', 'discipline'])
+    .where('memberships.tribeId', '=', tribe.id)
+    .where('status', '=', 'active')
+    .where('date', '>=', `${month}-01`)
+    .where('date', '<=', lastDay)
+    .execute();
+
+  const attended = new Map<string, typeof checkIns>();
+  for (const row of checkIns)
+    attended.set(row.userId, [...(attended.get(row.userId) ?? []), row]);
+
+  for (const [userId, classes] of attended)
+    await notify(
+      tx,
+      {userIds: [userId], tribeId: tribe.id},
+      'monthly_summary',
+      {
+        tribe: tribe.name,
+        month: formatDate(month, 'MMMM'),
+        classes: String(classes.length),
+        disciplines: String(countDisciplines(classes)),
+      },
+    );
+}

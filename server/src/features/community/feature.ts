@@ -1,0 +1,44 @@
+import type {ServerFeature} from '../../platform/feature';
+import type {HandlersOf} from '../../platform/http/handler';
+import type {Services} from '../../platform/services';
+import {runMornings} from './automations/job';
+import {findStudentOfMonth, nameStudentOfMonth} from './studentOfMonth';
+import {readFeed} from './feed/feed';
+import {countOpenRequests, listMessages} from './messages/lists';
+import {answerRequest, send, sendToMember} from './messages/send';
+import {deletePoll, startPoll, vote} from './polls/polls';
+import {listPolls} from './polls/views';
+import {countReferrals} from './referrals';
+
+export function communityFeature({read, write}: Services): ServerFeature {
+  const handlers: HandlersOf<'community'> = {
+    'GET /me/feed': ({caller, query, now}) =>
+      readFeed(read, caller.id, query, now),
+    'GET /tribes/:id/polls': ({tribe, caller, query}) =>
+      listPolls(read, tribe.id, caller.id, query),
+    'POST /tribes/:id/polls': call =>
+      write(tx => startPoll(tx, call, call.body)),
+    'PUT /polls/:id/vote': ({params, caller, body}) =>
+      write(tx => vote(tx, params.id, caller.id, body.optionIndex)),
+    'DELETE /polls/:id': ({tribe, params}) =>
+      write(tx => deletePoll(tx, tribe.id, params.id)),
+    'GET /me/messages': ({caller, query}) =>
+      listMessages(read, caller.id, query),
+    'GET /tribes/:id/requests': async ({caller, tribe, query}) => ({
+      ...(await listMessages(read, caller.id, query, tribe.id)),
+      openCount: await countOpenRequests(read, caller.id, tribe.id),
+    }),
+    'POST /tribes/:id/requests': call => write(tx => send(tx, call, call.body)),
+    'POST /messages/:id/answer': call =>
+      write(tx => answerRequest(tx, call, call.params.id, call.body.body)),
+    'POST /memberships/:id/messages': call =>
+      write(tx => sendToMember(tx, call, call.params.id, call.body.body)),
+    'PUT /memberships/:id/student-of-the-month': ({tribe, params}) =>
+      write(tx => nameStudentOfMonth(tx, tribe, params.id)),
+    'GET /tribes/:id/student-of-the-month': async ({tribe, now}) => ({
+      name: (await findStudentOfMonth(read, tribe, now))?.name ?? null,
+    }),
+    'GET /tribes/:id/referrals': ({tribe}) => countReferrals(read, tribe.id),
+  };
+  return {handlers, jobs: {runMornings}};
+}

@@ -1,0 +1,20 @@
+import {randomUUID} from 'node:crypto';
+import type {Insertable} from 'kysely';
+import type {Transaction} from '../../../platform/database/database';
+import type {Tables} from '../../../platform/database/tables/all';
+import {inBatches} from '../../../platform/database/values';
+
+export type NewPost = Omit<Insertable<Tables['posts']>, 'id'>;
+
+/** Skips any occasion that its tribe has marked already. */
+export async function addPosts(
+  tx: Transaction,
+  posts: NewPost[],
+): Promise<void> {
+  for (const batch of inBatches(posts))
+    await tx.db
+      .insertInto('posts')
+      .values(batch.map(post => ({id: randomUUID(), ...post})))
+      .onConflict(conflict => conflict.doNothing())
+      .execute();
+}

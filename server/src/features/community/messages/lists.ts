@@ -1,0 +1,106 @@
+import type {Message} from '@group-fitness/domain/api/community';
+import type {OutputOf} from '@group-fitness/domain/api/routes';
+import {toIso} from '@group-fitness/domain/time';
+import {expressionBuilder, type Expression, type SqlBool} from 'kysely';
+import {inPage} from '../../../platform/database/inPage';
+import {
+  numberCursor,
+  pageOf,
+  type Page,
+} from '../../../platform/database/paging';
+import type {Reader} from '../../../platform/database/reader';
+import type {Tables} from '../../../platform/database/tables/all';
+import {blockedBy} from '../../moderation/blocks';
+
+const eb = expressionBuilder<Tables, 'messages'>();
+
+const isInTribe = (person: string | Expression<string>): Expression<SqlBool> =>
+  eb.exists(
+    eb
+      .selectFrom('memberships')
+      .select('memberships.id')
+      .whereRef('memberships.tribeId', '=', 'messages.tribeId')
+      .where('userId', '=', person)
+      .where('status', '=', 'active'),
+  );
+
+/** A person's own messages, or with `requestsOf` the requests to that tribe's staff. */
+const messagesFor = ({db}: Reader, userId: string, requestsOf?: string) =>
+  db
+    .selectFrom('messages')
+    .where(
+      requestsOf
+        ? eb('messages.tribeId', '=', requestsOf).and(
+            'messages.toUserId',
+            'is',
+            null,
+          )
+        : eb('messages.fromUserId', '=', userId).or(
+            'messages.toUserId',
+            '=',
+            userId,
+          ),
+    )
+    .where(isInTribe(userId))
+    // Someone who has left cannot be answered.
+    .$if(requestsOf !== undefined, query =>
+      query.where(isInTribe(eb.ref('messages.fromUserId'))),
+    )
+    .where('messages.fromUserId', 'not in', blockedBy(db, userId));
+
+export async function countOpenRequests(
+  read: Reader,
+  userId: string,
+  tribeId: string,
+): Promise<number> {
+  const {count} = await messagesFor(read, userId, tribeId)
+    .select(eb.fn.countAll<number>().as('count'))
+    .where('answered', '=', 0)
+    .executeTakeFirstOrThrow();
+  return count;
+}
+
+export async function listMessages(
+  read: Reader,
+  userId: string,
+  {cursor, limit}: OutputOf<'GET /me/messages', 'query'>,
+  requestsOf?: string,
+): Promise<Page<Message>> {
+  const rows = await messagesFor(read, userId, requestsOf)
+    .innerJoin('users as senders', 'senders.id', 'messages.fromUserId')
+    .leftJoin('users as recipients', 'recipients.id', 'messages.toUserId')
+    .leftJoin('messages as requests', 'requests.id', 'messages.requestId')
+    .select([
+      'messages.id',
+      'messages.tribeId',
+      'messages.fromUserId',
+      'messages.body',
+      'messages.sentAt',
+      'messages.answered',
+      'senders.name as fromName',
+      'recipients.name as toName',
+      'requests.body as inAnswerTo',
+    ])
+    .$call(
+      inPage(
+        numberCursor(cursor),
+        limit,
+        ['messages.sentAt', 'messages.id'],
+        'desc',
+      ),
+    )
+    .execute();
+  return pageOf(
+    rows,
+    limit,
+    row => [row.sentAt, row.id],
+    ({answered, sentAt, ...row}): Message => {
+      const status = answered ? 'answered' : 'open';
+      return {
+        ...row,
+        sentAt: toIso(sentAt),
+        status: row.toName === null ? status : null,
+      };
+    },
+  );
+}

@@ -1,0 +1,22 @@
+import type {ServerFeature} from '../../platform/feature';
+import type {HandlersOf} from '../../platform/http/handler';
+import type {Services} from '../../platform/services';
+import {changeFee, deleteFee, recordFee, recordForAll} from './fees';
+import {listMyFees, listTribeFees} from './lists';
+
+export function feesFeature({read, write}: Services): ServerFeature {
+  const handlers: HandlersOf<'fees'> = {
+    'POST /memberships/:id/fees': ({params, body}) =>
+      write(tx => recordFee(tx, params.id, body)),
+    'POST /tribes/:id/fees': ({tribe, body}) =>
+      write(tx => recordForAll(tx, tribe.id, body)),
+    'GET /tribes/:id/fees': ({tribe, query, now}) =>
+      listTribeFees(read, tribe, query, now),
+    'PUT /fees/:id': ({params, body}) =>
+      write(tx => changeFee(tx, params.id, body)),
+    'DELETE /fees/:id': ({params}) => write(tx => deleteFee(tx, params.id)),
+    'GET /me/fees': ({caller, query, now}) =>
+      listMyFees(read, caller.id, query, now),
+  };
+  return {handlers};
+}

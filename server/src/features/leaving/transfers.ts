@@ -1,0 +1,172 @@
+import type {Transfer} from '@group-fitness/domain/api/leaving';
+import {MEMBER_LIMITS, planAt} from '@group-fitness/domain/plans';
+import type {Transaction} from '../../platform/database/database';
+import {
+  lockTribe,
+  lockUser,
+  type TribeRow,
+} from '../../platform/database/locks';
+import type {Reader} from '../../platform/database/reader';
+import {invalidInput, Refusal} from '../../platform/refusal';
+import {recountFutureBookings} from '../booking/release';
+import {notify} from '../notices/notify';
+import {announceMembers} from '../tribes/admission';
+import {roomOf} from '../tribes/room';
+import {lockOwnTribe, requireRoomToOwn} from '../tribes/tribes';
+
+const openOffers = ({db}: Reader) =>
+  db
+    .selectFrom('transfers')
+    .innerJoin('memberships', join =>
+      join
+        .onRef('memberships.tribeId', '=', 'transfers.tribeId')
+        .onRef('memberships.userId', '=', 'transfers.userId')
+        .onRef('memberships.joinedAt', '=', 'transfers.joinedAt'),
+    )
+    .innerJoin('tribes', 'tribes.id', 'transfers.tribeId')
+    .innerJoin('users as owners', 'owners.id', 'tribes.ownerId')
+    .innerJoin('users as recipients', 'recipients.id', 'transfers.userId')
+    .select([
+      'transfers.tribeId',
+      'transfers.userId',
+      'tribes.name as tribeName',
+      'owners.name as ownerName',
+      'recipients.name as recipientName',
+    ]);
+
+const offerOf = (read: Reader, tribeId: string) =>
+  openOffers(read).where('transfers.tribeId', '=', tribeId).executeTakeFirst();
+
+export async function listTransfers(
+  read: Reader,
+  myId: string,
+): Promise<Transfer[]> {
+  const offers = await Promise.all([
+    openOffers(read).where('transfers.userId', '=', myId).execute(),
+    openOffers(read).where('tribes.ownerId', '=', myId).execute(),
+  ]);
+  return offers
+    .flat()
+    .map(({userId, ...offer}) => ({...offer, toMe: userId === myId}));
+}
+
+async function closeOffer(
+  tx: Transaction,
+  {id, ownerId}: TribeRow,
+): Promise<void> {
+  const closed = await tx.db
+    .deleteFrom('transfers')
+    .where('tribeId', '=', id)
+    .returning('userId')
+    .execute();
+  tx.markStale(
+    {userIds: [ownerId, ...closed.map(offer => offer.userId)]},
+    'GET /me/transfers',
+  );
+}
+
+export async function offerTribe(
+  tx: Transaction,
+  tribeId: string,
+  ownerId: string,
+  userId: string,
+): Promise<void> {
+  const tribe = await lockOwnTribe(tx, tribeId, ownerId);
+  const {joinedAt = null} =
+    (await tx.db
+      .selectFrom('memberships')
+      .select('joinedAt')
+      .where('tribeId', '=', tribeId)
+      .where('userId', '=', userId)
+      .executeTakeFirst()) ?? {};
+  if (joinedAt === null || userId === ownerId)
+    throw invalidInput({userId: 'Must be another active member of the tribe'});
+  if ((await offerOf(tx, tribeId))?.userId === userId) return;
+
+  await closeOffer(tx, tribe);
+  await tx.db
+    .insertInto('transfers')
+    .values({tribeId, userId, joinedAt})
+    .execute();
+  const {name} = await lockUser(tx, ownerId);
+  await notify(
+    tx,
+    {userIds: [userId], tribeId, aboutUserId: ownerId},
+    'transfer_offered',
+    {name, tribe: tribe.name},
+  );
+  tx.markStale({userIds: [userId]}, 'GET /me/transfers');
+}
+
+function tellOwner(
+  tx: Transaction,
+  tribe: TribeRow,
+  offer: {userId: string; recipientName: string},
+  kind: 'transfer_accepted' | 'transfer_declined',
+): Promise<void> {
+  return notify(
+    tx,
+    {userIds: [tribe.ownerId], tribeId: tribe.id, aboutUserId: offer.userId},
+    kind,
+    {name: offer.recipientName, tribe: tribe.name},
+  );
+}
+
+/** Changes nothing for someone who is neither side of the offer. */
+export async function endOffer(
+  tx: Transaction,
+  tribeId: string,
+  myId: string,
+): Promise<void> {
+  const tribe = await lockTribe(tx, tribeId);
+  const offer = await offerOf(tx, tribeId);
+  if (offer?.userId === myId)
+    await tellOwner(tx, tribe, offer, 'transfer_declined');
+  else if (tribe.ownerId !== myId) return;
+  await closeOffer(tx, tribe);
+}
+
+export async function acceptTribe(
+  tx: Transaction,
+  tribeId: string,
+  myId: string,
+): Promise<void> {
+  const tribe = await lockTribe(tx, tribeId);
+  const offer = await offerOf(tx, tribeId);
+  if (offer?.userId !== myId) throw new Refusal('no_transfer');
+  const roles = [
+    [tribe.ownerId, 'student'],
+    [myId, 'owner'],
+  ] as const;
+  // Classes are locked before people; a refusal below rolls this back.
+  for (const [userId, role] of roles)
+    await recountFutureBookings(tx, tribe, userId, role);
+  await requireRoomToOwn(tx, myId);
+  const {activeCount} = await roomOf(tx, tribeId, tx.now);
+  if (activeCount > MEMBER_LIMITS[planAt(await lockUser(tx, myId), tx.now)])
+    throw new Refusal('plan_required');
+
+  await closeOffer(tx, tribe);
+  await tx.db
+    .updateTable('tribes')
+    .set({ownerId: myId})
+    .where('id', '=', tribeId)
+    .execute();
+  for (const [userId, role] of roles)
+    await tx.db
+      .updateTable('memberships')
+      .set({role, permissions: ''})
+      .where('tribeId', '=', tribeId)
+      .where('userId', '=', userId)
+      .execute();
+  // Otherwise the former owner could come back as staff with a code of their own.
+  await tx.db
+    .deleteFrom('staffInvites')
+    .where('tribeId', '=', tribeId)
+    .execute();
+  await tellOwner(tx, tribe, offer, 'transfer_accepted');
+  tx.accessChanged(tribe.ownerId, myId);
+  // The tribe's plan is now the new owner's.
+  tx.markStale({tribeId}, 'GET /me');
+  announceMembers(tx, tribeId);
+}

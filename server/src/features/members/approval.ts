@@ -1,0 +1,91 @@
+import type {MembershipState} from '@group-fitness/domain/api/tribes';
+import type {Transaction} from '../../platform/database/database';
+import {lockTribe, type TribeRow} from '../../platform/database/locks';
+import {orNotFound, Refusal} from '../../platform/refusal';
+import {notify} from '../notices/notify';
+import {admit, announceMembers} from '../tribes/admission';
+import {roomOf, type Room} from '../tribes/room';
+
+async function roomToApprove(tx: Transaction, tribeId: string): Promise<Room> {
+  const room = await roomOf(tx, tribeId, tx.now);
+  if (room.frozen) throw new Refusal('plan_required');
+  if (room.places === 0) throw new Refusal('tribe_full');
+  return room;
+}
+
+async function welcome(
+  tx: Transaction,
+  tribe: TribeRow,
+  membershipIds: string[],
+): Promise<void> {
+  if (membershipIds.length === 0) return;
+  const userIds = await admit(tx, tribe, membershipIds);
+  await notify(tx, {userIds, tribeId: tribe.id}, 'member_approved', {
+    tribe: tribe.name,
+  });
+}
+
+export async function approve(
+  tx: Transaction,
+  tribeId: string,
+  id: string,
+): Promise<MembershipState> {
+  const tribe = await lockTribe(tx, tribeId);
+  const {status} = orNotFound(
+    await tx.db
+      .selectFrom('memberships')
+      .select('status')
+      .where('id', '=', id)
+      .executeTakeFirst(),
+  );
+  if (status !== 'active') {
+    if (status !== 'pending') throw new Refusal('not_pending');
+    await roomToApprove(tx, tribeId);
+    await welcome(tx, tribe, [id]);
+  }
+  return {id, tribeId, status: 'active'};
+}
+
+export async function approveAll(
+  tx: Transaction,
+  tribeId: string,
+): Promise<{approved: number; stillPending: number}> {
+  const tribe = await lockTribe(tx, tribeId);
+  const {places, pendingCount} = await roomToApprove(tx, tribeId);
+  const waiting = await tx.db
+    .selectFrom('memberships')
+    .select('id')
+    .where('tribeId', '=', tribeId)
+    .where('status', '=', 'pending')
+    .orderBy('requestedAt')
+    .limit(places)
+    .execute();
+  await welcome(
+    tx,
+    tribe,
+    waiting.map(row => row.id),
+  );
+  return {
+    approved: waiting.length,
+    stillPending: pendingCount - waiting.length,
+  };
+}
+
+export async function reject(
+  tx: Transaction,
+  tribeId: string,
+  id: string,
+): Promise<MembershipState> {
+  await lockTribe(tx, tribeId);
+  const rejected = await tx.db
+    .updateTable('memberships')
+    .set({status: 'rejected'})
+    .where('id', '=', id)
+    .where('status', 'in', ['pending', 'rejected'])
+    .returning('userId')
+    .executeTakeFirst();
+  if (!rejected) throw new Refusal('not_pending');
+  tx.markStale({userIds: [rejected.userId]}, 'GET /me');
+  announceMembers(tx, tribeId);
+  return {id, tribeId, status: 'rejected'};
+}

@@ -1,0 +1,26 @@
+import type {ServerFeature} from '../../platform/feature';
+import type {HandlersOf} from '../../platform/http/handler';
+import {orNotFound} from '../../platform/refusal';
+import type {Services} from '../../platform/services';
+import {createMix, deleteMix, replaceMix, shareMix, unshareMix} from './mixes';
+import {findMixes, listMixes} from './views';
+
+export function mixesFeature({read, write}: Services): ServerFeature {
+  const handlers: HandlersOf<'mixes'> = {
+    'GET /tribes/:id/mixes': ({tribe, query}) =>
+      listMixes(read, tribe.id, query),
+    'POST /tribes/:id/mixes': ({tribe, body}) =>
+      write(tx => createMix(tx, tribe.id, body)),
+    'GET /mixes/:id': async ({params}) =>
+      orNotFound((await findMixes(read, [params.id]))[0]),
+    'PUT /mixes/:id': ({params: {id}, tribe, body}) =>
+      write(tx => replaceMix(tx, {id, tribeId: tribe.id}, body)),
+    'DELETE /mixes/:id': ({params: {id}, tribe}) =>
+      write(tx => deleteMix(tx, {id, tribeId: tribe.id})),
+    'PUT /mixes/:id/share': ({params: {id}, tribe}) =>
+      write(tx => shareMix(tx, {id, tribeId: tribe.id})),
+    'DELETE /mixes/:id/share': ({params: {id}, tribe}) =>
+      write(tx => unshareMix(tx, {id, tribeId: tribe.id})),
+  };
+  return {handlers};
+}

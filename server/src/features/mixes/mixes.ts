@@ -1,0 +1,70 @@
+import {randomUUID} from 'node:crypto';
+import type {Mix, MixInput} from '@group-fitness/domain/api/mixes';
+import type {Transaction} from '../../platform/database/database';
+import {addPosts} from '../community/feed/posts';
+
+interface MixKey {
+  id: string;
+  tribeId: string;
+}
+
+function announce(tx: Transaction, tribeId: string): void {
+  tx.markStale({tribeId}, 'GET /me/feed', 'GET /tribes/:id/mixes');
+}
+
+export async function createMix(
+  tx: Transaction,
+  tribeId: string,
+  mix: MixInput,
+): Promise<Mix> {
+  const id = randomUUID();
+  await tx.db
+    .insertInto('mixes')
+    .values({
+      ...mix,
+      id,
+      tribeId,
+      tracks: JSON.stringify(mix.tracks),
+      createdAt: tx.now,
+    })
+    .execute();
+  tx.markStale({tribeId, needs: 'schedule'}, 'GET /tribes/:id/mixes');
+  return {...mix, id, sharedAt: null};
+}
+
+export async function replaceMix(
+  tx: Transaction,
+  {id, tribeId}: MixKey,
+  mix: MixInput,
+): Promise<void> {
+  await tx.db
+    .updateTable('mixes')
+    .set({...mix, tracks: JSON.stringify(mix.tracks)})
+    .where('id', '=', id)
+    .execute();
+  announce(tx, tribeId);
+}
+
+export async function deleteMix(
+  tx: Transaction,
+  {id, tribeId}: MixKey,
+): Promise<void> {
+  await tx.db.deleteFrom('mixes').where('id', '=', id).execute();
+  announce(tx, tribeId);
+}
+
+export async function shareMix(
+  tx: Transaction,
+  {id, tribeId}: MixKey,
+): Promise<void> {
+  await addPosts(tx, [{tribeId, occasion: id, mixId: id, shownAt: tx.now}]);
+  announce(tx, tribeId);
+}
+
+export async function unshareMix(
+  tx: Transaction,
+  {id, tribeId}: MixKey,
+): Promise<void> {
+  await tx.db.deleteFrom('posts').where('mixId', '=', id).execute();
+  announce(tx, tribeId);
+}

@@ -1,0 +1,76 @@
+// A row is written before its files and deleted before them, so a file without a row is always rubbish.
+import {mkdir, readdir, readFile, rm, writeFile} from 'node:fs/promises';
+import {join} from 'node:path';
+import type {PhotoSize} from '@group-fitness/domain/photos';
+import type {Job} from '../../platform/feature';
+import {Refusal} from '../../platform/refusal';
+import type {Settings} from '../../platform/settings';
+
+const SIZES: PhotoSize[] = ['full', 'small'];
+
+const folderOf = ({DATA_DIR}: Settings): string => join(DATA_DIR, 'photos');
+const nameOf = (storagePath: string, size: PhotoSize): string =>
+  `${storagePath}.${size}.jpg`;
+const pathOf = (
+  settings: Settings,
+  storagePath: string,
+  size: PhotoSize,
+): string => join(folderOf(settings), nameOf(storagePath, size));
+
+async function openFolder(settings: Settings): Promise<string> {
+  await mkdir(folderOf(settings), {recursive: true, mode: 0o700});
+  return folderOf(settings);
+}
+
+export async function writePhotoFiles(
+  settings: Settings,
+  storagePath: string,
+  jpegs: Record<PhotoSize, Buffer>,
+): Promise<void> {
+  await openFolder(settings);
+  for (const size of SIZES)
+    await writeFile(pathOf(settings, storagePath, size), jpegs[size], {
+      flush: true,
+    });
+}
+
+export function readPhotoFile(
+  settings: Settings,
+  storagePath: string,
+  size: PhotoSize,
+): Promise<Buffer> {
+  return readFile(pathOf(settings, storagePath, size)).catch(
+    (error: NodeJS.ErrnoException) => {
+      throw error.code === 'ENOENT' ? new Refusal('not_found') : error;
+    },
+  );
+}
+
+export async function removePhotoFiles(
+  settings: Settings,
+  storagePath: string,
+): Promise<void> {
+  for (const size of SIZES)
+    await rm(pathOf(settings, storagePath, size), {force: true});
+}
+
+/** Also clears up after a crash, and after a tribe or an account took its rows with it. */
+export const removeExpiredPhotos: Job = async ({read, write, settings}) => {
+  await write(({db, now}) =>
+    db.deleteFrom('photos').where('expiresAt', '<=', now).execute(),
+  );
+  // Files are listed before rows, or those of an upload in between would pass for rubbish.
+  const folder = await openFolder(settings);
+  const names = (await readdir(folder)).filter(name => name.endsWith('.jpg'));
+  const rows = await read.db
+    .selectFrom('photos')
+    .select('storagePath')
+    .execute();
+  const kept = new Set(
+    rows.flatMap(({storagePath}) =>
+      SIZES.map(size => nameOf(storagePath, size)),
+    ),
+  );
+  for (const name of names)
+    if (!kept.has(name)) await rm(join(folder, name), {force: true});
+};

@@ -1,0 +1,106 @@
+// Keeps the cached totals and the trophies in step with the entries. It locks the person, so call it after other locks.
+import {mondayOf, monthOf} from '@group-fitness/domain/dates';
+import {
+  isStreakMilestone,
+  runningTotals,
+  weekIn,
+  type History,
+  type Totals,
+} from '@group-fitness/domain/streak';
+import {trophiesReached, type Trophy} from '@group-fitness/domain/trophies';
+import type {Transaction} from '../../platform/database/database';
+import {holdUser} from '../../platform/database/locks';
+import {pick, statement} from '../../platform/database/statement';
+import {celebrateAchievement} from '../community/hooks';
+import {readHistory} from './history';
+
+const saveTotals = statement(
+  (db, row: Totals & {userId: string; countedAt: number}) => {
+    const figures = pick(row, ['run', 'best', 'classes', 'countedAt']);
+    return db
+      .insertInto('weekTotals')
+      .values({userId: row.userId, week: row.week, ...figures})
+      .onConflict(conflict =>
+        conflict.columns(['userId', 'week']).doUpdateSet(figures),
+      );
+  },
+);
+
+async function award(
+  tx: Transaction,
+  userId: string,
+  {code, title}: Trophy,
+): Promise<void> {
+  await tx.db
+    .insertInto('userTrophies')
+    .values({userId, code, unlockedAt: tx.now})
+    .execute();
+  await celebrateAchievement(tx, userId, {kind: 'trophy', code, title});
+}
+
+async function countFrom(
+  tx: Transaction,
+  userId: string,
+  week: string,
+): Promise<{history: History; totals: Totals[]; won: Trophy[]}> {
+  const [, {before, trophies, goals, entries: ofMonths}] = await Promise.all([
+    holdUser(tx, userId),
+    // The challenge needs the whole of the month in which the week begins.
+    readHistory(tx, {userId, week, from: `${monthOf(mondayOf(week))}-01`}),
+  ]);
+  const history = {
+    before,
+    goals,
+    entries: ofMonths.filter(entry => entry.week >= week),
+  };
+
+  const totals = runningTotals(history);
+  for (const row of totals)
+    tx.commitWith(saveTotals(tx, {userId, countedAt: tx.now, ...row}));
+
+  const latest = totals.at(-1);
+  const won = (latest ? trophiesReached(latest, ofMonths) : []).filter(
+    ({code}) => !trophies.some(held => held.code === code),
+  );
+  for (const trophy of won) await award(tx, userId, trophy);
+  tx.markStale(
+    {userIds: [userId]},
+    'GET /me/progress',
+    'GET /me/progress/month',
+  );
+  return {history, totals, won};
+}
+
+/** After one more entry in `week`. */
+export async function countEntry(
+  tx: Transaction,
+  userId: string,
+  week: string,
+): Promise<void> {
+  const {history, totals, won} = await countFrom(tx, userId, week);
+  const {count, goal} = weekIn(history, week);
+  // A streak's own trophy is celebration enough.
+  if (count !== goal || won.some(({kind}) => kind === 'consistency')) return;
+  const end = totals.find(({run}, index) => totals[index + 1]?.run !== run + 1);
+  if (end && isStreakMilestone(end.run))
+    await celebrateAchievement(tx, userId, {
+      kind: 'streak',
+      weeks: end.run,
+      week: end.week,
+    });
+}
+
+/** After any other change in `week` or later, which may leave a week with no entry. */
+export async function recountFrom(
+  tx: Transaction,
+  userId: string,
+  week: string,
+): Promise<void> {
+  await holdUser(tx, userId);
+  await tx.db
+    .deleteFrom('weekTotals')
+    .where('userId', '=', userId)
+    .where('week', '>=', week)
+    .execute();
+  await countFrom(tx, userId, week);
+}

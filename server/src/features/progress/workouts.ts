@@ -1,0 +1,103 @@
+import type {Workout} from '@group-fitness/domain/api/progress';
+import type {OutputOf} from '@group-fitness/domain/api/routes';
+import {isBelievableTime, TAP_MAX_AGE} from '@group-fitness/domain/checkIn';
+import {weekOf} from '@group-fitness/domain/dates';
+import {DAY} from '@group-fitness/domain/time';
+import {WORKOUT_DAYS_BACK, workoutDates} from '@group-fitness/domain/workouts';
+import type {Caller} from '../../platform/access/caller';
+import type {Transaction} from '../../platform/database/database';
+import {lockUser} from '../../platform/database/locks';
+import {invalidInput, orNotFound} from '../../platform/refusal';
+import {countEntry, recountFrom} from './recount';
+
+type Details = OutputOf<'PUT /workouts/:id', 'body'>;
+
+function checkDate(
+  {date, loggedAt}: Details,
+  {homeZone}: Caller,
+  now: number,
+): void {
+  if (!isBelievableTime(loggedAt ?? now, now))
+    throw invalidInput({
+      loggedAt: `Must be within the last ${TAP_MAX_AGE / DAY} days`,
+    });
+  if (!workoutDates(loggedAt ?? now, homeZone).includes(date))
+    throw invalidInput({
+      date: `Must be today or up to ${WORKOUT_DAYS_BACK} days back`,
+    });
+}
+
+async function lockAndFind(
+  tx: Transaction,
+  userId: string,
+  id: string,
+): Promise<(Workout & {week: string}) | undefined> {
+  await lockUser(tx, userId);
+  return tx.db
+    .selectFrom('workouts')
+    .select(['id', 'date', 'week', 'discipline', 'durationMin'])
+    .where('id', '=', id)
+    .where('userId', '=', userId)
+    .executeTakeFirst();
+}
+
+export async function logWorkout(
+  tx: Transaction,
+  caller: Caller,
+  details: Details & {id: string},
+): Promise<{workout: Workout; isNew: boolean}> {
+  const {id, date, discipline, durationMin} = details;
+  const known = await lockAndFind(tx, caller.id, id);
+  if (known) return {workout: known, isNew: false};
+  const workout = {id, date, discipline, durationMin};
+  const deleted = await tx.db
+    .selectFrom('deletedWorkouts')
+    .select('id')
+    .where('userId', '=', caller.id)
+    .where('id', '=', id)
+    .executeTakeFirst();
+  if (deleted) return {workout, isNew: false};
+  checkDate(details, caller, tx.now);
+  const week = weekOf(date);
+  const inserted = await tx.db
+    .insertInto('workouts')
+    .values({...workout, week, userId: caller.id, receivedAt: tx.now})
+    .onConflict(conflict => conflict.doNothing())
+    .returning('id')
+    .executeTakeFirst();
+  if (!inserted) throw invalidInput({id: 'Belongs to another workout'});
+  await countEntry(tx, caller.id, week);
+  return {workout, isNew: true};
+}
+
+export async function editWorkout(
+  tx: Transaction,
+  caller: Caller,
+  id: string,
+  details: Details,
+): Promise<Workout> {
+  const {date, discipline, durationMin} = details;
+  const known = orNotFound(await lockAndFind(tx, caller.id, id));
+  if (date !== known.date) checkDate(details, caller, tx.now);
+  const week = weekOf(date);
+  await tx.db
+    .updateTable('workouts')
+    .set({date, week, discipline, durationMin})
+    // The public page must not show a move before it would show a new entry.
+    .$if(date !== known.date, query => query.set({receivedAt: tx.now}))
+    .where('id', '=', id)
+    .execute();
+  await recountFrom(tx, caller.id, week < known.week ? week : known.week);
+  return {id, date, discipline, durationMin};
+}
+
+export async function deleteWorkout(
+  tx: Transaction,
+  userId: string,
+  id: string,
+): Promise<void> {
+  const {week} = orNotFound(await lockAndFind(tx, userId, id));
+  await tx.db.deleteFrom('workouts').where('id', '=', id).execute();
+  await tx.db.insertInto('deletedWorkouts').values({userId, id}).execute();
+  await recountFrom(tx, userId, week);
+}

@@ -1,0 +1,92 @@
+import type {SeriesScope} from '@group-fitness/domain/api/schedule';
+import {addDays} from '@group-fitness/domain/dates';
+import {endOf} from '@group-fitness/domain/schedule';
+import {instantOf} from '@group-fitness/domain/time';
+import type {Transaction} from '../../platform/database/database';
+import {lockTribe, type ClassRow} from '../../platform/database/locks';
+import {inBatches} from '../../platform/database/values';
+import {notify} from '../notices/notify';
+import {lockScope, peopleAffected} from './affected';
+import {
+  announceClass,
+  announceSchedule,
+  describeClass,
+  type TribeLabel,
+} from './announce';
+import {requirePlausibleStart} from './create';
+import {layOutSeries} from './series';
+
+/** Bookings stay, so that their holders still see the class, marked as cancelled. */
+async function cancelClasses(
+  tx: Transaction,
+  tribe: TribeLabel,
+  ids: string[],
+): Promise<number> {
+  const cancelled: ClassRow[] = [];
+  for (const batch of inBatches(ids)) {
+    const rows = await tx.db
+      .updateTable('classes')
+      .set(eb => ({cancelledAt: tx.now, revision: eb('revision', '+', 1)}))
+      .where('id', 'in', batch)
+      .where('cancelledAt', 'is', null)
+      .returningAll()
+      .execute();
+    cancelled.push(...rows);
+  }
+  const notOver = cancelled.filter(row => endOf(row) > tx.now);
+  for (const {userIds, classes} of await peopleAffected(tx, notOver)) {
+    const described = classes
+      .map(row => describeClass(row, tribe.timezone))
+      .join('; ');
+    await notify(tx, {userIds, tribeId: tribe.id}, 'class_cancelled', {
+      tribe: tribe.name,
+      classes: described,
+    });
+  }
+  for (const row of cancelled) announceClass(tx, 'class.cancelled', row);
+  announceSchedule(tx, {tribeId: tribe.id});
+  return cancelled.length;
+}
+
+export async function cancelClass(
+  tx: Transaction,
+  tribeId: string,
+  classId: string,
+  scope: SeriesScope,
+): Promise<void> {
+  const tribe = await lockTribe(tx, tribeId);
+  const {seriesId, following} = await lockScope(tx, classId, scope);
+  if (seriesId)
+    await tx.db
+      .updateTable('classSeries')
+      .set({nextStartsAt: null})
+      .where('id', '=', seriesId)
+      .execute();
+  await cancelClasses(tx, tribe, [classId, ...following.map(row => row.id)]);
+}
+
+export async function cancelDates(
+  tx: Transaction,
+  tribeId: string,
+  {from, to}: {from: string; to: string},
+): Promise<{cancelled: number}> {
+  const tribe = await lockTribe(tx, tribeId);
+  const end = instantOf(addDays(to, 1), tribe.timezone);
+  requirePlausibleStart(end, tx.now, 'to');
+  // A holiday may lie beyond what is laid out; its classes must exist to stay cancelled.
+  await layOutSeries(tx, tribe, end);
+  const classes = await tx.db
+    .selectFrom('classes')
+    .select('id')
+    .where('tribeId', '=', tribeId)
+    .where('startsAt', '>=', Math.max(instantOf(from, tribe.timezone), tx.now))
+    .where('startsAt', '<', end)
+    .execute();
+  return {
+    cancelled: await cancelClasses(
+      tx,
+      tribe,
+      classes.map(row => row.id),
+    ),
+  };
+}

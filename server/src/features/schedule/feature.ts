@@ -1,0 +1,38 @@
+import type {ServerFeature} from '../../platform/feature';
+import type {HandlersOf} from '../../platform/http/handler';
+import type {Services} from '../../platform/services';
+import {cancelClass, cancelDates} from './cancel';
+import {createClass} from './create';
+import {editClass} from './edit';
+import {keepSeriesLaidOut} from './series';
+import {listMyClasses, listTribeClasses, readClass} from './views';
+
+export function scheduleFeature({read, write}: Services): ServerFeature {
+  const handlers: HandlersOf<'schedule'> = {
+    'GET /me/classes': ({caller, query, now}) =>
+      listMyClasses(read, caller.id, query, now),
+    'GET /tribes/:id/classes': call => listTribeClasses(read, call, call.query),
+    'POST /tribes/:id/classes': async call =>
+      readClass(
+        read,
+        call,
+        await write(tx => createClass(tx, call.tribe.id, call.body)),
+      ),
+    'POST /tribes/:id/cancel-dates': ({tribe, body}) =>
+      write(tx => cancelDates(tx, tribe.id, body)),
+    'GET /classes/:id': call => readClass(read, call, call.params.id),
+    'PATCH /classes/:id': async call => {
+      await write(tx =>
+        editClass(tx, call.tribe.id, call.params.id, call.body),
+      );
+      return readClass(read, call, call.params.id);
+    },
+    'POST /classes/:id/cancel': async call => {
+      await write(tx =>
+        cancelClass(tx, call.tribe.id, call.params.id, call.body.scope),
+      );
+      return readClass(read, call, call.params.id);
+    },
+  };
+  return {handlers, jobs: {keepSeriesLaidOut}};
+}

@@ -1,0 +1,86 @@
+import {randomUUID} from 'node:crypto';
+import {addLocalDays} from '@group-fitness/domain/dates';
+import {WEEKS_LAID_OUT} from '@group-fitness/domain/schedule';
+import {DAY, instantOf} from '@group-fitness/domain/time';
+import type {Transaction} from '../../platform/database/database';
+import {lockTribe} from '../../platform/database/locks';
+import type {Job} from '../../platform/feature';
+import {roomOf} from '../tribes/room';
+import {announceSchedule, type TribeLabel} from './announce';
+
+const LAID_OUT = WEEKS_LAID_OUT * 7 * DAY;
+
+/** Counted on the wall clock, so a class keeps its time over clock changes. */
+export function startOfOccurrence(
+  firstLocalStart: string,
+  occurrence: number,
+  zone: string,
+): number {
+  return instantOf(addLocalDays(firstLocalStart, occurrence * 7), zone);
+}
+
+/** Makes a locked tribe's weekly classes exist eight weeks ahead, or up to `until` if that is later. */
+export async function layOutSeries(
+  tx: Transaction,
+  tribe: TribeLabel,
+  until = 0,
+): Promise<void> {
+  const horizon = Math.max(until, tx.now + LAID_OUT);
+  const due = await tx.db
+    .selectFrom('classSeries')
+    .selectAll()
+    .where('tribeId', '=', tribe.id)
+    .where('nextStartsAt', '<=', horizon)
+    .execute();
+  if (due.length === 0 || (await roomOf(tx, tribe.id, tx.now)).frozen) return;
+
+  for (const {
+    id: seriesId,
+    firstLocalStart,
+    nextOccurrence,
+    nextStartsAt,
+    ...details
+  } of due) {
+    const classes = [];
+    let occurrence = nextOccurrence;
+    let startsAt: number;
+    for (
+      ;
+      (startsAt = startOfOccurrence(
+        firstLocalStart,
+        occurrence,
+        tribe.timezone,
+      )) <= horizon;
+      occurrence++
+    ) {
+      // Weeks that went by while the server was off, or the plan had lapsed, had no class.
+      if (startsAt > tx.now - DAY)
+        classes.push({
+          id: randomUUID(),
+          seriesId,
+          occurrence,
+          startsAt,
+          ...details,
+        });
+    }
+    if (classes.length > 0)
+      await tx.db.insertInto('classes').values(classes).execute();
+    await tx.db
+      .updateTable('classSeries')
+      .set({nextOccurrence: occurrence, nextStartsAt: startsAt})
+      .where('id', '=', seriesId)
+      .execute();
+  }
+  announceSchedule(tx, {tribeId: tribe.id});
+}
+
+export const keepSeriesLaidOut: Job = async ({read, write, clock}) => {
+  const due = await read.db
+    .selectFrom('classSeries')
+    .select('tribeId')
+    .distinct()
+    .where('nextStartsAt', '<=', clock() + LAID_OUT)
+    .execute();
+  for (const {tribeId} of due)
+    await write(async tx => layOutSeries(tx, await lockTribe(tx, tribeId)));
+};

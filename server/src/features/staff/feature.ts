@@ -1,0 +1,21 @@
+import type {ServerFeature} from '../../platform/feature';
+import type {HandlersOf} from '../../platform/http/handler';
+import type {Services} from '../../platform/services';
+import {inviteStaff, listStaff, setPermissions, withdrawInvite} from './staff';
+
+export function staffFeature({read, write}: Services): ServerFeature {
+  const handlers: HandlersOf<'staff'> = {
+    'GET /tribes/:id/staff': ({tribe, now}) => listStaff(read, tribe.id, now),
+    'POST /tribes/:id/staff-invites': call =>
+      write(tx => inviteStaff(tx, call, call.body.permissions)),
+    'DELETE /staff-invites/:id': ({params}) =>
+      write(tx => withdrawInvite(tx, params.id)),
+    'PUT /memberships/:id/permissions': call =>
+      write(tx =>
+        setPermissions(tx, call, call.params.id, call.body.permissions),
+      ),
+    'DELETE /memberships/:id/permissions': call =>
+      write(tx => setPermissions(tx, call, call.params.id, null)),
+  };
+  return {handlers};
+}

@@ -1,0 +1,109 @@
+import type {OutputOf} from '@group-fitness/domain/api/routes';
+import {MEMBER_LIMITS, planIncludes} from '@group-fitness/domain/plans';
+import {throttleGuess} from '../../platform/access/throttle';
+import type {Database, Transaction} from '../../platform/database/database';
+import {lockTribe, type TribeRow} from '../../platform/database/locks';
+import {Refusal} from '../../platform/refusal';
+import {recountFutureBookings} from '../booking/release';
+import {admit, announceMembers, applyTo} from './admission';
+import {findInvitation} from './codes';
+import {roomOf} from './room';
+
+// Per 15 minutes. A whole studio shares one network address.
+const WRONG_PER_ACCOUNT = 10;
+const WRONG_PER_ADDRESS = 2000;
+const MAX_PENDING = MEMBER_LIMITS.elite;
+
+interface Joined {
+  id: string;
+  status: 'pending' | 'active';
+  changed: boolean;
+}
+
+type Current = {id: string; status: string; role: string} | undefined;
+
+async function joinAsStudent(
+  tx: Transaction,
+  tribe: TribeRow,
+  userId: string,
+  current: Current,
+  referral: boolean,
+): Promise<Joined> {
+  if (current?.status === 'active' || current?.status === 'pending')
+    return {id: current.id, status: current.status, changed: false};
+  const room = await roomOf(tx, tribe.id, tx.now);
+  if (room.places === 0 || room.pendingCount >= MAX_PENDING)
+    throw new Refusal('tribe_full');
+  const referredBy =
+    referral && planIncludes(room.plan, 'referrals') ? tribe.ownerId : null;
+  const id = await applyTo(tx, tribe.id, userId, referredBy);
+  announceMembers(tx, tribe.id);
+  tx.markStale({userIds: [userId]}, 'GET /me');
+  return {id, status: 'pending', changed: true};
+}
+
+async function joinAsStaff(
+  tx: Transaction,
+  tribe: TribeRow,
+  userId: string,
+  current: Current,
+  inviteId: string,
+): Promise<Joined> {
+  if (current?.role === 'owner')
+    return {id: current.id, status: 'active', changed: false};
+  const invite = await tx.db
+    .deleteFrom('staffInvites')
+    .where('id', '=', inviteId)
+    .returning('permissions')
+    .executeTakeFirst();
+  if (!invite) throw new Refusal('code_not_found');
+  const standing = {
+    role: 'coinstructor',
+    permissions: invite.permissions,
+  } as const;
+  if (current?.status === 'active') {
+    await tx.db
+      .updateTable('memberships')
+      .set(standing)
+      .where('id', '=', current.id)
+      .execute();
+    await recountFutureBookings(tx, tribe, userId, standing.role);
+    tx.accessChanged(userId);
+    announceMembers(tx, tribe.id);
+    return {id: current.id, status: 'active', changed: true};
+  }
+  if ((await roomOf(tx, tribe.id, tx.now)).places === 0)
+    throw new Refusal('tribe_full');
+  const id = await applyTo(tx, tribe.id, userId);
+  await admit(tx, tribe, [id], standing);
+  return {id, status: 'active', changed: true};
+}
+
+export async function joinTribe(
+  database: Database,
+  {userId, ip, now}: {userId: string; ip: string; now: number},
+  {code, referral}: OutputOf<'POST /tribes/join', 'body'>,
+): Promise<Joined & {tribeId: string; tribeName: string}> {
+  const invitation = await throttleGuess(
+    database,
+    [
+      [`code ${userId}`, WRONG_PER_ACCOUNT],
+      [`code ${ip}`, WRONG_PER_ADDRESS],
+    ],
+    () => findInvitation(database.read, code, now),
+  );
+  if (!invitation) throw new Refusal('code_not_found');
+  return database.write(async tx => {
+    const tribe = await lockTribe(tx, invitation.tribeId);
+    const current = await tx.db
+      .selectFrom('memberships')
+      .select(['id', 'status', 'role'])
+      .where('tribeId', '=', tribe.id)
+      .where('userId', '=', userId)
+      .executeTakeFirst();
+    const joined = invitation.staffInviteId
+      ? await joinAsStaff(tx, tribe, userId, current, invitation.staffInviteId)
+      : await joinAsStudent(tx, tribe, userId, current, referral);
+    return {...joined, tribeId: tribe.id, tribeName: tribe.name};
+  });
+}

@@ -1,0 +1,97 @@
+// What the owner's plan leaves room for.
+import {
+  MEMBER_LIMITS,
+  planAt,
+  planIncludes,
+  type PaidUntil,
+  type Plan,
+} from '@group-fitness/domain/plans';
+import {
+  expressionBuilder,
+  type AliasableExpression,
+  type Expression,
+} from 'kysely';
+import type {Reader} from '../../platform/database/reader';
+import {statement} from '../../platform/database/statement';
+import type {Tables} from '../../platform/database/tables/all';
+import {orNotFound} from '../../platform/refusal';
+
+const eb = expressionBuilder<Tables, 'tribes'>();
+
+/** The id of the first tribe of the same owner as `tribes`. */
+export const oldestTribeId: AliasableExpression<string> = eb
+  .selectFrom('tribes as owned')
+  .select('owned.id')
+  .whereRef('owned.ownerId', '=', 'tribes.ownerId')
+  .orderBy('owned.createdAt')
+  .orderBy('owned.id')
+  .limit(1)
+  .$asScalar();
+
+export function memberCount(
+  tribeId: Expression<string> | string,
+  status: 'active' | 'pending',
+): AliasableExpression<number> {
+  return eb
+    .selectFrom('memberships as counted')
+    .select(eb.fn.countAll<number>().as('count'))
+    .where('counted.tribeId', '=', tribeId)
+    .where('counted.status', '=', status)
+    .$asScalar();
+}
+
+/** Without Pro, an owner's tribes beyond the oldest take no new classes or members. */
+export function isFrozen(
+  tribe: PaidUntil & {id: string; oldestTribeId: string},
+  now: number,
+): boolean {
+  return (
+    tribe.id !== tribe.oldestTribeId &&
+    !planIncludes(planAt(tribe, now), 'moreTribes')
+  );
+}
+
+const findRoom = statement((db, {tribeId}: {tribeId: string}) =>
+  db
+    .selectFrom('tribes')
+    .innerJoin('users', 'users.id', 'tribes.ownerId')
+    .select([
+      'tribes.id',
+      'proUntil',
+      'eliteUntil',
+      oldestTribeId.as('oldestTribeId'),
+      memberCount(tribeId, 'active').as('activeCount'),
+      memberCount(tribeId, 'pending').as('pendingCount'),
+    ])
+    .where('tribes.id', '=', tribeId),
+);
+
+export interface Room {
+  plan: Plan;
+  frozen: boolean;
+  activeCount: number;
+  pendingCount: number;
+  memberLimit: number;
+  /** How many more members it can take. */
+  places: number;
+}
+
+export async function roomOf(
+  read: Reader,
+  tribeId: string,
+  now: number,
+): Promise<Room> {
+  const tribe = orNotFound((await findRoom(read, {tribeId}))[0]);
+  const {activeCount, pendingCount} = tribe;
+  const plan = planAt(tribe, now);
+  const frozen = isFrozen(tribe, now);
+  const memberLimit = MEMBER_LIMITS[plan];
+  return {
+    plan,
+    frozen,
+    activeCount,
+    pendingCount,
+    memberLimit,
+    places: frozen ? 0 : Math.max(0, memberLimit - activeCount),
+  };
+}

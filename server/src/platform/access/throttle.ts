@@ -1,0 +1,98 @@
+// Counts live in the database, so that several servers share them.
+import {MINUTE} from '@group-fitness/domain/time';
+import type {Database} from '../database/database';
+import {statement} from '../database/statement';
+import {Refusal} from '../refusal';
+import {digest} from '../tokens';
+
+const WINDOW = 15 * MINUTE;
+
+/** At most `max` in 15 minutes for this key. */
+export type Allowance = [key: string, max: number];
+
+const count = statement(
+  (db, values: {key: string; now: number; resetsAt: number}) =>
+    db
+      .insertInto('throttles')
+      .values({key: values.key, count: 1, resetsAt: values.resetsAt})
+      .onConflict(conflict =>
+        conflict.column('key').doUpdateSet(eb => {
+          const running = eb('throttles.resetsAt', '>', values.now);
+          return {
+            count: eb
+              .case()
+              .when(running)
+              .then(eb('throttles.count', '+', 1))
+              .else(1)
+              .end(),
+            resetsAt: eb
+              .case()
+              .when(running)
+              .then(eb.ref('throttles.resetsAt'))
+              .else(eb.ref('excluded.resetsAt'))
+              .end(),
+          };
+        }),
+      )
+      .returning('count'),
+);
+
+const uncount = statement((db, {key}: {key: string}) =>
+  db
+    .updateTable('throttles')
+    .set(eb => ({count: eb('count', '-', 1)}))
+    .where('key', '=', key),
+);
+
+export function throttle(
+  {write}: Database,
+  allowances: Allowance[],
+): Promise<void> {
+  return write(async tx => {
+    for (const [key, max] of allowances) {
+      const [used] = await count(tx, {
+        key: digest(key),
+        now: tx.now,
+        resetsAt: tx.now + WINDOW,
+      });
+      if (used && used.count > max) throw new Refusal('too_many_requests');
+    }
+  });
+}
+
+/** Counts first and gives back after, or a burst would be answered before any was counted. */
+async function countIfWrong<Found>(
+  database: Database,
+  allowances: Allowance[],
+  guess: () => Promise<Found | undefined>,
+): Promise<Found | undefined> {
+  await throttle(database, allowances);
+  const found = await guess();
+  if (found !== undefined) {
+    await database.write(async tx => {
+      for (const [key] of allowances) await uncount(tx, {key: digest(key)});
+    });
+  }
+  return found;
+}
+
+const lastInLine = new Map<string, Promise<unknown>>();
+
+/**
+ * Throttles wrong guesses, for which `guess` gives undefined. One guesser's
+ * take turns, so that right ones under way do not use the allowance up.
+ */
+export function throttleGuess<Found>(
+  database: Database,
+  allowances: Allowance[],
+  guess: () => Promise<Found | undefined>,
+): Promise<Found | undefined> {
+  const guesser = allowances.join();
+  const turn = Promise.allSettled([lastInLine.get(guesser)]).then(() =>
+    countIfWrong(database, allowances, guess),
+  );
+  lastInLine.set(guesser, turn);
+  return turn.finally(() => {
+    if (lastInLine.get(guesser) === turn) lastInLine.delete(guesser);
+  });
+}

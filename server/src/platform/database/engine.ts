@@ -1,0 +1,24 @@
+import type {QueryResult} from 'kysely';
+
+export type EngineName = 'sqlite' | 'postgres';
+
+export interface Query {
+  sql: string;
+  parameters: readonly unknown[];
+  /** Set on a statement that is worth preparing once per connection. */
+  name?: string;
+}
+
+export type RunQuery = <Row>(query: Query) => Promise<QueryResult<Row>>;
+
+/** What SQLite and PostgreSQL each provide. */
+export interface Engine {
+  name: EngineName;
+  /** Sees committed rows only. */
+  read: RunQuery;
+  /** Resolves once the commit is on disk. */
+  transact: <Result>(
+    work: (run: RunQuery) => Promise<Result>,
+  ) => Promise<Result>;
+  close: () => Promise<void>;
+}

@@ -1,0 +1,152 @@
+import {mkdirSync} from 'node:fs';
+import {join} from 'node:path';
+import {setImmediate as nextTurn} from 'node:timers/promises';
+import Sqlite from 'better-sqlite3';
+import type {QueryResult} from 'kysely';
+import type {Engine, Query, RunQuery} from './engine';
+
+export const SQLITE_FILE = 'group-fitness.db';
+const MAX_PREPARED = 1000;
+const MAX_GROUP = 256;
+const PAGES_PER_CHECKPOINT = 4000;
+const CACHE_KILOBYTES = 64 * 1024;
+
+type Execute = (parameters: Query['parameters']) => QueryResult<unknown>;
+
+function prepare(connection: Sqlite.Database, sql: string): Execute {
+  const statement = connection.prepare<unknown[], unknown[]>(sql);
+  if (!statement.reader)
+    return parameters => ({
+      rows: [],
+      numAffectedRows: BigInt(statement.run(parameters).changes),
+    });
+  // The driver takes several times longer to make objects than arrays.
+  const names = statement
+    .raw()
+    .columns()
+    .map(({name}) => name);
+  const blank: Record<string, unknown> = Object.fromEntries(
+    names.map(name => [name, null]),
+  );
+  return parameters => ({
+    rows: statement.all(parameters).map(values => {
+      const row = {...blank};
+      names.forEach((name, index) => (row[name] = values[index]));
+      return row;
+    }),
+  });
+}
+
+function runnerFor(connection: Sqlite.Database): RunQuery {
+  const prepared = new Map<string, Execute>();
+  const run = <Row>({sql, parameters}: Query): QueryResult<Row> => {
+    let execute = prepared.get(sql);
+    if (!execute) {
+      if (prepared.size === MAX_PREPARED) prepared.clear();
+      prepared.set(sql, (execute = prepare(connection, sql)));
+    }
+    return execute(parameters) as QueryResult<Row>;
+  };
+  return query => new Promise(resolve => resolve(run(query)));
+}
+
+interface Waiting {
+  /** Does the work, and returns what to call once it is committed. */
+  attempt: () => Promise<() => void>;
+  reject: (error: unknown) => void;
+}
+
+/**
+ * Transactions that arrive together share one commit, and so one sync to disk.
+ * Each has its own savepoint, so that a refusal undoes only its own writes.
+ */
+function groupCommits(
+  writer: Sqlite.Database,
+  run: RunQuery,
+): Engine['transact'] {
+  const exec = (sql: string): Promise<unknown> => run({sql, parameters: []});
+  // A full disk can end the transaction by itself, and a query sent beside the failed one would then commit alone.
+  const runInside: RunQuery = query =>
+    writer.inTransaction
+      ? run(query)
+      : Promise.reject(
+          new Sqlite.SqliteError('The transaction was undone', 'SQLITE_IOERR'),
+        );
+  const waiting: Waiting[] = [];
+  let draining = false;
+
+  async function commit(group: Waiting[]): Promise<void> {
+    const answers: (() => void)[] = [];
+    await exec('begin immediate');
+    for (const {attempt, reject} of group) {
+      await exec('savepoint work');
+      try {
+        answers.push(await attempt());
+      } catch (error) {
+        // A full disk ends the whole transaction, not just this savepoint.
+        if (!writer.inTransaction) throw error;
+        await exec('rollback to work');
+        answers.push(() => reject(error));
+      }
+      await exec('release work');
+    }
+    await exec('commit');
+    for (const answer of answers) answer();
+  }
+
+  async function drain(): Promise<void> {
+    draining = true;
+    while (waiting.length > 0) {
+      await nextTurn();
+      const group = waiting.splice(0, MAX_GROUP);
+      try {
+        await commit(group);
+      } catch (error) {
+        if (writer.inTransaction) await exec('rollback');
+        for (const {reject} of group) reject(error);
+      }
+    }
+    draining = false;
+  }
+
+  return work =>
+    new Promise((resolve, reject) => {
+      waiting.push({
+        attempt: () => work(runInside).then(result => () => resolve(result)),
+        reject,
+      });
+      if (!draining) void drain();
+    });
+}
+
+/** SQLite in a folder, or in memory when there is none. */
+export function openSqlite(folder: string | null): Engine {
+  if (folder !== null) mkdirSync(folder, {recursive: true, mode: 0o700});
+  const writer = new Sqlite(
+    folder === null ? ':memory:' : join(folder, SQLITE_FILE),
+  );
+  writer.pragma('journal_mode = WAL');
+  writer.pragma('synchronous = FULL');
+  writer.pragma('foreign_keys = ON');
+  // Deleted personal data must not linger in free pages.
+  writer.pragma('secure_delete = ON');
+  // Each savepoint copies the pages that it changes, by default to a file.
+  writer.pragma('temp_store = MEMORY');
+  writer.pragma(`wal_autocheckpoint = ${PAGES_PER_CHECKPOINT}`);
+  writer.pragma(`cache_size = -${CACHE_KILOBYTES}`);
+  const write = runnerFor(writer);
+  // A second connection would lose its cache at every commit. A group ends within its turn of the event loop.
+  const read: RunQuery = query =>
+    writer.inTransaction ? nextTurn().then(() => read(query)) : write(query);
+  const transact = groupCommits(writer, write);
+
+  return {
+    name: 'sqlite',
+    read,
+    transact,
+    async close() {
+      await transact(() => Promise.resolve());
+      writer.close();
+    },
+  };
+}

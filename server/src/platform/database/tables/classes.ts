@@ -1,0 +1,81 @@
+import type {Reaction} from '@group-fitness/domain/checkIn';
+import type {Generated} from 'kysely';
+import type {Flag} from '../values';
+
+interface Details {
+  id: string;
+  tribeId: string;
+  discipline: string;
+  room: string;
+  durationMin: number;
+  capacity: number;
+}
+
+export interface ClassTables {
+  /** The pattern of a weekly class. Occurrence n is n weeks after `firstLocalStart`. */
+  classSeries: Details & {
+    firstLocalStart: string;
+    nextOccurrence: number;
+    /** Null once the series has ended. */
+    nextStartsAt: number | null;
+  };
+  classes: Details & {
+    seriesId: string | null;
+    occurrence: number;
+    startsAt: number;
+    cancelledAt: number | null;
+    /** Raised by every change, which is also how the row is locked. */
+    revision: Generated<number>;
+    /** These three cache counts of students' rows. */
+    booked: Generated<number>;
+    waiting: Generated<number>;
+    checkedIn: Generated<number>;
+    /** How many attendance changes it has, so that most taps need not look. */
+    corrections: Generated<number>;
+  };
+  bookings: {
+    classId: string;
+    userId: string;
+    /** The class's, so that a person's bookings can be found by time. */
+    startsAt: number;
+    status: 'booked' | 'waitlisted';
+    isStaff: Flag;
+    /** The class's revision when it was made: the order of the line. */
+    turn: number;
+    createdAt: number;
+  };
+  /** Only check-ins that stand. Each keeps what the streak needs, and outlives its tribe. */
+  checkIns: {
+    /** Tells one tap from another in the same class. Rows are found by class and person. */
+    id: string;
+    userId: string;
+    classId: string | null;
+    tribeId: string | null;
+    at: number;
+    receivedAt: number;
+    source: 'self' | 'manual';
+    startsAt: number;
+    week: string;
+    date: string;
+    discipline: string;
+    isStaff: Flag;
+    walkIn: Flag;
+    /** A walk-in's tap that arrived after the window: it opens no photos. */
+    unconfirmed: Flag;
+    /** Once set, the tap cannot be undone. */
+    photosSeen: Generated<Flag>;
+    reaction: Reaction | null;
+  };
+  /** Staff's manual changes, and undone taps under the tap's own id. */
+  attendanceChanges: {
+    classId: string;
+    id: string;
+    userId: string;
+    action: 'add' | 'remove' | 'undo';
+    reason: string;
+    byUserId: string | null;
+    at: number;
+    /** The class's revision when it arrived, which orders changes with the same `at`. */
+    turn: number;
+  };
+}

@@ -1,0 +1,11 @@
+import type {FeeDetails} from '@group-fitness/domain/api/fees';
+
+export interface FeesTables {
+  /** `status` is as recorded; see `feeStatusIn`. */
+  fees: FeeDetails & {
+    id: string;
+    tribeId: string;
+    membershipId: string;
+    userId: string;
+  };
+}

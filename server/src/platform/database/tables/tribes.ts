@@ -1,0 +1,51 @@
+import type {NoticeKind} from '@group-fitness/domain/messages/all';
+import type {MembershipStatus, Role} from '@group-fitness/domain/permissions';
+import type {Generated} from 'kysely';
+import type {Flag} from '../values';
+
+export interface TribeTables {
+  tribes: {
+    id: string;
+    ownerId: string;
+    name: string;
+    /** A JSON array. */
+    disciplines: string;
+    timezone: string;
+    inviteCode: string;
+    createdAt: number;
+  };
+  memberships: {
+    id: string;
+    tribeId: string;
+    userId: string;
+    role: Role;
+    status: MembershipStatus;
+    permissions: string;
+    requestedAt: number;
+    /** Null unless active. */
+    joinedAt: number | null;
+    referredBy: string | null;
+  };
+  /** Lets a tap that syncs after leaving be judged by its own time. */
+  pastMemberships: {membershipId: string; joinedAt: number; leftAt: number};
+  staffInvites: {
+    id: string;
+    tribeId: string;
+    code: string;
+    permissions: string;
+    expiresAt: number;
+  };
+  notices: {
+    id: string;
+    userId: string;
+    tribeId: string | null;
+    /** Whose name or words it holds, so that it goes with their account. */
+    aboutUserId: string | null;
+    kind: NoticeKind;
+    /** A JSON object. */
+    params: string;
+    createdAt: number;
+    delivered: Generated<Flag>;
+    read: Generated<Flag>;
+  };
+}

@@ -1,0 +1,147 @@
+import type {Access} from '@group-fitness/domain/api/route';
+import {API_PREFIX, SERVER_TIME_HEADER} from '@group-fitness/domain/protocol';
+import type {FastifyInstance, FastifyRequest} from 'fastify';
+import type {z} from 'zod';
+import {identify, type Caller} from '../access/caller';
+import {tribeGuard} from '../access/guard';
+import {createWriteRate} from '../access/writeRate';
+import {invalidInput, Refusal} from '../refusal';
+import type {Services} from '../services';
+import {digest} from '../tokens';
+import type {Handlers} from './handler';
+import {jsonSchemaOf, routeTable, type RouteEntry} from './routeTable';
+
+interface Admission {
+  caller?: Caller;
+  now: number;
+}
+
+declare module 'fastify' {
+  interface FastifyContextConfig {
+    access?: Access;
+  }
+  interface FastifyRequest {
+    admission: Admission | null;
+  }
+}
+
+/** The options of an address that anyone may open. */
+export const PUBLIC_PAGE = {config: {access: 'public'}} as const;
+
+/** Stops the server from starting with an address that does not say who may call it. */
+export function requireDeclaredAccess(http: FastifyInstance): void {
+  http.addHook('onRoute', ({method, url, config}) => {
+    if (!config?.access)
+      throw new Error(
+        `${String(method)} ${url} does not declare who may call it`,
+      );
+  });
+}
+
+const MAX_PROBLEMS = 20;
+
+function parse(schema: z.ZodType | undefined, input: unknown): unknown {
+  if (!schema) return undefined;
+  const result = schema.safeParse(input ?? {});
+  if (result.success) return result.data;
+  const fields: Record<string, string> = {};
+  for (const {path, message} of result.error.issues.slice(0, MAX_PROBLEMS))
+    fields[path.join('.') || 'body'] ??= message;
+  throw invalidInput(fields);
+}
+
+/** Every path parameter is an id; anything else names no row. */
+function tidyIds(params: Record<string, string>): void {
+  for (const [name, value] of Object.entries(params))
+    params[name] = /^[\w-]+$/.test(value) ? value.toLowerCase() : '';
+}
+
+function tokenHashOf(request: FastifyRequest): string {
+  const token = /^Bearer +(\S+)$/i.exec(
+    request.headers.authorization ?? '',
+  )?.[1];
+  if (!token) throw new Refusal('unauthorized');
+  return digest(token);
+}
+
+type Admit = (
+  request: FastifyRequest,
+  now: number,
+) => Promise<{caller?: Caller}>;
+
+function guardFor(
+  services: Services,
+  {access, method, path}: RouteEntry,
+): Admit {
+  if (access === 'public') return () => Promise.resolve({});
+  if (access === 'signedIn')
+    return async (request, now) => ({
+      caller: await identify(services, tokenHashOf(request), now),
+    });
+  const [, resource] = /^\/([\w-]+)\/:id\b/.exec(path) ?? [];
+  if (!resource)
+    throw new Error(`${path} is inside a tribe, so it must start /<table>/:id`);
+  const table = resource.replace(/-(\w)/g, (_dash, letter: string) =>
+    letter.toUpperCase(),
+  );
+  const guard = tribeGuard(table, access, method === 'GET' ? 'read' : 'write');
+  return (request, now) =>
+    guard(
+      services,
+      tokenHashOf(request),
+      (request.params as {id: string}).id,
+      now,
+    );
+}
+
+/** Serves each route of domain's table with its handler, behind its guard. */
+export function serveApi(
+  http: FastifyInstance,
+  services: Services,
+  handlers: Handlers,
+): void {
+  const countWrite = createWriteRate();
+  http.decorateRequest('admission', null);
+
+  for (const entry of routeTable) {
+    const handle = handlers[entry.route] as
+      ((call: object) => unknown) | undefined;
+    if (!handle) throw new Error(`${entry.route} has no handler`);
+    const admit = guardFor(services, entry);
+    http.route({
+      method: entry.method,
+      url: API_PREFIX + entry.path,
+      config: {access: entry.access},
+      // Serialising by the schema also drops any field that it does not name.
+      schema: entry.response && {
+        response: {'2xx': jsonSchemaOf(entry.response, 'output')},
+      },
+      // The guard runs before the body is read, so a stranger's upload costs nothing.
+      async onRequest(request, reply) {
+        const now = services.clock();
+        reply
+          .header(SERVER_TIME_HEADER, now)
+          .header('cache-control', 'no-store');
+        tidyIds(request.params as Record<string, string>);
+        request.admission = {...(await admit(request, now)), now};
+        if (request.admission.caller && entry.method !== 'GET')
+          countWrite(request.admission.caller.id, now);
+      },
+      async handler(request, reply) {
+        reply.code(entry.successStatus);
+        const query = parse(entry.query, request.query);
+        const body = parse(entry.body, request.body);
+        const answer = await handle({
+          ...request.admission,
+          params: request.params,
+          query,
+          body,
+          request,
+          reply,
+        });
+        if (entry.produces) reply.type(entry.produces);
+        return reply.send(answer);
+      },
+    });
+  }
+}

@@ -1,0 +1,28 @@
+import {EventEmitter} from 'node:events';
+import type {LiveEvent} from '@group-fitness/domain/api/live';
+import type {Authority} from '@group-fitness/domain/permissions';
+
+/** A tribe's active members (all, or those with an authority), or particular people. */
+export type Audience =
+  {tribeId: string; needs?: Authority} | {userIds: string[]};
+
+/** What a committed transaction announces. */
+export type Signal =
+  | {kind: 'event'; to: Audience; event: LiveEvent}
+  | {kind: 'access'; userIds: string[]}
+  | {kind: 'mail'}
+  /** Other servers' signals may have been lost. */
+  | {kind: 'missed'};
+
+export interface Bus {
+  publish: (signal: Signal) => void;
+  subscribe: (listener: (signal: Signal) => void) => void;
+}
+
+export function createBus(): Bus {
+  const emitter = new EventEmitter<{signal: [Signal]}>();
+  return {
+    publish: signal => void emitter.emit('signal', signal),
+    subscribe: listener => void emitter.on('signal', listener),
+  };
+}

@@ -1,0 +1,78 @@
+import websocket from '@fastify/websocket';
+import type {LiveEvent} from '@group-fitness/domain/api/live';
+import {hasAuthority} from '@group-fitness/domain/permissions';
+import {LIVE_PATH} from '@group-fitness/domain/protocol';
+import type {FastifyInstance} from 'fastify';
+import {PUBLIC_PAGE} from '../http/api';
+import type {Services} from '../services';
+import type {Audience} from './bus';
+import {Channels} from './channels';
+import {Connection} from './connection';
+
+const MAX_MESSAGE_BYTES = 1024;
+const HEARTBEAT = 30_000;
+const CLOSE_GOING_AWAY = 1001;
+
+/** Carries committed events to the sockets that may hear them. */
+export async function serveLiveEvents(
+  http: FastifyInstance,
+  services: Services,
+): Promise<void> {
+  const all = new Set<Connection>();
+  const byUser = new Channels<Connection>();
+  const byTribe = new Channels<Connection>();
+
+  const socketsOf = (userIds: string[]): Connection[] =>
+    userIds.flatMap(userId => [...byUser.of(userId)]);
+
+  function deliver(to: Audience, event: LiveEvent): void {
+    const text = JSON.stringify(event);
+    if ('userIds' in to)
+      return socketsOf(to.userIds).forEach(connection =>
+        connection.sendText(text),
+      );
+    for (const connection of byTribe.of(to.tribeId)) {
+      const standing = connection.standings.get(to.tribeId);
+      if (standing && hasAuthority(standing, to.needs ?? 'member'))
+        connection.sendText(text);
+    }
+  }
+
+  services.bus.subscribe(signal => {
+    if (signal.kind === 'event') deliver(signal.to, signal.event);
+    if (signal.kind === 'access')
+      for (const connection of socketsOf(signal.userIds)) connection.recheck();
+    if (signal.kind === 'missed')
+      for (const connection of all) connection.recheck();
+  });
+
+  await http.register(websocket, {
+    options: {maxPayload: MAX_MESSAGE_BYTES},
+    errorHandler(err: NodeJS.ErrnoException, socket) {
+      // A client's malformed frame is not the operator's concern.
+      if (!err.code?.startsWith('WS_ERR'))
+        http.log.error({err}, 'socket failed');
+      socket.terminate();
+    },
+    // A phone without signal never answers the goodbye, so no answer is awaited.
+    preClose(done) {
+      for (const socket of http.websocketServer.clients) {
+        socket.close(CLOSE_GOING_AWAY);
+        socket.terminate();
+      }
+      http.websocketServer.close(() => done());
+    },
+  });
+  // Open to anyone, since the token comes in the first message and never in the address.
+  http.get(LIVE_PATH, {...PUBLIC_PAGE, websocket: true}, socket => {
+    const connection = new Connection(socket, services, byUser, byTribe);
+    all.add(connection);
+    socket.on('close', () => all.delete(connection));
+  });
+
+  const heartbeats = setInterval(
+    () => all.forEach(connection => connection.heartbeat()),
+    HEARTBEAT,
+  ).unref();
+  http.addHook('onClose', () => clearInterval(heartbeats));
+}

@@ -1,0 +1,17 @@
+import type {FastifyBaseLogger} from 'fastify';
+import type {Clock} from './clock';
+import type {Database} from './database/database';
+import type {Bus} from './live/bus';
+import type {Environment, Settings} from './settings';
+
+/** What every feature is handed. */
+export interface Services extends Database {
+  clock: Clock;
+  bus: Bus;
+  log: FastifyBaseLogger;
+  settings: Settings;
+  /** For settings that belong to one feature; see `readEnvironment`. */
+  env: Environment;
+  /** Where links point. Never taken from a request. */
+  publicUrl: () => string;
+}

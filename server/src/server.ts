@@ -1,0 +1,114 @@
+import type {AddressInfo} from 'node:net';
+import {createFeatures} from './features/all';
+import {systemClock, type Clock} from './platform/clock';
+import {createDatabase} from './platform/database/database';
+import {openEngine} from './platform/database/open';
+import type {Job} from './platform/feature';
+import {PUBLIC_PAGE, serveApi} from './platform/http/api';
+import {createHttp, LISTEN_BACKLOG} from './platform/http/createHttp';
+import type {Handlers} from './platform/http/handler';
+import {stoppable} from './platform/http/stop';
+import {serveWebApp} from './platform/http/webApp';
+import {createJobRunner} from './platform/jobs';
+import {createBus} from './platform/live/bus';
+import {serveLiveEvents} from './platform/live/hub';
+import {relaySignals} from './platform/live/relay';
+import {createCourier} from './platform/mail/courier';
+import type {Services} from './platform/services';
+import {
+  listeningUrl,
+  readSettings,
+  type Environment,
+} from './platform/settings';
+import {listenFailure} from './platform/startFailure';
+
+export interface ServerOptions {
+  env: Environment;
+  /** The folder of the built browser app; without it only the API is served. */
+  webApp?: string;
+  // No setting reaches the rest: they are for the demo and the tests.
+  clock?: Clock;
+  inMemory?: boolean;
+  testStore?: boolean;
+  /** Jobs run only through `runJobs`. */
+  manualJobs?: boolean;
+}
+
+export interface Server {
+  url: string;
+  services: Services;
+  runJobs: () => Promise<void>;
+  close: () => Promise<void>;
+}
+
+/** Puts the server together and starts it. */
+export async function startServer(options: ServerOptions): Promise<Server> {
+  const {env, clock = systemClock} = options;
+  const settings = readSettings(env);
+  const http = await createHttp(settings);
+  const engine = await openEngine(settings, options.inMemory);
+  const bus = createBus();
+  let url = listeningUrl(settings.HOST, settings.PORT);
+  const services: Services = {
+    ...createDatabase(engine, bus, clock),
+    clock,
+    bus,
+    log: http.log,
+    settings,
+    env,
+    publicUrl: () => settings.PUBLIC_URL ?? url,
+  };
+
+  const features = createFeatures(services, options);
+  const courier = createCourier(services);
+  const featureJobs = features.flatMap(feature =>
+    Object.entries<Job>(feature.jobs ?? {}),
+  );
+  const jobs = createJobRunner(services, {
+    ...Object.fromEntries(featureJobs),
+    mail: courier.deliver,
+  });
+
+  await serveLiveEvents(http, services);
+  serveApi(
+    http,
+    services,
+    features.reduce<Handlers>((all, {handlers}) => ({...all, ...handlers}), {}),
+  );
+  for (const feature of features) await feature.pages?.(http);
+  http.get('/healthz', PUBLIC_PAGE, async (_request, reply) => {
+    await engine.read({sql: 'select 1', parameters: []});
+    return reply.header('cache-control', 'no-store').send({status: 'ok'});
+  });
+  if (options.webApp) await serveWebApp(http, options.webApp);
+
+  const stopRelay = settings.DATABASE_URL
+    ? await relaySignals(settings.DATABASE_URL, services)
+    : undefined;
+  const stopHttp = stoppable(http);
+  async function close(): Promise<void> {
+    await stopHttp();
+    await Promise.all([jobs.stop(), courier.close()]);
+    for (const feature of features) await feature.close?.();
+    await stopRelay?.();
+    await engine.close();
+  }
+
+  try {
+    await http.listen({
+      host: settings.HOST,
+      port: settings.PORT,
+      backlog: LISTEN_BACKLOG,
+    });
+  } catch (error) {
+    await close();
+    throw listenFailure(error as Error, url);
+  }
+  url = listeningUrl(
+    settings.HOST,
+    (http.server.address() as AddressInfo).port,
+  );
+  if (!options.manualJobs) jobs.start();
+
+  return {url, services, runJobs: jobs.runAll, close};
+}
