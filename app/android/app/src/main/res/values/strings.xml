@@ -1,0 +1,3 @@
+<resources>
+    <string name="app_name">Group Fitness</string>
+</resources>

@@ -1,0 +1,55 @@
+import {QueryClientProvider} from '@tanstack/react-query';
+import {type ReactElement, useEffect, useState} from 'react';
+import {I18nextProvider} from 'react-i18next';
+import {Platform, StatusBar, StyleSheet} from 'react-native';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {SafeAreaProvider} from 'react-native-safe-area-context';
+import {ConfirmHost} from './components/confirm';
+import {ToastHost} from './components/toast';
+import {i18n} from './core/i18n';
+import {restoreKeptLink} from './core/keptLink';
+import {queryClient} from './core/queryClient';
+import {useSession} from './core/session';
+import {crashReports} from './device/crashReports';
+import {KeyboardRoot} from './device/keyboard';
+import {AppNavigation} from './navigation/AppNavigation';
+import {ErrorBoundary} from './screens/frame/ErrorBoundary';
+import {restoreSession} from './services/session';
+import {stayInSync} from './services/stayInSync';
+import {watchDevice} from './services/watchDevice';
+
+crashReports.start();
+
+export default function App(): ReactElement {
+  const [restored, setRestored] = useState(false);
+  const account = useSession(session => session.account);
+  useEffect(watchDevice, []);
+  useEffect(() => {
+    void Promise.allSettled([restoreSession(), restoreKeptLink()]).then(() =>
+      setRestored(true),
+    );
+  }, []);
+  useEffect(() => (account ? stayInSync(account) : undefined), [account]);
+
+  return (
+    <GestureHandlerRootView style={styles.app}>
+      <SafeAreaProvider>
+        <KeyboardRoot>
+          <I18nextProvider i18n={i18n}>
+            <QueryClientProvider client={queryClient}>
+              {/* On iOS the root view controller sets the style. */}
+              {Platform.OS === 'android' && (
+                <StatusBar barStyle="light-content" />
+              )}
+              <ErrorBoundary>{restored && <AppNavigation />}</ErrorBoundary>
+              <ConfirmHost />
+              <ToastHost />
+            </QueryClientProvider>
+          </I18nextProvider>
+        </KeyboardRoot>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({app: {flex: 1}});

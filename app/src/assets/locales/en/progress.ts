@@ -1,0 +1,121 @@
+import {TROPHIES, type TrophyCode} from '@group-fitness/domain/trophies';
+
+const trophyTitles = Object.fromEntries(
+  TROPHIES.map(({code, title}) => [code, title]),
+) as Record<TrophyCode, string>;
+
+export default {
+  countOfGoal: '{{done}} of {{goal}}',
+  thisWeek: 'this week',
+  goalMet: 'goal met',
+  weeks_one: '{{count}} week',
+  weeks_other: '{{count}} weeks',
+  streak: 'streak',
+  best: 'best',
+  toGo: '{{left}} to go',
+  bySunday: 'by Sunday',
+  weekOf: 'Week of {{date}}',
+  lastWeeks: 'Last {{all}} weeks',
+  metWeeks: 'You met your goal in {{met}} of the last {{all}} weeks',
+  firstWeek:
+    'Each class or workout fills the ring. Fill it by Sunday to start a streak.',
+  month: {
+    classesIn: 'Classes in {{month}}',
+    namePattern: 'MMMM',
+    disciplines: 'Disciplines',
+    classes_one: '{{count}} class',
+    classes_other: '{{count}} classes',
+    inDisciplines_one: '{{count}} discipline',
+    inDisciplines_other: '{{count}} disciplines',
+    workouts_one: '{{count}} workout',
+    workouts_other: '{{count}} workouts',
+    hint: 'Tap a day to open its week.',
+  },
+  week: {
+    title: 'This week',
+    met: 'Goal met: {{done}} of {{goal}}',
+    count: '{{done}} of {{goal}} sessions',
+    empty: 'No class or workout',
+    emptyHint:
+      'Check-ins and workouts show here. A workout can be logged up to {{days}} days late.',
+    class: 'Class',
+    minutes: '{{minutes}} min',
+    unsent: 'Saved on this phone',
+    edit: 'Edit {{discipline}}, {{date}}',
+  },
+  suggestion: {
+    title_one: 'Book {{count}} more class to reach your goal',
+    title_other: 'Book {{count}} more classes to reach your goal',
+    booked: '{{discipline}} booked',
+  },
+  trophies: {
+    title: 'Trophies',
+    unlocked: 'unlocked',
+    ...trophyTitles,
+  },
+  celebration: {
+    trophy: 'Trophy unlocked',
+    week: 'Weekly goal met',
+    streak_one: 'Your streak has begun',
+    streak_other: '{{count}} weeks in a row',
+  },
+  workout: {
+    log: 'Log workout',
+    edit: 'Edit workout',
+    date: 'Day',
+    discipline: 'Discipline',
+    noDiscipline: 'Choose one, or type your own',
+    minutes: 'Minutes',
+    minutesHint: 'From {{min}} to {{max}}',
+    running: 'Running',
+    walking: 'Walking',
+    strength: 'Strength',
+    saved: 'Workout saved',
+    delete: 'Delete workout',
+    deleteTitle: 'Delete this workout?',
+    deleteHint:
+      'It stops counting towards its week, which can shorten your streak.',
+    deleteConfirm: 'Delete',
+    deleted: 'Workout deleted',
+    gone: 'This workout is no longer there',
+    refused: '{{discipline}} on {{date}} was not saved',
+    tooLate: 'It was too old by the time this phone could send it.',
+    dismiss: 'Dismiss',
+  },
+  goal: {
+    title: 'Weekly goal',
+    label: 'Sessions a week',
+    hint: 'Classes and workouts both count. A change starts next Monday.',
+    changing: 'Starts on {{date}}. This week’s goal stays {{goal}}.',
+  },
+  reminders: {
+    title: 'Notifications',
+    denied:
+      'Notifications are switched off for this app, so reminders cannot reach you.',
+    deniedInBrowser:
+      'This browser blocks notifications. Allow them in its settings for this site.',
+    openSettings: 'Open settings',
+    undecided: 'Reminders need your permission.',
+    allow: 'Allow',
+    browser: 'In a browser they show only while this page is open.',
+    beforeClass: {
+      label: 'Class reminders',
+      hint: 'An hour before each class that you booked',
+      title: '{{discipline}} starts in an hour',
+    },
+    afterClass: {
+      label: 'Check-in reminders',
+      hint: 'When a booked class ends and you have not checked in',
+      title: 'Did you make it to {{discipline}}?',
+      body: 'Check in so that it counts this week.',
+      action: 'Check in',
+    },
+    streakAtRisk: {
+      label: 'Streak alerts',
+      hint: 'Thursday at 18:00, if the classes left are not enough',
+      title: 'Your streak is at risk',
+      body_one: '{{count}} session to go by Sunday. Workouts count too.',
+      body_other: '{{count}} sessions to go by Sunday. Workouts count too.',
+    },
+  },
+} as const;

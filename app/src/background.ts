@@ -1,0 +1,3 @@
+import {handleNotificationActions} from './services/notificationActions';
+
+handleNotificationActions();

@@ -1,0 +1,88 @@
+// Each read that opts in is one entry on disk, so that a change writes only itself.
+import {CACHED_SCHEDULE_DAYS} from '@group-fitness/domain/schedule';
+import {DAY} from '@group-fitness/domain/time';
+import {hashKey, type Query, type QueryKey} from '@tanstack/react-query';
+import {coalescing} from '../utils/turns';
+import {accountPrefix, disk, inBackground} from './disk';
+import {queryClient} from './queryClient';
+
+/** Raise it when a saved response changes shape: older entries are then dropped. */
+const VERSION = 1;
+const REST_BETWEEN_SAVES = 100;
+
+interface Entry {
+  version: number;
+  queryKey: QueryKey;
+  meta: Query['meta'];
+  data: unknown;
+  updatedAt: number;
+}
+
+const cache = queryClient.getQueryCache();
+const coalesce = coalescing(REST_BETWEEN_SAVES);
+let owner: string | null = null;
+
+const prefixOf = (accountId: string): string =>
+  `${accountPrefix(accountId)}cache.`;
+
+/** Brings the disk in line with what the cache now holds for this read. */
+export async function saveToDisk({queryHash}: Query): Promise<void> {
+  if (!owner) return;
+  const key = prefixOf(owner) + queryHash;
+  const query = cache.get(queryHash);
+  if (!query?.meta?.saved || query.state.data === undefined)
+    return disk.remove(key);
+  const {queryKey, meta, state} = query;
+  const entry: Entry = {
+    version: VERSION,
+    queryKey,
+    meta,
+    data: state.data,
+    updatedAt: state.dataUpdatedAt,
+  };
+  await disk.write(key, entry);
+}
+
+cache.subscribe(event => {
+  const query = event.query as Query;
+  const changed =
+    event.type === 'removed' ||
+    (event.type === 'updated' &&
+      ['success', 'setState'].includes(event.action.type));
+  if (owner && changed && query.meta?.saved) {
+    coalesce(query.queryHash, () => saveToDisk(query));
+  }
+});
+
+/** Reads with parameters would pile up, one for each class ever opened. */
+function isWorthKeeping({version, queryKey, updatedAt}: Entry): boolean {
+  const hasParameters = queryKey
+    .slice(1)
+    .some(part => Object.keys(part ?? {}).length > 0);
+  const isOld = Date.now() - updatedAt > CACHED_SCHEDULE_DAYS * DAY;
+  return version === VERSION && !(hasParameters && isOld);
+}
+
+/** Fills the cache from this account's entries, and saves its changes from then on. */
+export async function openCache(accountId: string): Promise<void> {
+  for (const entry of await disk.readUnder<Entry>(prefixOf(accountId))) {
+    const {queryKey, meta, data, updatedAt} = entry;
+    if (isWorthKeeping(entry)) {
+      const query = cache.build(
+        queryClient,
+        queryClient.defaultQueryOptions({queryKey, meta, gcTime: Infinity}),
+      );
+      query.setData(data, {updatedAt, manual: true});
+      query.invalidate();
+    } else {
+      inBackground(disk.remove(prefixOf(accountId) + hashKey(queryKey)));
+    }
+  }
+  owner = accountId;
+}
+
+/** Empties the cache in memory and leaves the disk alone. */
+export function closeCache(): void {
+  owner = null;
+  queryClient.clear();
+}

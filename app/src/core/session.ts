@@ -1,0 +1,37 @@
+import {create} from 'zustand';
+
+export interface Account {
+  id: string;
+  token: string;
+}
+
+interface Session {
+  /** False until what the phone has stored is read. */
+  ready: boolean;
+  account: Account | null;
+  /** The server ended the last sign-in, not the person. */
+  expired: boolean;
+  /** This sign-in came by a magic link that offers a new password. */
+  offerPassword: boolean;
+  /** Null stands for all tribes. */
+  selectedTribeId: string | null;
+}
+
+export const useSession = create<Session>(() => ({
+  ready: false,
+  account: null,
+  expired: false,
+  offerPassword: false,
+  selectedTribeId: null,
+}));
+
+export function currentAccount(): Account | null {
+  return useSession.getState().account;
+}
+
+/** A late refusal of an earlier token must not end the present sign-in. */
+export function expireToken(token: string): void {
+  if (currentAccount()?.token === token) {
+    useSession.setState({account: null, expired: true});
+  }
+}

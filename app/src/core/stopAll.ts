@@ -1,0 +1,6 @@
+/** Ends a subscription. */
+export type Stop = () => void;
+
+export function stopAll(stops: Stop[]): Stop {
+  return () => stops.forEach(stop => stop());
+}

@@ -1,0 +1,3 @@
+import type {openSettings as nativeOpenSettings} from './openSettings';
+
+export const openSettings: typeof nativeOpenSettings = null;

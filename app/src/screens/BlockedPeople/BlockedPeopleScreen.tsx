@@ -1,0 +1,54 @@
+import {useQuery} from '@tanstack/react-query';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Avatar} from '../../components/Avatar';
+import {Button} from '../../components/Button';
+import {EmptyState} from '../../components/EmptyState';
+import {ListRow} from '../../components/ListRow';
+import {ListScreen} from '../../components/ListScreen';
+import {useWrite} from '../../hooks/useWrite';
+import {
+  BLOCK_READS,
+  blocksQuery,
+  unblockPerson,
+} from '../../services/moderation.api';
+import {useFrame} from '../frame/useFrame';
+
+export function BlockedPeopleScreen(): ReactElement {
+  const {t} = useTranslation('moderation');
+
+  const blocks = useQuery(blocksQuery);
+  const unblock = useWrite(unblockPerson, {stale: BLOCK_READS});
+
+  return (
+    <ListScreen
+      {...useFrame(t('blockedPeople'))}
+      query={blocks}
+      items={blocks.data?.items}
+      keyOf={person => person.userId}
+      renderItem={({userId, name}) => (
+        <ListRow
+          leading={<Avatar name={name} />}
+          title={name}
+          trailing={
+            <Button
+              size="small"
+              variant="outline"
+              label={t('unblock')}
+              aria-label={t('unblockName', {name})}
+              busy={unblock.isPending && unblock.variables === userId}
+              onPress={() => unblock.mutate(userId)}
+            />
+          }
+        />
+      )}
+      empty={
+        <EmptyState
+          icon="shield-account-outline"
+          title={t('nobody')}
+          message={t('nobodyHint')}
+        />
+      }
+    />
+  );
+}

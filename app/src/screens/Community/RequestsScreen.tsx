@@ -1,0 +1,46 @@
+import {featureAccess} from '@group-fitness/domain/plans';
+import type {StaticScreenProps} from '@react-navigation/native';
+import {useInfiniteQuery} from '@tanstack/react-query';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {EmptyState} from '../../components/EmptyState';
+import {ListScreen} from '../../components/ListScreen';
+import {Card} from '../../components/Card';
+import {useTribe} from '../../hooks/useMe';
+import {requestsQuery} from '../../services/community.api';
+import {itemsOf} from '../../services/reads';
+import {useFrame} from '../frame/useFrame';
+import {MessageItem} from '../Messages/MessageItem';
+
+export function RequestsScreen({
+  route: {
+    params: {tribeId},
+  },
+}: StaticScreenProps<{tribeId: string}>): ReactElement {
+  const {t} = useTranslation('community');
+  const tribe = useTribe(tribeId);
+  const requests = useInfiniteQuery(requestsQuery(tribeId));
+  const answerable = !!tribe && featureAccess(tribe, 'messages') === 'full';
+
+  return (
+    <ListScreen
+      {...useFrame(t('requests.title'))}
+      separateCards
+      query={requests}
+      items={itemsOf(requests.data)}
+      keyOf={request => request.id}
+      renderItem={request => (
+        <Card>
+          <MessageItem message={request} answerable={answerable} />
+        </Card>
+      )}
+      empty={
+        <EmptyState
+          icon="message-text-outline"
+          title={t('requests.empty')}
+          message={t('requests.emptyHint')}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,77 @@
+import {planIncludes} from '@group-fitness/domain/plans';
+import {deviceZone} from '@group-fitness/domain/time';
+import {StackActions, useNavigation} from '@react-navigation/native';
+import {Formik} from 'formik';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Card} from '../../components/Card';
+import {EmptyState} from '../../components/EmptyState';
+import {AskBeforeDiscarding} from '../../components/form/AskBeforeDiscarding';
+import {FormError} from '../../components/form/FormError';
+import {SubmitButton} from '../../components/form/SubmitButton';
+import {TimeZoneField} from '../../components/form/TimeZoneField';
+import {Screen} from '../../components/Screen';
+import {submitWith} from '../../hooks/submitWith';
+import {useMe} from '../../hooks/useMe';
+import {reread} from '../../services/reread';
+import {createTribe} from '../../services/tribes.api';
+import {useFrame} from '../frame/useFrame';
+import {TribeFields, tribeSchema} from './tribeForm';
+
+export function CreateTribeScreen(): ReactElement {
+  const {t} = useTranslation('tribes');
+  const navigation = useNavigation();
+  const {plan, tribes} = useMe();
+  const needsPlan =
+    tribes.some(({role}) => role === 'owner') &&
+    !planIncludes(plan, 'moreTribes');
+
+  return (
+    <Screen {...useFrame(t('create.title'))}>
+      <Formik
+        initialValues={{
+          name: '',
+          disciplines: [] as string[],
+          timezone: deviceZone(),
+        }}
+        validationSchema={tribeSchema}
+        onSubmit={submitWith(values => createTribe(values), {
+          stale: ['GET /me'],
+          onRefusal: {plan_required: () => reread(['GET /me'])},
+          onSuccess: ({id}) =>
+            navigation.dispatch(
+              StackActions.replace('TribeAdmin', {tribeId: id, tab: 'members'}),
+            ),
+        })}>
+        {({isSubmitting}) =>
+          // The tribe that is being created must not count as the one too many.
+          needsPlan && !isSubmitting ? (
+            <Card>
+              <EmptyState
+                icon="crown-outline"
+                title={t('create.needsPlan')}
+                message={t('create.needsPlanHint')}
+                action={{
+                  label: t('seePlans'),
+                  onPress: () => navigation.navigate('Plan'),
+                }}
+              />
+            </Card>
+          ) : (
+            <Card title={t('create.heading')} subtitle={t('create.hint')}>
+              <TribeFields />
+              <TimeZoneField
+                name="timezone"
+                label={t('fields.timezone')}
+                hint={t('fields.timezoneHint')}
+              />
+              <AskBeforeDiscarding />
+              <FormError />
+              <SubmitButton label={t('create.action')} />
+            </Card>
+          )
+        }
+      </Formik>
+    </Screen>
+  );
+}

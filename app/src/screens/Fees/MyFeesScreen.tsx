@@ -1,0 +1,40 @@
+import {useInfiniteQuery} from '@tanstack/react-query';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Avatar} from '../../components/Avatar';
+import {EmptyState} from '../../components/EmptyState';
+import {ListScreen} from '../../components/ListScreen';
+import {myFeesQuery} from '../../services/fees.api';
+import {itemsOf} from '../../services/reads';
+import {dateLabel} from '../../utils/format';
+import {useFrame} from '../frame/useFrame';
+import {FeeRow} from './FeeRow';
+
+export function MyFeesScreen(): ReactElement {
+  const {t} = useTranslation('fees');
+  const query = useInfiniteQuery(myFeesQuery);
+
+  return (
+    <ListScreen
+      {...useFrame(t('mine'))}
+      query={query}
+      items={itemsOf(query.data)}
+      keyOf={fee => fee.id}
+      sectionOf={fee => dateLabel(fee.period, 'month')}
+      renderItem={fee => (
+        <FeeRow
+          fee={fee}
+          leading={<Avatar name={fee.tribeName} />}
+          title={fee.tribeName}
+        />
+      )}
+      empty={
+        <EmptyState
+          icon="receipt-text-outline"
+          title={t('mineEmpty')}
+          message={t('mineEmptyHint')}
+        />
+      }
+    />
+  );
+}

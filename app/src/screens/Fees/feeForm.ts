@@ -1,0 +1,61 @@
+import type {Fee, FeeInput} from '@group-fitness/domain/api/fees';
+import {
+  AMOUNT_PROBLEMS,
+  decimalsOf,
+  editableAmount,
+  FEE_NOTE,
+  parseAmount,
+  UNKNOWN_CURRENCY,
+} from '@group-fitness/domain/fees';
+import {object, string} from 'yup';
+import {choiceRule, textRule} from '../../utils/fieldRules';
+
+const MONTHS_AHEAD = 12;
+const MONTHS_BACK = 24;
+
+export const feeSchema = object({
+  membershipId: choiceRule(),
+  amount: string().test((typed = '', {parent, createError}) => {
+    const decimals = decimalsOf((parent as Partial<FeeInput>).currency ?? '');
+    const amount = parseAmount(typed, decimals ?? 2);
+    return (
+      typeof amount === 'number' ||
+      createError({message: AMOUNT_PROBLEMS[amount]})
+    );
+  }),
+  currency: string().test(
+    'known',
+    UNKNOWN_CURRENCY,
+    (typed = '') => decimalsOf(typed) !== undefined,
+  ),
+  note: textRule(FEE_NOTE),
+});
+
+export function inputOf({
+  amountMinor,
+  currency,
+  period,
+  status,
+  note,
+}: Fee): FeeInput {
+  return {
+    amount: editableAmount(amountMinor, currency),
+    currency,
+    period,
+    status,
+    note,
+  };
+}
+
+/** The likeliest first: next month, this one and those before, then the rest of the year ahead. */
+export function monthsAround(thisMonth: string): string[] {
+  const shifted = (by: number): string => {
+    const first = new Date(`${thisMonth}-01`);
+    first.setUTCMonth(first.getUTCMonth() + by);
+    return first.toISOString().slice(0, 7);
+  };
+  return [
+    ...Array.from({length: MONTHS_BACK + 2}, (_, index) => shifted(1 - index)),
+    ...Array.from({length: MONTHS_AHEAD - 1}, (_, index) => shifted(2 + index)),
+  ];
+}

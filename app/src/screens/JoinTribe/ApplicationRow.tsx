@@ -1,0 +1,72 @@
+import type {Me} from '@group-fitness/domain/api/accounts';
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Button} from '../../components/Button';
+import {IconButton} from '../../components/IconButton';
+import {IconDisc} from '../../components/IconDisc';
+import {ListRow} from '../../components/ListRow';
+import {useConfirmedWrite} from '../../hooks/useConfirmedWrite';
+import {useWrite} from '../../hooks/useWrite';
+import {endMembership} from '../../services/tribes.api';
+
+export function ApplicationRow({
+  membershipId,
+  tribeName: name,
+  status,
+}: Me['applications'][number]): ReactElement {
+  const {t} = useTranslation('tribes');
+  const navigation = useNavigation();
+  const dismiss = useWrite(endMembership, {stale: ['GET /me']});
+  const withdraw = useConfirmedWrite(endMembership, {
+    question: {
+      title: t('application.withdrawQuestion', {name}),
+      message: t('application.withdrawHint'),
+      confirmLabel: t('application.withdraw'),
+    },
+    stale: ['GET /me'],
+  });
+  const pending = status === 'pending';
+
+  return (
+    <ListRow
+      leading={
+        <IconDisc
+          icon={pending ? 'timer-sand' : 'account-cancel-outline'}
+          tint={pending ? 'warning' : 'neutral'}
+        />
+      }
+      title={name}
+      subtitle={t(`application.${status}`)}
+      trailing={
+        pending ? (
+          <Button
+            size="small"
+            variant="text"
+            label={t('application.withdraw')}
+            aria-label={t('application.withdrawFrom', {name})}
+            busy={withdraw.isPending}
+            onPress={() => withdraw.ask(membershipId)}
+          />
+        ) : (
+          <>
+            <Button
+              size="small"
+              variant="outline"
+              label={t('application.again')}
+              aria-label={t('application.againTo', {name})}
+              onPress={() => navigation.navigate('JoinTribe')}
+            />
+            <IconButton
+              icon="close"
+              color="muted"
+              label={t('application.dismiss', {name})}
+              disabled={dismiss.isPending}
+              onPress={() => dismiss.mutate(membershipId)}
+            />
+          </>
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,92 @@
+import {localDate} from '@group-fitness/domain/time';
+import type {StaticScreenProps} from '@react-navigation/native';
+import {useInfiniteQuery, useQuery} from '@tanstack/react-query';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {EmptyState} from '../../components/EmptyState';
+import {ListRow} from '../../components/ListRow';
+import {ListScreen} from '../../components/ListScreen';
+import {Loaded} from '../../components/Loaded';
+import {SectionTitle} from '../../components/SectionTitle';
+import {times} from '../../components/times';
+import {TimeTile} from '../../components/TimeTile';
+import {useTribe} from '../../hooks/useMe';
+import {memberClassesQuery, memberQuery} from '../../services/members.api';
+import {itemsOf} from '../../services/reads';
+import {codeOf, isWithdrawn} from '../../utils/apiError';
+import {dateLabel, dotted} from '../../utils/format';
+import {useFrame} from '../frame/useFrame';
+import {mayWriteIn} from '../TribeAdmin/adminTabs';
+import {LockedScreen} from '../TribeAdmin/LockedScreen';
+import {MemberFeesCard} from './MemberFeesCard';
+import {RecordCard} from './RecordCard';
+
+type Props = StaticScreenProps<{tribeId: string; membershipId: string}>;
+
+export function MemberRecordScreen({route: {params}}: Props): ReactElement {
+  const {t} = useTranslation('members');
+  const frame = useFrame(t('record.title'));
+  const tribe = useTribe(params.tribeId);
+  const record = useQuery(memberQuery(params.membershipId));
+  const history = useInfiniteQuery(memberClassesQuery(params.membershipId));
+
+  if (!tribe || isWithdrawn(codeOf(record.error))) {
+    return (
+      <LockedScreen
+        frame={frame}
+        title={t('record.gone')}
+        message={t('record.goneHint')}
+      />
+    );
+  }
+
+  return (
+    <ListScreen
+      {...frame}
+      above={
+        <Loaded card query={record}>
+          {member => (
+            <>
+              <RecordCard tribe={tribe} member={member} />
+              {member.role === 'student' &&
+                member.status === 'active' &&
+                mayWriteIn(tribe, 'fees') && (
+                  <MemberFeesCard tribe={tribe} membershipId={member.id} />
+                )}
+            </>
+          )}
+        </Loaded>
+      }
+      listHeader={<SectionTitle title={t('record.history')} />}
+      query={history}
+      items={itemsOf(history.data)}
+      keyOf={visit => visit.id}
+      renderItem={({discipline, startsAt, walkIn, source}) => {
+        const date = localDate(Date.parse(startsAt), tribe.timezone);
+        return (
+          <ListRow
+            leading={
+              <TimeTile
+                time={times.clock(startsAt, tribe.timezone)}
+                day={dateLabel(date, 'weekday')}
+              />
+            }
+            title={discipline}
+            subtitle={dotted(
+              dateLabel(date, 'date'),
+              walkIn && t('record.walkIn'),
+              source === 'manual' && t('record.manual'),
+            )}
+          />
+        );
+      }}
+      empty={
+        <EmptyState
+          icon="calendar-check-outline"
+          title={t('list.noClass')}
+          message={t('record.historyHint')}
+        />
+      }
+    />
+  );
+}

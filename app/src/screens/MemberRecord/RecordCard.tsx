@@ -1,0 +1,84 @@
+import type {MyTribe} from '@group-fitness/domain/api/tribes';
+import {localDate} from '@group-fitness/domain/time';
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Button} from '../../components/Button';
+import {Card} from '../../components/Card';
+import {FigurePair} from '../../components/FigurePair';
+import {Text} from '../../components/Text';
+import {showToast} from '../../components/toast';
+import {useConfirmedWrite} from '../../hooks/useConfirmedWrite';
+import type {Reply} from '../../services/http';
+import {MEMBER_READS} from '../../services/members.api';
+import {endMembership} from '../../services/tribes.api';
+import {dateLabel} from '../../utils/format';
+import {MemberRow} from '../Members/MemberRow';
+import {mayWriteIn} from '../TribeAdmin/adminTabs';
+
+interface Props {
+  tribe: MyTribe;
+  member: Reply<'GET /memberships/:id'>;
+}
+
+export function RecordCard({tribe, member}: Props): ReactElement {
+  const {t} = useTranslation('members');
+  const navigation = useNavigation();
+  const {id, name, role, status, joinedAt} = member;
+  const removable =
+    status === 'active' &&
+    (role === 'student' || (role === 'coinstructor' && tribe.role === 'owner'));
+  const mayWrite =
+    status === 'active' &&
+    id !== tribe.membershipId &&
+    mayWriteIn(tribe, 'community');
+  const remove = useConfirmedWrite(endMembership, {
+    question: {
+      title: t('record.removeQuestion', {name}),
+      message: t('record.removeHint'),
+      confirmLabel: t('record.removeConfirm'),
+    },
+    stale: [...MEMBER_READS, 'GET /tribes/:id/staff'],
+    onSuccess() {
+      showToast(t('record.removed', {name}));
+      navigation.goBack();
+    },
+  });
+
+  return (
+    <Card>
+      <MemberRow member={member} zone={tribe.timezone} />
+      <FigurePair
+        left={{label: t('record.noShows'), value: member.noShows}}
+        right={{label: t('record.classes'), value: member.classesAttended}}
+      />
+      {joinedAt && (
+        <Text variant="caption" centered>
+          {t('record.joined', {
+            date: dateLabel(
+              localDate(Date.parse(joinedAt), tribe.timezone),
+              'date',
+            ),
+          })}
+        </Text>
+      )}
+      {mayWrite && (
+        <Button
+          icon="message-text-outline"
+          label={t('record.message')}
+          onPress={() =>
+            navigation.navigate('Compose', {kind: 'message', id, to: name})
+          }
+        />
+      )}
+      {removable && (
+        <Button
+          variant="dangerText"
+          label={t('record.remove')}
+          busy={remove.isPending}
+          onPress={() => remove.ask(id)}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,69 @@
+import type {Member} from '@group-fitness/domain/api/members';
+import type {MyTribe} from '@group-fitness/domain/api/tribes';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Button} from '../../components/Button';
+import {IconButton} from '../../components/IconButton';
+import {ListRow} from '../../components/ListRow';
+import {showToast} from '../../components/toast';
+import {useConfirmedWrite} from '../../hooks/useConfirmedWrite';
+import {useWrite} from '../../hooks/useWrite';
+import {
+  approveMember,
+  MEMBER_READS,
+  rejectMember,
+} from '../../services/members.api';
+import {daysAgo} from './daysAgo';
+
+interface Props {
+  member: Member;
+  tribe: MyTribe;
+}
+
+export function PendingRow({
+  member: {id, name, requestedAt},
+  tribe,
+}: Props): ReactElement {
+  const {t} = useTranslation('members');
+  const approve = useWrite(approveMember, {
+    stale: MEMBER_READS,
+    onSuccess: () => showToast(t('pending.approved', {name})),
+  });
+  const reject = useConfirmedWrite(rejectMember, {
+    question: {
+      title: t('pending.rejectQuestion', {name}),
+      message: t('pending.rejectHint'),
+      confirmLabel: t('pending.reject'),
+    },
+    stale: MEMBER_READS,
+    onSuccess: () => showToast(t('pending.rejected', {name})),
+  });
+
+  return (
+    <ListRow
+      title={name}
+      subtitle={t('pending.asked', {
+        when: daysAgo(requestedAt, tribe.timezone),
+      })}
+      trailing={
+        <>
+          <IconButton
+            icon="close"
+            color="danger"
+            label={t('pending.rejectPerson', {name})}
+            disabled={approve.isPending || reject.isPending}
+            onPress={() => reject.ask(id)}
+          />
+          <Button
+            size="small"
+            label={t('pending.approve')}
+            aria-label={t('pending.approvePerson', {name})}
+            disabled={tribe.frozen}
+            busy={approve.isPending}
+            onPress={() => approve.mutate(id)}
+          />
+        </>
+      }
+    />
+  );
+}

@@ -1,0 +1,47 @@
+import {useInfiniteQuery} from '@tanstack/react-query';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Card} from '../../components/Card';
+import {EmptyState} from '../../components/EmptyState';
+import {ListScreen} from '../../components/ListScreen';
+import {useMe} from '../../hooks/useMe';
+import {messagesQuery} from '../../services/community.api';
+import {itemsOf} from '../../services/reads';
+import {useFrame} from '../frame/useFrame';
+import {MessageItem} from './MessageItem';
+import {SendRequestButton, takingRequests} from './SendRequestButton';
+
+export function MessagesScreen(): ReactElement {
+  const {t} = useTranslation('community');
+  const messages = useInfiniteQuery(messagesQuery);
+  const takers = takingRequests(useMe().tribes);
+
+  return (
+    <ListScreen
+      {...useFrame(t('messages.title'))}
+      separateCards
+      query={messages}
+      items={itemsOf(messages.data)}
+      keyOf={message => message.id}
+      above={
+        takers.length > 0 && (
+          <Card>
+            <SendRequestButton to={takers} />
+          </Card>
+        )
+      }
+      renderItem={message => (
+        <Card>
+          <MessageItem message={message} />
+        </Card>
+      )}
+      empty={
+        <EmptyState
+          icon="message-text-outline"
+          title={t('messages.empty')}
+          message={t('messages.emptyHint')}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,55 @@
+import {useNavigation} from '@react-navigation/native';
+import {useInfiniteQuery} from '@tanstack/react-query';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Button} from '../../components/Button';
+import {Card} from '../../components/Card';
+import {EmptyState} from '../../components/EmptyState';
+import {ListScreen} from '../../components/ListScreen';
+import {mixesQuery} from '../../services/mixes.api';
+import {itemsOf} from '../../services/reads';
+import type {AdminTabProps} from '../TribeAdmin/adminTabs';
+import {StaffMix} from './StaffMix';
+
+export function MixesTab({
+  tribe: {id: tribeId},
+  frame,
+}: AdminTabProps): ReactElement {
+  const {t} = useTranslation('mixes');
+  const navigation = useNavigation();
+  const mixes = useInfiniteQuery(mixesQuery(tribeId));
+
+  return (
+    <ListScreen
+      {...frame}
+      separateCards
+      query={mixes}
+      items={itemsOf(mixes.data)}
+      keyOf={mix => mix.id}
+      above={
+        <Card title={t('heading')} subtitle={t('hint')}>
+          <Button
+            icon="plus"
+            label={t('new')}
+            onPress={() => navigation.navigate('EditMix', {tribeId})}
+          />
+        </Card>
+      }
+      renderItem={mix => (
+        <StaffMix
+          mix={mix}
+          onEdit={() =>
+            navigation.navigate('EditMix', {tribeId, mixId: mix.id})
+          }
+        />
+      )}
+      empty={
+        <EmptyState
+          icon="playlist-music"
+          title={t('empty')}
+          message={t('emptyHint')}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,51 @@
+import type {MyTribe} from '@group-fitness/domain/api/tribes';
+import {PHOTO_HOURS, POSTING_HOURS} from '@group-fitness/domain/photos';
+import {useQuery} from '@tanstack/react-query';
+import {Fragment, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Card} from '../../components/Card';
+import {Divider} from '../../components/Divider';
+import {EmptyState} from '../../components/EmptyState';
+import {Loaded} from '../../components/Loaded';
+import {staffAlbumsQuery} from '../../services/photos.api';
+import {reportedFirst} from './reportedFirst';
+import {StaffAlbumSection} from './StaffAlbumSection';
+
+interface Props {
+  tribe: MyTribe;
+  readOnly: boolean;
+}
+
+/** Recent classes, to post to, and their photos, to delete or decide on. */
+export function PhotoAdmin({tribe, readOnly}: Props): ReactElement {
+  const {t} = useTranslation('photos');
+  // The list also changes as classes start, which no event announces.
+  const query = useQuery({...staffAlbumsQuery(tribe.id), staleTime: 0});
+
+  return (
+    <Card
+      title={t('admin.title')}
+      subtitle={t('admin.subtitle', {hours: PHOTO_HOURS})}>
+      <Loaded query={query} rows={2}>
+        {({items}) =>
+          items.length === 0 ? (
+            <EmptyState
+              icon="camera-outline"
+              title={t('admin.empty')}
+              message={t('admin.emptyHint', {hours: POSTING_HOURS})}
+            />
+          ) : (
+            reportedFirst(items, ({photos}) =>
+              photos.some(({report}) => report),
+            ).map(album => (
+              <Fragment key={album.classId}>
+                <Divider />
+                <StaffAlbumSection album={album} readOnly={readOnly} />
+              </Fragment>
+            ))
+          )
+        }
+      </Loaded>
+    </Card>
+  );
+}

@@ -1,0 +1,77 @@
+import {planIncludes} from '@group-fitness/domain/plans';
+import {type StaticScreenProps, useNavigation} from '@react-navigation/native';
+import {useInfiniteQuery} from '@tanstack/react-query';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Button} from '../../components/Button';
+import {Card} from '../../components/Card';
+import {EmptyState} from '../../components/EmptyState';
+import {ListScreen} from '../../components/ListScreen';
+import {showToast} from '../../components/toast';
+import {useConfirmedWrite} from '../../hooks/useConfirmedWrite';
+import {useTribe} from '../../hooks/useMe';
+import {deletePoll, POLL_READS, pollsQuery} from '../../services/community.api';
+import {itemsOf} from '../../services/reads';
+import {useFrame} from '../frame/useFrame';
+import {PollBallot} from './PollBallot';
+
+export function PollsScreen({
+  route,
+}: StaticScreenProps<{tribeId: string}>): ReactElement {
+  const {tribeId} = route.params;
+  const {t} = useTranslation('community');
+  const navigation = useNavigation();
+  const tribe = useTribe(tribeId);
+  const polls = useInfiniteQuery(pollsQuery(tribeId));
+  const remove = useConfirmedWrite(deletePoll, {
+    question: {
+      title: t('polls.deleteQuestion'),
+      message: t('polls.deleteHint'),
+      confirmLabel: t('polls.delete'),
+    },
+    stale: POLL_READS,
+    onSuccess: () => showToast(t('polls.deleted')),
+  });
+
+  return (
+    <ListScreen
+      {...useFrame(t('polls.title'))}
+      separateCards
+      query={polls}
+      items={itemsOf(polls.data)}
+      keyOf={poll => poll.id}
+      above={
+        tribe &&
+        planIncludes(tribe.plan, 'polls') && (
+          <Card>
+            <Button
+              icon="plus"
+              label={t('polls.new')}
+              onPress={() => navigation.navigate('NewPoll', {tribeId})}
+            />
+          </Card>
+        )
+      }
+      renderItem={poll =>
+        tribe && (
+          <Card>
+            <PollBallot poll={poll} tribe={tribe} />
+            <Button
+              size="small"
+              variant="dangerText"
+              label={t('polls.delete')}
+              onPress={() => remove.ask(poll.id)}
+            />
+          </Card>
+        )
+      }
+      empty={
+        <EmptyState
+          icon="poll"
+          title={t('polls.empty')}
+          message={t('polls.emptyHint')}
+        />
+      }
+    />
+  );
+}

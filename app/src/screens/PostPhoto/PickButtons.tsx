@@ -1,0 +1,37 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Button} from '../../components/Button';
+import {ButtonRow} from '../../components/ButtonRow';
+import type {PickedPhoto} from '../../device/photoPicker';
+import {usePhotoPicker} from './usePhotoPicker';
+
+interface Props {
+  /** How many more the class can take. */
+  room: number;
+  disabled: boolean;
+  onPicked: (photos: PickedPhoto[]) => void;
+}
+
+export function PickButtons({room, disabled, onPicked}: Props): ReactElement {
+  const {t} = useTranslation('photos');
+  const {pick, picking, problem} = usePhotoPicker(room, onPicked);
+
+  return (
+    <>
+      {problem}
+      <ButtonRow>
+        {(['library', 'camera'] as const).map(source => (
+          <Button
+            key={source}
+            variant="outline"
+            icon={source === 'library' ? 'image-multiple' : 'camera'}
+            label={t(`post.${source}`)}
+            busy={picking === source}
+            disabled={disabled || room <= 0}
+            onPress={() => pick(source)}
+          />
+        ))}
+      </ButtonRow>
+    </>
+  );
+}

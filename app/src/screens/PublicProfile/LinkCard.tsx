@@ -1,0 +1,48 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Button} from '../../components/Button';
+import {ButtonRow} from '../../components/ButtonRow';
+import {Card} from '../../components/Card';
+import {QrCode} from '../../components/QrCode';
+import {Stack} from '../../components/Stack';
+import {Text} from '../../components/Text';
+import {showToast} from '../../components/toast';
+import {useConfirmedWrite} from '../../hooks/useConfirmedWrite';
+import {PROFILE_READS, replaceLink} from '../../services/publicProfile.api';
+import {ShareLinkButton} from './ShareLinkButton';
+import {useProfileLink} from './useProfileLink';
+
+export function LinkCard({url}: {url: string}): ReactElement {
+  const {t} = useTranslation('publicProfile');
+  const {copy} = useProfileLink(url);
+  const replace = useConfirmedWrite(replaceLink, {
+    question: {
+      title: t('replaceQuestion'),
+      message: t('replaceHint'),
+      confirmLabel: t('replace'),
+    },
+    stale: PROFILE_READS,
+    onSuccess: () => showToast(t('replaced')),
+  });
+
+  return (
+    <Card title={t('link')}>
+      <Stack centered>
+        <QrCode value={url} label={t('qr')} size={180} />
+      </Stack>
+      <Text variant="caption" centered selectable>
+        {url}
+      </Text>
+      <ButtonRow>
+        <Button variant="outline" label={t('copy')} onPress={copy} />
+        <ShareLinkButton url={url} />
+      </ButtonRow>
+      <Button
+        variant="dangerText"
+        label={t('replace')}
+        busy={replace.isPending}
+        onPress={() => replace.ask()}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,68 @@
+import {PICTURE_SIZE} from '@group-fitness/domain/publicProfile';
+import {useQuery} from '@tanstack/react-query';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Image, StyleSheet} from 'react-native';
+import {Button} from '../../components/Button';
+import {Card} from '../../components/Card';
+import {Loaded} from '../../components/Loaded';
+import {showToast} from '../../components/toast';
+import {share} from '../../device/share';
+import {useImageUri} from '../../hooks/useImageUri';
+import {useWrite} from '../../hooks/useWrite';
+import {
+  fetchPicture,
+  imageQuery,
+  PROFILE_READS,
+  refreshFigures,
+} from '../../services/publicProfile.api';
+import {radius} from '../../utils/sizes';
+
+async function sharePicture() {
+  await refreshFigures();
+  return share.image({
+    name: 'my-progress.png',
+    mimeType: 'image/png',
+    bytes: await fetchPicture(),
+  });
+}
+
+/** `version` changes with whatever the picture shows. */
+export function PictureCard({version}: {version: string}): ReactElement {
+  const {t} = useTranslation('publicProfile');
+  const query = useQuery(imageQuery('GET /me/public-profile/picture', version));
+  const uri = useImageUri(query.data, 'image/png');
+  const send = useWrite(sharePicture, {
+    stale: PROFILE_READS,
+    onSuccess: outcome => outcome === 'saved' && showToast(t('pictureSaved')),
+  });
+
+  return (
+    <Card title={t('picture')} subtitle={t('pictureHint')}>
+      <Loaded query={query}>
+        {() => (
+          <Image
+            source={{uri}}
+            aria-label={t('picture')}
+            style={styles.picture}
+          />
+        )}
+      </Loaded>
+      <Button
+        variant="outline"
+        icon="image-outline"
+        label={t('sharePicture')}
+        busy={send.isPending}
+        onPress={() => send.mutate()}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  picture: {
+    width: '100%',
+    aspectRatio: PICTURE_SIZE.width / PICTURE_SIZE.height,
+    borderRadius: radius.panel,
+  },
+});

@@ -1,0 +1,106 @@
+import type {MyPublicProfile} from '@group-fitness/domain/api/publicProfile';
+import {planIncludes} from '@group-fitness/domain/plans';
+import {
+  PROFILE_PARTS,
+  type ProfileSwitches,
+} from '@group-fitness/domain/publicProfile';
+import {useNavigation} from '@react-navigation/native';
+import {useQuery} from '@tanstack/react-query';
+import {type ReactElement, useEffect} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Banner} from '../../components/Banner';
+import {Button} from '../../components/Button';
+import {ButtonRow} from '../../components/ButtonRow';
+import {Card} from '../../components/Card';
+import {Loaded} from '../../components/Loaded';
+import {Rows} from '../../components/Rows';
+import {SwitchRow} from '../../components/SwitchRow';
+import {Text} from '../../components/Text';
+import {useMe} from '../../hooks/useMe';
+import {useWrite} from '../../hooks/useWrite';
+import {
+  PROFILE_READS,
+  publicProfileQuery,
+  saveSwitches,
+} from '../../services/publicProfile.api';
+import {reread} from '../../services/reread';
+import {takingTurns} from '../../utils/turns';
+import {ShareLinkButton} from './ShareLinkButton';
+
+// The last flip must be the one that stands.
+const inTurn = takingTurns();
+
+function Switches({profile}: {profile: MyPublicProfile}): ReactElement {
+  const {t} = useTranslation('publicProfile');
+  const navigation = useNavigation();
+  const {available, url} = profile;
+  const save = useWrite(
+    (switches: ProfileSwitches) => inTurn(() => saveSwitches(switches)),
+    {stale: PROFILE_READS},
+  );
+  const shown = save.isPending ? save.variables : profile;
+  const row = (name: keyof ProfileSwitches, hint?: string): ReactElement => (
+    <SwitchRow
+      key={name}
+      label={t(`switches.${name}`)}
+      hint={hint}
+      value={shown[name]}
+      disabled={!available && !shown[name]}
+      onChange={value => save.mutate({...shown, [name]: value})}
+    />
+  );
+
+  return (
+    <>
+      {!shown.enabled && <Text color="muted">{t('promise')}</Text>}
+      {!available && (
+        <Banner
+          icon="lock-outline"
+          message={t(shown.enabled ? 'lapsed' : 'locked')}
+          action={{
+            label: t('seePlans'),
+            onPress: () => navigation.navigate('Plan'),
+          }}
+        />
+      )}
+      {(available || shown.enabled) && (
+        <Rows>
+          {row('enabled', available ? t('enabledHint') : undefined)}
+          {shown.enabled && PROFILE_PARTS.map(part => row(part))}
+        </Rows>
+      )}
+      {shown.enabled && url !== null && (
+        <ButtonRow>
+          <Button
+            variant="outline"
+            label={t('preview')}
+            onPress={() => navigation.navigate('PublicProfile')}
+          />
+          <ShareLinkButton url={url} />
+        </ButtonRow>
+      )}
+    </>
+  );
+}
+
+export function PublicProfileCard(): ReactElement {
+  const {t} = useTranslation('publicProfile');
+  const query = useQuery(publicProfileQuery);
+  const {plan, tribes} = useMe();
+  const plans = [plan, ...tribes.map(tribe => tribe.plan)];
+  const available = plans.some(each => planIncludes(each, 'publicProfile'));
+  // Joining a tribe or buying a plan shows first in `me`.
+  const outdated =
+    query.data !== undefined && query.data.available !== available;
+  useEffect(() => {
+    if (outdated) void reread(PROFILE_READS);
+  }, [outdated]);
+
+  return (
+    <Card title={t('title')}>
+      <Loaded query={query} rows={2}>
+        {profile => <Switches profile={profile} />}
+      </Loaded>
+    </Card>
+  );
+}

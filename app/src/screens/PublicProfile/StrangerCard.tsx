@@ -1,0 +1,74 @@
+import {TROPHIES} from '@group-fitness/domain/trophies';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Linking} from 'react-native';
+import {Avatar} from '../../components/Avatar';
+import {Button} from '../../components/Button';
+import {Card} from '../../components/Card';
+import {Stack} from '../../components/Stack';
+import {Text} from '../../components/Text';
+import {TileGrid} from '../../components/TileGrid';
+import {showToast} from '../../components/toast';
+import {useWrite} from '../../hooks/useWrite';
+import type {Reply} from '../../services/http';
+import {PROFILE_READS, refreshFigures} from '../../services/publicProfile.api';
+import {MyAvatar} from '../EditProfile/MyAvatar';
+import {MonthFigures} from '../Progress/MonthFigures';
+import {TrophyTile} from '../Progress/TrophyTile';
+import {StreakFigure} from './StreakFigure';
+
+interface Props {
+  view: Reply<'GET /me/public-profile/preview'>;
+  url: string;
+}
+
+export function StrangerCard({
+  view: {name, avatarId, streak, month, trophies},
+  url,
+}: Props): ReactElement {
+  const {t} = useTranslation('publicProfile');
+  const refresh = useWrite(refreshFigures, {
+    stale: PROFILE_READS,
+    onSuccess: () => showToast(t('updated')),
+  });
+
+  return (
+    <Card title={t('strangerSees')}>
+      <Stack centered>
+        {avatarId ? <MyAvatar size={96} /> : <Avatar name={name} size={96} />}
+        <Text variant="title" centered>
+          {name}
+        </Text>
+      </Stack>
+      {streak && <StreakFigure {...streak} />}
+      {month && <MonthFigures month={month} />}
+      {trophies?.length === 0 && (
+        <Text color="muted" centered>
+          {t('noTrophies')}
+        </Text>
+      )}
+      {!!trophies?.length && (
+        <TileGrid>
+          {TROPHIES.filter(({code}) =>
+            trophies.some(won => won.code === code),
+          ).map(({code}) => (
+            <TrophyTile key={code} code={code} />
+          ))}
+        </TileGrid>
+      )}
+      <Text variant="caption">{t('figuresHint')}</Text>
+      <Button
+        variant="outline"
+        icon="open-in-new"
+        label={t('open')}
+        onPress={() => Linking.openURL(url)}
+      />
+      <Button
+        variant="text"
+        label={t('update')}
+        busy={refresh.isPending}
+        onPress={() => refresh.mutate()}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,65 @@
+import type {
+  ClassSession,
+  SeriesScope,
+} from '@group-fitness/domain/api/schedule';
+import {type ReactElement, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Banner} from '../../components/Banner';
+import {Button} from '../../components/Button';
+import {ChoiceGroup} from '../../components/ChoiceGroup';
+import {Sheet} from '../../components/Sheet';
+import {Text} from '../../components/Text';
+import {times} from '../../components/times';
+import {showToast} from '../../components/toast';
+import {useWrite} from '../../hooks/useWrite';
+import {CLASS_READS} from '../../services/classes.api';
+import {cancelClass} from '../../services/schedule.api';
+import {useScopes} from './useScopes';
+
+interface Props {
+  session: ClassSession;
+  onClose: () => void;
+}
+
+export function CancelClassSheet({session, onClose}: Props): ReactElement {
+  const {t} = useTranslation('schedule');
+  const scopes = useScopes();
+  const [scope, setScope] = useState<SeriesScope>('this');
+  const cancel = useWrite(() => cancelClass(session.id, scope), {
+    stale: CLASS_READS,
+    onSuccess() {
+      onClose();
+      showToast(t(scope === 'this' ? 'cancel.done' : 'cancel.doneFollowing'));
+    },
+  });
+  return (
+    <Sheet
+      visible
+      title={t('cancel.title', {name: session.discipline})}
+      subtitle={times.dayAndTime(session.startsAt, session.timezone)}
+      onClose={onClose}>
+      {session.seriesId && (
+        <ChoiceGroup
+          label={t('scope.label')}
+          options={scopes}
+          value={scope}
+          onChange={setScope}
+        />
+      )}
+      <Text>{t('cancel.hint')}</Text>
+      {session.checkedInCount > 0 && (
+        <Banner
+          tint="warning"
+          message={t('cancel.attended', {count: session.checkedInCount})}
+        />
+      )}
+      <Button
+        variant="danger"
+        label={t(`cancel.${scope}`)}
+        busy={cancel.isPending}
+        onPress={() => cancel.mutate()}
+      />
+      <Button variant="text" label={t('cancel.keep')} onPress={onClose} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,34 @@
+import {useQuery} from '@tanstack/react-query';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Banner} from '../../components/Banner';
+import {useKeptLink} from '../../core/keptLink';
+import {useSession} from '../../core/session';
+import {countUnsent} from '../../services/queue/items';
+
+/** Why the person is here, and what is waiting for them. */
+export function SignInNotices(): ReactElement {
+  const {t} = useTranslation('accounts');
+  const expired = useSession(session => session.expired);
+  const {link} = useKeptLink();
+  const {data: count = 0} = useQuery({
+    queryKey: ['unsent'],
+    queryFn: countUnsent,
+    gcTime: 0,
+  });
+
+  return (
+    <>
+      {expired && <Banner tint="warning" message={t('signIn.expired')} />}
+      {count > 0 && (
+        <Banner
+          icon="cloud-upload-outline"
+          message={t('signIn.unsent', {count})}
+        />
+      )}
+      {link && (
+        <Banner message={t(link.isInvitation ? 'invited' : 'linkKept')} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,44 @@
+import type {MyTribe} from '@group-fitness/domain/api/tribes';
+import {STAFF_INVITE_DAYS} from '@group-fitness/domain/limits';
+import {permissionsWhere} from '@group-fitness/domain/permissions';
+import {type ReactElement, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Button} from '../../components/Button';
+import {Sheet} from '../../components/Sheet';
+import {useWrite} from '../../hooks/useWrite';
+import {inviteStaff} from '../../services/staff.api';
+import {FlagSwitches} from './FlagSwitches';
+
+interface Props {
+  tribe: MyTribe;
+  onClose: () => void;
+}
+
+export function InviteStaffSheet({tribe, onClose}: Props): ReactElement {
+  const {t} = useTranslation('members');
+  const [permissions, setPermissions] = useState(() =>
+    permissionsWhere(flag => flag === 'attendance'),
+  );
+  const invite = useWrite(() => inviteStaff(tribe.id, permissions), {
+    stale: ['GET /tribes/:id/staff'],
+    onSuccess: onClose,
+  });
+  return (
+    <Sheet
+      visible
+      title={t('staff.invite')}
+      subtitle={t('staff.inviteHint', {days: STAFF_INVITE_DAYS})}
+      onClose={onClose}>
+      <FlagSwitches
+        plan={tribe.plan}
+        value={permissions}
+        onChange={setPermissions}
+      />
+      <Button
+        label={t('staff.create')}
+        busy={invite.isPending}
+        onPress={() => invite.mutate()}
+      />
+    </Sheet>
+  );
+}

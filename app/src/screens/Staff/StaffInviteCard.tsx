@@ -1,0 +1,73 @@
+import type {StaffInvite} from '@group-fitness/domain/api/staff';
+import type {MyTribe} from '@group-fitness/domain/api/tribes';
+import {PERMISSIONS} from '@group-fitness/domain/permissions';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Button} from '../../components/Button';
+import {ButtonRow} from '../../components/ButtonRow';
+import {Card} from '../../components/Card';
+import {Text} from '../../components/Text';
+import {times} from '../../components/times';
+import {showToast} from '../../components/toast';
+import {useConfirmedWrite} from '../../hooks/useConfirmedWrite';
+import {withdrawStaffInvite} from '../../services/staff.api';
+import {dotted} from '../../utils/format';
+import {CodePanel} from '../Members/CodePanel';
+import {useInvitation} from '../Members/useInvitation';
+
+interface Props {
+  tribe: MyTribe;
+  invite: StaffInvite;
+}
+
+export function StaffInviteCard({
+  tribe,
+  invite: {id, code, permissions, expiresAt},
+}: Props): ReactElement {
+  const {t} = useTranslation('members');
+  const {send} = useInvitation(code);
+  const withdraw = useConfirmedWrite(withdrawStaffInvite, {
+    question: {
+      title: t('staff.withdrawQuestion'),
+      message: t('staff.withdrawHint', {code}),
+      confirmLabel: t('staff.withdraw'),
+    },
+    stale: ['GET /tribes/:id/staff'],
+    onSuccess: () => showToast(t('staff.withdrawn')),
+  });
+  const flags = PERMISSIONS.filter(flag => permissions[flag]).map(flag =>
+    t(`staff.flags.${flag}`),
+  );
+
+  return (
+    <Card
+      title={t('staff.invitation')}
+      subtitle={
+        flags.length > 0
+          ? t('staff.grants', {flags: dotted(...flags)})
+          : t('staff.noFlags')
+      }>
+      <CodePanel code={code} />
+      <Text variant="caption" centered>
+        {t('staff.expires', {
+          time: times.dayAndTime(expiresAt, tribe.timezone),
+        })}
+      </Text>
+      <ButtonRow>
+        <Button
+          variant="dangerText"
+          label={t('staff.withdraw')}
+          aria-label={t('staff.withdrawCode', {code})}
+          busy={withdraw.isPending}
+          onPress={() => withdraw.ask(id)}
+        />
+        <Button
+          icon="share-variant"
+          label={t('invite.share')}
+          aria-label={t('invite.shareCode', {code})}
+          onPress={() => send(t('staff.message', {tribe: tribe.name, code}))}
+        />
+      </ButtonRow>
+    </Card>
+  );
+}

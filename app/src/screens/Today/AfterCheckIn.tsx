@@ -1,0 +1,98 @@
+import type {ClassSession} from '@group-fitness/domain/api/schedule';
+import {type Reaction, REACTIONS} from '@group-fitness/domain/checkIn';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {Button} from '../../components/Button';
+import {Stack} from '../../components/Stack';
+import {Text} from '../../components/Text';
+import {times} from '../../components/times';
+import {showToast} from '../../components/toast';
+import {Touchable} from '../../components/Touchable';
+import {followWrite} from '../../hooks/writeOutcome';
+import {type MyCheckIn, undoCheckIn} from '../../services/checkIns';
+import {enqueue} from '../../services/queue/queue';
+import {colors} from '../../utils/colors';
+import {fonts} from '../../utils/fonts';
+import {radius, scaled, space} from '../../utils/sizes';
+
+/** The emoji row, where the tap stands, and Undo. */
+export function AfterCheckIn({
+  session: {id: classId, discipline, timezone},
+  mine,
+}: {
+  session: ClassSession;
+  mine: MyCheckIn;
+}): ReactElement {
+  const {t} = useTranslation('today');
+  const react = (emoji: Reaction): Promise<void> =>
+    followWrite(enqueue('reaction', {classId, emoji}));
+  const undo = (): Promise<void> =>
+    followWrite(undoCheckIn(classId, mine.id), {
+      onSuccess: () => showToast(t('undone')),
+    });
+
+  return (
+    <Stack gap="sm">
+      <Text variant="label" centered>
+        {t('howWasIt')}
+      </Text>
+      <View role="radiogroup" aria-label={t('howWasIt')} style={styles.row}>
+        {REACTIONS.map(emoji => (
+          <Touchable
+            key={emoji}
+            role="radio"
+            aria-label={t(`reactions.${emoji}`)}
+            aria-checked={emoji === mine.reaction}
+            onPress={() => react(emoji)}
+            style={[styles.emoji, emoji === mine.reaction && styles.chosen]}>
+            <Text
+              variant="title"
+              maxFontSizeMultiplier={1.3}
+              style={styles.face}>
+              {emoji}
+            </Text>
+          </Touchable>
+        ))}
+      </View>
+      <View style={[styles.row, styles.status]}>
+        <Text variant="caption" role="status" centered>
+          {mine.waiting
+            ? t('savedHint')
+            : t('checkedInHint', {time: times.time(mine.at, timezone)})}
+        </Text>
+        {mine.undoable && (
+          <Button
+            variant="text"
+            label={t('undo')}
+            aria-label={t('undoOf', {discipline})}
+            onPress={undo}
+          />
+        )}
+      </View>
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+  },
+  status: {flexWrap: 'wrap', gap: 0},
+  emoji: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: scaled(52),
+    flexShrink: 1,
+    aspectRatio: 1,
+    borderWidth: 2,
+    borderColor: colors.tile,
+    borderRadius: radius.pill,
+    backgroundColor: colors.tile,
+  },
+  face: {fontFamily: fonts.emoji},
+  chosen: {borderColor: colors.action, backgroundColor: colors.actionSoft},
+});

@@ -1,0 +1,116 @@
+import {localDate} from '@group-fitness/domain/time';
+import {useQuery} from '@tanstack/react-query';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {ListScreen} from '../../components/ListScreen';
+import {Screen} from '../../components/Screen';
+import {SectionTitle} from '../../components/SectionTitle';
+import {Text} from '../../components/Text';
+import {useMe, useSelectedTribe} from '../../hooks/useMe';
+import {useNow} from '../../hooks/useNow';
+import {myClassesQuery} from '../../services/classes.api';
+import {useReminderState} from '../../services/reminders';
+import {dayLabel} from '../../utils/format';
+import {space} from '../../utils/sizes';
+import {homeFrame} from '../frame/useFrame';
+import {NoTribeCard} from '../JoinTribe/NoTribeCard';
+import {WeekHero} from '../Progress/WeekHero';
+import {AdminEntryCard} from '../TribeAdmin/AdminEntryCard';
+import {agendaAt, comingReminder, dateOf} from './agenda';
+import {CheckInCard} from './CheckInCard';
+import {ClassRow} from './ClassRow';
+import {NoClasses} from './NoClasses';
+import {RefusedTaps} from './RefusedTaps';
+
+// Made once, so that a change to a class does not redraw them.
+const HERO = <WeekHero />;
+const NOTICES = (
+  <>
+    <RefusedTaps />
+    <AdminEntryCard />
+  </>
+);
+
+export function TodayScreen(): ReactElement {
+  const {t} = useTranslation('today');
+  const {tribes} = useMe();
+  const selected = useSelectedTribe();
+  const now = useNow();
+  const query = useQuery(myClassesQuery);
+  const reminds = useReminderState(
+    ({settings, permission}) =>
+      settings?.beforeClass && permission === 'granted',
+  );
+
+  if (tribes.length === 0) {
+    return (
+      <Screen {...homeFrame}>
+        {HERO}
+        <NoTribeCard underRing />
+        <RefusedTaps />
+      </Screen>
+    );
+  }
+
+  const classes = query.data?.items.filter(
+    ({tribeId}) => !selected || tribeId === selected.id,
+  );
+  const {featured, upcoming} = agendaAt(classes ?? [], now);
+  const tribeNameOf = (tribeId: string): string | undefined =>
+    selected ? undefined : tribes.find(({id}) => id === tribeId)?.name;
+  const rows = upcoming.map((session, index) => {
+    const before = upcoming[index - 1];
+    return {session, opensDay: !before || dateOf(before) !== dateOf(session)};
+  });
+
+  return (
+    <ListScreen
+      {...homeFrame}
+      above={
+        <>
+          {featured.length > 0 && HERO}
+          {featured.map((session, index) => (
+            <CheckInCard
+              key={session.id}
+              session={session}
+              now={now}
+              tribeName={tribeNameOf(session.tribeId)}
+              underRing={index === 0}
+              oneOfSeveral={featured.length > 1}
+            />
+          ))}
+          {featured.length > 0 && NOTICES}
+        </>
+      }
+      hero={featured.length === 0 && HERO}
+      below={featured.length === 0 && NOTICES}
+      listHeader={<SectionTitle title={t('next')} />}
+      query={query}
+      items={classes && rows}
+      keyOf={({session}) => session.id}
+      renderItem={({session, opensDay}) => (
+        <>
+          {opensDay && (
+            <Text
+              variant="tag"
+              color="muted"
+              role="heading"
+              aria-level={3}
+              style={styles.day}>
+              {dayLabel(dateOf(session), localDate(now, session.timezone))}
+            </Text>
+          )}
+          <ClassRow
+            session={session}
+            reminder={reminds ? comingReminder(session, now) : undefined}
+            tribeName={tribeNameOf(session.tribeId)}
+          />
+        </>
+      )}
+      empty={<NoClasses tribe={selected} />}
+    />
+  );
+}
+
+const styles = StyleSheet.create({day: {paddingTop: space.sm}});

@@ -1,0 +1,55 @@
+import type {Celebration} from '@group-fitness/domain/api/community';
+import {TROPHIES} from '@group-fitness/domain/trophies';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {IconDisc} from '../../components/IconDisc';
+import {ListRow} from '../../components/ListRow';
+import {Text} from '../../components/Text';
+import {tints} from '../../utils/colors';
+import {TrophyArt} from '../Progress/TrophyArt';
+
+const DISCS = {
+  birthday: {icon: 'cake-variant', tint: 'info'},
+  anniversary: {icon: 'calendar-heart', tint: 'success'},
+  tribeAnniversary: {icon: 'party-popper', tint: 'success'},
+  streak: {icon: 'fire', tint: 'warning'},
+  trophy: {icon: 'trophy', tint: 'warning'},
+} as const;
+
+interface Props extends Celebration {
+  kind: keyof typeof DISCS;
+  caption: string;
+}
+
+export function CelebrationRow({
+  kind,
+  name,
+  detail,
+  caption,
+}: Props): ReactElement {
+  const {t} = useTranslation('community');
+  // A newer server may name a trophy that this build has no art for.
+  const trophy =
+    kind === 'trophy' && TROPHIES.find(({title}) => title === detail);
+
+  return (
+    <ListRow
+      leading={
+        trophy ? (
+          <TrophyArt code={trophy.code} unlocked size={40} />
+        ) : (
+          <IconDisc {...DISCS[kind]} />
+        )
+      }
+      title={name}
+      subtitle={
+        <>
+          <Text variant="tag" color={tints[DISCS[kind].tint].ink}>
+            {t(`celebration.${kind}`, {count: Number(detail), detail})}
+          </Text>
+          {` · ${caption}`}
+        </>
+      }
+    />
+  );
+}

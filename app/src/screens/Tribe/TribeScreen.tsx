@@ -1,0 +1,53 @@
+import {useInfiniteQuery} from '@tanstack/react-query';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {EmptyState} from '../../components/EmptyState';
+import {ListScreen} from '../../components/ListScreen';
+import {Screen} from '../../components/Screen';
+import {useMe, useSelectedTribe} from '../../hooks/useMe';
+import {feedQuery} from '../../services/community.api';
+import {itemsOf} from '../../services/reads';
+import {homeFrame} from '../frame/useFrame';
+import {NoTribeCard} from '../JoinTribe/NoTribeCard';
+import {PhotoFeed} from '../Photos/PhotoFeed';
+import {FeedCard} from './FeedCard';
+import {feedCards} from './feedCards';
+import {TribeCard} from './TribeCard';
+
+export function TribeScreen(): ReactElement {
+  const {t} = useTranslation('community');
+  const {tribes} = useMe();
+  const selected = useSelectedTribe();
+  const feed = useInfiniteQuery(feedQuery(selected?.id));
+  const posts = itemsOf(feed.data);
+
+  if (tribes.length === 0)
+    return (
+      <Screen {...homeFrame}>
+        <NoTribeCard />
+      </Screen>
+    );
+  return (
+    <ListScreen
+      {...homeFrame}
+      separateCards
+      query={feed}
+      items={posts && feedCards(posts)}
+      keyOf={([first]) => first.id}
+      renderItem={card => <FeedCard posts={card} />}
+      above={
+        <>
+          <TribeCard tribes={selected ? [selected] : tribes} />
+          <PhotoFeed tribeId={selected?.id} />
+        </>
+      }
+      empty={
+        <EmptyState
+          icon="party-popper"
+          title={t('feed.empty')}
+          message={t('feed.emptyHint')}
+        />
+      }
+    />
+  );
+}

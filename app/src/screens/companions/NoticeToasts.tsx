@@ -1,0 +1,52 @@
+import type {Notice} from '@group-fitness/domain/api/notices';
+import {useNavigation} from '@react-navigation/native';
+import {type ReactNode, useEffect} from 'react';
+import {useTranslation} from 'react-i18next';
+import {showToast} from '../../components/toast';
+import {useSession} from '../../core/session';
+import {localPush} from '../../services/push/localPush';
+import {rereadSoon} from '../../services/reread';
+import {noticeText} from '../Inbox/noticeText';
+import {useOpenNotice} from '../Inbox/useOpenNotice';
+
+/** Shows notices as they arrive. Several at once make one toast, which opens the inbox. */
+export function NoticeToasts(): ReactNode {
+  const {t} = useTranslation('inbox');
+  const navigation = useNavigation();
+  const open = useOpenNotice();
+  const token = useSession(session => session.account?.token);
+
+  useEffect(() => {
+    const arrived: Notice[] = [];
+    const show = (): void => {
+      const total = arrived.length;
+      const latest = arrived.splice(0).pop();
+      if (!latest) return;
+      rereadSoon('GET /me/notices');
+      const title = noticeText(latest, 'title');
+      if (total === 1) {
+        showToast(title, {
+          kind: 'info',
+          detail: noticeText(latest, 'body'),
+          onPress: () => open(latest),
+        });
+      } else {
+        showToast(t('several', {total}), {
+          kind: 'info',
+          detail: title,
+          onPress: () => navigation.navigate('Inbox'),
+        });
+      }
+    };
+    return localPush.onMessage(notice => {
+      arrived.push(notice);
+      void Promise.resolve().then(show);
+    });
+  }, [navigation, open, t]);
+
+  useEffect(() => {
+    if (token) localPush.register(token);
+  }, [token]);
+
+  return null;
+}

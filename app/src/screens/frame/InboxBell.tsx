@@ -1,0 +1,46 @@
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {IconButton} from '../../components/IconButton';
+import {Text} from '../../components/Text';
+import {useMe} from '../../hooks/useMe';
+import {colors} from '../../utils/colors';
+import {radius} from '../../utils/sizes';
+
+export function InboxBell(): ReactElement {
+  const {t} = useTranslation('shell');
+  const navigation = useNavigation();
+  const count = useMe().unreadNotices;
+
+  return (
+    <View>
+      <IconButton
+        icon="bell-outline"
+        color="inverse"
+        label={count > 0 ? t('inboxUnread', {count}) : t('inbox')}
+        onPress={() => navigation.navigate('Inbox')}
+      />
+      {count > 0 && (
+        <View aria-hidden style={styles.count}>
+          <Text variant="tag" allowFontScaling={false} centered>
+            {count > 9 ? t('manyUnread') : count}
+          </Text>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  count: {
+    position: 'absolute',
+    top: 3,
+    right: 1,
+    minWidth: 18,
+    paddingHorizontal: 4,
+    borderRadius: radius.pill,
+    backgroundColor: colors.amber,
+    pointerEvents: 'none',
+  },
+});

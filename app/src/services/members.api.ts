@@ -1,0 +1,56 @@
+import type {ReadRoute} from '@group-fitness/domain/api/routes';
+import {type Reply, request} from './http';
+import {type PagedRead, read, type Read, readAll, readPages} from './reads';
+
+type MemberFilter = 'active' | 'pending' | 'atRisk';
+
+/** The reads that change when someone is let in, turned down or removed. */
+export const MEMBER_READS = [
+  'GET /me',
+  'GET /tribes/:id/members',
+  'GET /tribes/:id/roster',
+] as const satisfies ReadRoute[];
+
+export function rosterQuery(id: string): Read<Reply<'GET /tribes/:id/roster'>> {
+  return readAll('GET /tribes/:id/roster', {params: {id}, saved: true});
+}
+
+export function membersQuery(
+  id: string,
+  status: MemberFilter,
+  search = '',
+): PagedRead<Reply<'GET /tribes/:id/members'>> {
+  return readPages('GET /tribes/:id/members', {
+    params: {id},
+    query: {status, search},
+    saved: search === '',
+  });
+}
+
+export function memberQuery(id: string): Read<Reply<'GET /memberships/:id'>> {
+  return read('GET /memberships/:id', {params: {id}});
+}
+
+export function memberClassesQuery(
+  id: string,
+): PagedRead<Reply<'GET /memberships/:id/attendance'>> {
+  return readPages('GET /memberships/:id/attendance', {params: {id}});
+}
+
+export function approveMember(id: string): Promise<unknown> {
+  return request('POST /memberships/:id/approve', {params: {id}});
+}
+
+export function rejectMember(id: string): Promise<unknown> {
+  return request('POST /memberships/:id/reject', {params: {id}});
+}
+
+export function approveAll(
+  id: string,
+): Promise<Reply<'POST /tribes/:id/approve-all'>> {
+  return request('POST /tribes/:id/approve-all', {params: {id}});
+}
+
+export function replaceInviteCode(id: string): Promise<unknown> {
+  return request('POST /tribes/:id/invite-code', {params: {id}});
+}

@@ -1,0 +1,30 @@
+import type {Mix, MixInput} from '@group-fitness/domain/api/mixes';
+import {type Reply, request} from './http';
+import {type PagedRead, type Read, read, readPages} from './reads';
+
+export const MIX_READS = ['GET /tribes/:id/mixes', 'GET /me/feed'] as const;
+
+export const mixesQuery = (
+  id: string,
+): PagedRead<Reply<'GET /tribes/:id/mixes'>> =>
+  readPages('GET /tribes/:id/mixes', {params: {id}, saved: true});
+export const mixQuery = (id: string): Read<Mix> =>
+  read('GET /mixes/:id', {params: {id}});
+
+export function createMix(id: string, body: MixInput): Promise<unknown> {
+  return request('POST /tribes/:id/mixes', {params: {id}, body});
+}
+
+export function replaceMix(id: string, body: MixInput): Promise<void> {
+  return request('PUT /mixes/:id', {params: {id}, body});
+}
+
+export function deleteMix(id: string): Promise<void> {
+  return request('DELETE /mixes/:id', {params: {id}});
+}
+
+export function setMixShared(id: string, shared: boolean): Promise<void> {
+  return request(shared ? 'PUT /mixes/:id/share' : 'DELETE /mixes/:id/share', {
+    params: {id},
+  });
+}

@@ -1,0 +1,17 @@
+import {type Reply, request} from './http';
+import {type Read, read} from './reads';
+
+export const attendanceReportQuery = (
+  id: string,
+): Read<Reply<'GET /tribes/:id/attendance-report'>> =>
+  read('GET /tribes/:id/attendance-report', {params: {id}});
+
+export const fetchAttendanceCsv = (
+  id: string,
+  from?: string,
+): Promise<ArrayBuffer> =>
+  request('GET /tribes/:id/attendance-export', {
+    params: {id},
+    query: {from},
+    responseType: 'arraybuffer',
+  });

@@ -1,0 +1,35 @@
+import type {Permissions} from '@group-fitness/domain/permissions';
+import {type Reply, request} from './http';
+import {read, type Read} from './reads';
+
+export function staffQuery(id: string): Read<Reply<'GET /tribes/:id/staff'>> {
+  return read('GET /tribes/:id/staff', {params: {id}});
+}
+
+export function inviteStaff(
+  id: string,
+  permissions: Permissions,
+): Promise<unknown> {
+  return request('POST /tribes/:id/staff-invites', {
+    params: {id},
+    body: {permissions},
+  });
+}
+
+export function withdrawStaffInvite(id: string): Promise<void> {
+  return request('DELETE /staff-invites/:id', {params: {id}});
+}
+
+export function setPermissions(
+  id: string,
+  permissions: Permissions,
+): Promise<void> {
+  return request('PUT /memberships/:id/permissions', {
+    params: {id},
+    body: {permissions},
+  });
+}
+
+export function makeStudent(id: string): Promise<void> {
+  return request('DELETE /memberships/:id/permissions', {params: {id}});
+}
