@@ -202,7 +202,7 @@ describe('co-instructors', () => {
   });
 });
 
-test('members are paged and searched without case or accents, and flagged on Pro', async ({
+test('members are paged and searched without case or accents, and flagged while on Pro', async ({
   world,
 }) => {
   const tribe = await world.createTribe();
@@ -230,7 +230,7 @@ test('members are paged and searched without case or accents, and flagged on Pro
   expect(await names('search=%25')).toEqual(['bea 100%']);
   await expect(names('status=atRisk')).rejects.toThrow(/403.*plan_required/);
 
-  await world.grantPlan(tribe.owner, 'pro');
+  await world.grantPlan(tribe.owner, 'pro', world.now() + 15 * DAY);
   world.advance(14 * DAY - MINUTE);
   await zoe.post(
     `/classes/${(await tribe.addClass({inMinutes: 0})).id}/check-ins`,
@@ -242,6 +242,11 @@ test('members are paged and searched without case or accents, and flagged on Pro
     'álvaro',
     'bea 100%',
   ]);
+
+  world.advance(DAY);
+  await expect(names('status=atRisk')).rejects.toThrow(/403.*plan_required/);
+  const {items} = await tribe.owner.get(`/tribes/${tribe.id}/members`);
+  expect(items.map(member => member.atRisk)).toEqual(Array(5).fill(null));
 });
 
 describe('plans', () => {
