@@ -15,6 +15,7 @@ test.each([
   ['５０００', 'ｊｐｙ', 5000],
   ['25.000', 'CLP', 25000],
   ['0.250', 'KWD', 250],
+  ['75,50', 'xcg', 7550],
   ['1,234', 'EUR', 'ambiguous'],
   ['1.250', 'KWD', 'ambiguousThousandths'],
   ['1234.567', 'EUR', 'tooManyDecimals'],

@@ -19,9 +19,13 @@ export function tidyCurrency(text: string): string {
   return asTyped(text).replace(/\s/g, '').toUpperCase();
 }
 
+/** Newer than the library's list, which is from June 2024. */
+const NEWER_CURRENCIES = new Map([['XCG', 2]]);
+
 /** By ISO 4217; undefined for an unknown currency. */
-export function decimalsOf(currency: string): number | undefined {
-  return code(tidyCurrency(currency))?.digits;
+export function decimalsOf(typed: string): number | undefined {
+  const currency = tidyCurrency(typed);
+  return code(currency)?.digits ?? NEWER_CURRENCIES.get(currency);
 }
 
 type AmountProblem =

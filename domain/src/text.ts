@@ -15,6 +15,11 @@ export function tidyEmail(email: string): string {
   return asTyped(email).trim().toLowerCase();
 }
 
+/** An email address must be: many mail servers take nothing else, and other scripts can pass for Latin. */
+export function isAscii(text: string): boolean {
+  return !/[^\t-~]/.test(text);
+}
+
 /** What sorting and searching compare: no case and no accents. */
 export function searchKey(text: string): string {
   return tidyLine(text)

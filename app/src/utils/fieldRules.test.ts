@@ -37,6 +37,7 @@ test.each([
   ['text', 'abcdef', 'Use at most 5 characters'],
   ['password', 'short', 'Use at least 8 characters'],
   ['email', 'ana@example', 'Enter an email address'],
+  ['email', 'josé@example.com', 'no accents'],
   ['minutes', undefined, WHOLE_NUMBER],
   ['minutes', '4', WHOLE_NUMBER],
   ['minutes', '1e2', WHOLE_NUMBER],

@@ -2,7 +2,7 @@
 // functions, so a schema can be declared before the translations load.
 import {isDate} from '@group-fitness/domain/dates';
 import {type Bounds, limits} from '@group-fitness/domain/limits';
-import {tidyEmail, tidyLine} from '@group-fitness/domain/text';
+import {isAscii, tidyEmail, tidyLine} from '@group-fitness/domain/text';
 import {array, type Schema, string} from 'yup';
 import type common from '../assets/locales/en/common';
 import {commonText} from './commonText';
@@ -41,8 +41,9 @@ export function passwordRule(): TextRule {
 }
 
 export function emailRule(): TextRule {
-  return string().test('email', say('email'), (typed = '') => {
+  return string().test('email', say('email'), (typed = '', {createError}) => {
     const email = tidyEmail(typed);
+    if (!isAscii(email)) return createError({message: say('emailLetters')});
     return (
       email.length <= limits.email.max &&
       /^[^\s@]+@[^\s@.]+(\.[^\s@.]+)+$/.test(email)

@@ -2,7 +2,7 @@
 import {z} from 'zod';
 import {isDate} from '../dates';
 import {DEFAULT_PAGE_SIZE, limits, type Bounds} from '../limits';
-import {tidyEmail, tidyLine} from '../text';
+import {isAscii, tidyEmail, tidyLine} from '../text';
 import {findZone} from '../time';
 
 // For problems that a schema gives no words of its own.
@@ -59,6 +59,7 @@ export const email = z
   .string()
   .overwrite(tidyEmail)
   .max(limits.email.max)
+  .refine(isAscii, 'Must have no accents, and no letters but a to z')
   .regex(z.regexes.html5Email, 'Must be an email address');
 
 const isPlausibleYear = (text: string): boolean =>

@@ -38,6 +38,14 @@ describe('passwords', () => {
     ).rejects.toThrow(/409.*email_taken/);
   });
 
+  test('an email that a keyboard gave an accent is refused with that reason', async ({
+    world,
+  }) => {
+    await expect(
+      world.signUp('José', {email: 'josé@example.com'}),
+    ).rejects.toThrow(/400.*"email":"Must have no accents/);
+  });
+
   test('neither a password nor a token is stored as it is', async ({world}) => {
     const ana = await world.signUp();
     const {db} = world.services.read;

@@ -64,6 +64,7 @@ export default {
     tooMany: 'Choose at most {{max}}',
     wholeNumber: 'Enter a whole number from {{min}} to {{max}}',
     email: 'Enter an email address, like name@example.com',
+    emailLetters: 'Use an address with no accents, and no letters but a to z',
     date: 'Choose a date',
     tooEarly: 'Choose {{date}} or later',
     tooLate: 'Choose {{date}} or earlier',
