@@ -1,5 +1,13 @@
 import {randomUUID} from 'node:crypto';
-import {control, expect, openTab, press, shown, test} from './support/test';
+import {
+  control,
+  expect,
+  expectUsable,
+  openTab,
+  press,
+  shown,
+  test,
+} from './support/test';
 
 const figure = (page, caption) =>
   page
@@ -133,4 +141,25 @@ test('an old week keeps its goal after the goal changes', async ({
   for (let month = 0; month < 3; month++) await press(page, 'Previous month');
   await press(page, 'Tuesday 9 March 2027 · Rowing');
   await expect(shown(page, 'Goal met: 1 of 1')).toBeVisible();
+});
+
+test("a monthly summary's notice opens that month", async ({world, phones}) => {
+  const tribe = await world.createTribe();
+  const ana = await tribe.addStudent('Ana');
+  const {id} = await tribe.addClass({inMinutes: -10});
+  await ana.post(`/classes/${id}/check-ins`);
+  world.setTime('2027-04-01T08:00');
+  await world.runJobs();
+  // Otherwise a toast with the same words lies over the row.
+  await ana.post('/me/notices/deliver');
+
+  const page = await phones.open(ana, '/inbox');
+  await press(page, /Your March at Salsa Norte/);
+
+  await expect(shown(page, 'March 2027')).toBeVisible();
+  await expect(shown(page, '1 class')).toBeVisible();
+  await expectUsable(page, 'monthly summary');
+
+  await page.goto('/months/soon');
+  await expect(shown(page, 'April 2027')).toBeVisible();
 });

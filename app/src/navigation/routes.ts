@@ -32,6 +32,7 @@ import {NewPollScreen} from '../screens/Polls/NewPollScreen';
 import {PollsScreen} from '../screens/Polls/PollsScreen';
 import {PostPhotoScreen} from '../screens/PostPhoto/PostPhotoScreen';
 import {ProfileScreen} from '../screens/Profile/ProfileScreen';
+import {MonthScreen} from '../screens/Progress/MonthScreen';
 import {ProgressScreen} from '../screens/Progress/ProgressScreen';
 import {PreviewScreen} from '../screens/PublicProfile/PreviewScreen';
 import {SignInScreen} from '../screens/SignIn/SignInScreen';
@@ -74,7 +75,8 @@ export const signedInScreens = {
   Plan: {screen: PlanScreen, linking: 'plan'},
   DeleteAccount: {screen: DeleteAccountScreen, linking: 'delete-account'},
 
-  // Workouts
+  // Progress
+  Month: {screen: MonthScreen, linking: 'months/:month'},
   LogWorkout: {screen: LogWorkoutScreen, linking: 'log-workout'},
   EditWorkout: {screen: EditWorkoutScreen, linking: 'workouts/:date/:id'},
 

@@ -9,6 +9,10 @@ const notice = z.object({
   params: z
     .record(z.string(), z.string())
     .describe("Fills the kind's title and body"),
+  subject: z
+    .string()
+    .nullable()
+    .describe("A class's id for its photos, or a month for its summary"),
   tribeId: z.string().nullable(),
   createdAt: instant,
   read: z.boolean(),

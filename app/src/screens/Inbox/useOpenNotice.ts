@@ -20,12 +20,14 @@ export function useOpenNotice(): (notice: Notice) => void {
   const navigation = useNavigation();
   const openTab = useOpenTab();
   return useCallback(
-    ({kind, tribeId}) => {
+    ({kind, tribeId, subject}) => {
       const {opens} = SPECS[kind];
       if (tribeId) bringTribeIntoView(tribeId);
       if (kind === 'message_received') navigation.navigate('Messages');
       else if (kind === 'request_received' && tribeId)
         navigation.navigate('Requests', {tribeId});
+      else if (kind === 'monthly_summary' && subject)
+        navigation.navigate('Month', {month: subject});
       else if (opens === 'admin' && tribeId)
         navigation.navigate('TribeAdmin', {tribeId, tab: 'community'});
       else openTab(TABS[opens]);

@@ -15,10 +15,15 @@ import {WeekSheet} from './WeekSheet';
 
 const DOTS = {class: 'action', workout: 'warning'} as const;
 
-export function MonthCard({today}: {today: string}): ReactElement {
+interface Props {
+  today: string;
+  initialMonth?: string;
+}
+
+export function MonthCard({today, initialMonth}: Props): ReactElement {
   const {t} = useTranslation('progress');
   // Until one is chosen it follows today, which moves when the clock is corrected.
-  const [chosen, setMonth] = useState<string>();
+  const [chosen, setMonth] = useState(initialMonth);
   const [openDate, setOpenDate] = useState<string>();
   const month = chosen ?? monthOf(today);
   const query = useWeeksFrom(`${month}-01`);

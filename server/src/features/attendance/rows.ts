@@ -9,7 +9,7 @@ import {pick, statement} from '../../platform/database/statement';
 import type {Tables} from '../../platform/database/tables/all';
 import {toFlag, type Flag} from '../../platform/database/values';
 import {orNotFound, Refusal} from '../../platform/refusal';
-import {photoAccessChanged} from '../photos/hooks';
+import {photoAccessChanged, photoAccessEnded} from '../photos/hooks';
 import {countEntry, recountFrom} from '../progress/recount';
 import {announceClass, announceSchedule} from '../schedule/announce';
 
@@ -136,7 +136,7 @@ export async function removeCheckIn(
   await recountFrom(tx, userId, removed.week);
   announceClass(tx, 'checkin.removed', row);
   announceSchedule(tx, {userIds: [userId]});
-  photoAccessChanged(tx, userId);
+  await photoAccessEnded(tx, userId, classId);
 }
 
 /** Carries a corrected discipline to those who came. Call with the class locked. */

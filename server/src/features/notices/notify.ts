@@ -14,6 +14,7 @@ interface Recipients {
   tribeId?: string;
   /** Whose name or words the notice holds, so that it is deleted with their account. */
   aboutUserId?: string;
+  subject?: string;
 }
 
 function fill(text: string, params: Record<string, string>): string {
@@ -26,7 +27,7 @@ function fill(text: string, params: Record<string, string>): string {
 /** Writes a notice for each person, and a mail if its kind has one. Both leave after the commit. */
 export async function notify<Kind extends NoticeKind>(
   tx: Transaction,
-  {userIds, tribeId, aboutUserId}: Recipients,
+  {userIds, tribeId, aboutUserId, subject}: Recipients,
   kind: Kind,
   params: NoticeParams<Kind>,
 ): Promise<void> {
@@ -34,6 +35,7 @@ export async function notify<Kind extends NoticeKind>(
   const notice = {
     tribeId,
     aboutUserId,
+    subject,
     kind,
     params: JSON.stringify(params),
     createdAt: tx.now,
@@ -60,4 +62,16 @@ export async function notify<Kind extends NoticeKind>(
       })),
     );
   }
+}
+
+/** Takes a notice back, whether or not it has been delivered. */
+export async function withdrawNotice(
+  tx: Transaction,
+  notice: {userId: string; kind: NoticeKind; subject: string},
+): Promise<void> {
+  await tx.db
+    .deleteFrom('notices')
+    .where(eb => eb.and(notice))
+    .execute();
+  tx.markStale({userIds: [notice.userId]}, 'GET /me', 'GET /me/notices');
 }

@@ -135,6 +135,7 @@ async function publish(
           audience.filter(userId => userId !== postedBy),
         ),
         tribeId: tribe.id,
+        subject: classId,
       },
       'photos_posted',
       {tribe: tribe.name, discipline},

@@ -142,3 +142,32 @@ test('each kind of viewer, before, at and after expiry', async ({world}) => {
   await world.runJobs();
   expect(await storedPhotos(world)).toEqual({rows: 0, files: 0});
 });
+
+test("a removed check-in takes that class's photo notice with it, and no other", async ({
+  world,
+}) => {
+  const tribe = await world.createTribe({plan: 'elite'});
+  const [ana, bea] = [await tribe.addStudent(), await tribe.addStudent()];
+  const sessions = [
+    await tribe.addClass({inMinutes: 0}),
+    await tribe.addClass({inMinutes: 0}),
+  ];
+  for (const session of sessions) {
+    for (const person of [ana, bea])
+      await person.post(`/classes/${session.id}/check-ins`);
+    await postPicture(tribe.owner, session);
+  }
+
+  await tribe.owner.post(`/classes/${sessions[0].id}/attendance-changes`, {
+    userId: ana.id,
+    action: 'remove',
+    reason: 'Was not there',
+  });
+
+  const toldOf = async person =>
+    (await person.post('/me/notices/deliver')).items
+      .filter(({kind}) => kind === 'photos_posted')
+      .map(({subject}) => subject);
+  expect(await toldOf(ana)).toEqual([sessions[1].id]);
+  expect(await toldOf(bea)).toHaveLength(2);
+});

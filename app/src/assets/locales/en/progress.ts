@@ -20,6 +20,7 @@ export default {
   firstWeek:
     'Each class or workout fills the ring. Fill it by Sunday to start a streak.',
   month: {
+    title: 'Monthly summary',
     classesIn: 'Classes in {{month}}',
     namePattern: 'MMMM',
     disciplines: 'Disciplines',

@@ -98,7 +98,10 @@ test('missed mornings are caught up, except for those who switched celebrations 
     ana.id,
   ]);
   expect(await notices(ana, 'monthly_summary')).toMatchObject([
-    {params: {month: 'March', classes: '3', disciplines: '2'}},
+    {
+      subject: '2027-03',
+      params: {month: 'March', classes: '3', disciplines: '2'},
+    },
   ]);
   expect(await notices(shy, 'monthly_summary')).toEqual([]);
 });

@@ -33,7 +33,7 @@ export async function sendMonthlySummaries(
   for (const [userId, classes] of attended)
     await notify(
       tx,
-      {userIds: [userId], tribeId: tribe.id},
+      {userIds: [userId], tribeId: tribe.id, subject: month},
       'monthly_summary',
       {
         tribe: tribe.name,

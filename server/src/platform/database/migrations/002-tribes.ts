@@ -72,6 +72,7 @@ export const tribes: Migration = async schema => {
       aboutUserId: maybePartOf('users'),
       kind: TEXT,
       params: TEXT,
+      subject: 'text',
       createdAt: INSTANT,
       delivered: ZERO,
       read: ZERO,

@@ -44,6 +44,8 @@ export interface TribeTables {
     kind: NoticeKind;
     /** A JSON object. */
     params: string;
+    /** A class's id for its photos, or a month for its summary. */
+    subject: string | null;
     createdAt: number;
     delivered: Generated<Flag>;
     read: Generated<Flag>;
