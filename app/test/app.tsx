@@ -15,6 +15,8 @@ import {queryClient} from '../src/core/queryClient';
 import {useClockOffset} from '../src/core/serverClock';
 import {useSession} from '../src/core/session';
 import {tokenStore} from '../src/device/tokenStore';
+import {REST_BETWEEN_REREADS} from '../src/services/reread';
+import {pause} from '../src/utils/turns';
 import './server';
 import {signal} from './signal';
 
@@ -33,11 +35,15 @@ export async function openApp({as: person, path}: {as?; path?: string} = {}) {
 }
 
 /** Resolves once the socket has joined and everything is read. */
-export function inSync() {
-  return waitFor(() => {
+export async function inSync() {
+  await waitFor(() => {
     expect(useConnection.getState().live).toBe(true);
     expect(queryClient.isFetching()).toBe(0);
   });
+  // Another round of reads may be waiting for the rest to end.
+  const sent = signal.requests.length;
+  await pause(REST_BETWEEN_REREADS);
+  if (signal.requests.length > sent) await inSync();
 }
 
 /** Opens a link while the app is running. */

@@ -9,7 +9,7 @@ import {fetchAllPages, fetchOne, type ReadKey} from './reads';
 /** All the reads of a route, or only those with these params. */
 export type Stale = ReadRoute | readonly [ReadRoute, Record<string, string>];
 
-const REST_BETWEEN_REREADS = 400;
+export const REST_BETWEEN_REREADS = 400;
 
 const cache = queryClient.getQueryCache();
 const coalesce = coalescing(REST_BETWEEN_REREADS);

@@ -1,4 +1,3 @@
-import {QueryObserver} from '@tanstack/react-query';
 import {screen, waitFor} from '@testing-library/react-native';
 import {diskText, inSync, openApp} from '../../../test/app';
 import {
@@ -12,6 +11,7 @@ import {
 } from '../../../test/server';
 import {signal} from '../../../test/signal';
 import {queryClient} from '../../core/queryClient';
+import {rollQuery} from '../attendance.api';
 import {myClassesQuery, patchClass} from '../classes.api';
 import {read} from '../reads';
 
@@ -36,25 +36,21 @@ test("another's booking changes the counts with no request, and a late event is 
 
 test('a check-in during the first load of the roll is not missed', async () => {
   const {owner, student, tribe} = await newStudio();
-  const {id} = await newClass(tribe, UNDER_WAY);
   await openApp({as: owner});
   await inSync();
   const held = signal.holdReply(/attendance$/);
-  const roll = new QueryObserver(
-    queryClient,
-    read('GET /classes/:id/attendance', {params: {id}}),
-  );
-  const stop = roll.subscribe(() => {});
+  // The app loads the roll of a class under way by itself, to have it offline.
+  const {id} = await newClass(tribe, UNDER_WAY);
   await held.handled;
 
   await call(student, `POST /classes/${id}/check-ins`, {});
   await waitFor(() => expect(cached()).toMatchObject([{checkedInCount: 1}]));
   held.release();
 
+  const {queryKey} = rollQuery(id);
   await waitFor(() =>
-    expect(roll.getCurrentResult().data.items).toHaveLength(1),
+    expect(queryClient.getQueryData(queryKey).items).toHaveLength(1),
   );
-  stop();
 });
 
 test('what changed while offline is read on reconnecting', async () => {
