@@ -55,15 +55,15 @@ export function ListScreen<Item>({
   separateCards,
   ...frame
 }: Props<Item>): ReactElement {
-  // The list reports its end only once, perhaps in the middle of a refetch.
-  const [atEnd, setAtEnd] = useState(false);
+  // The list reports its end only once, and a re-read may delay or cancel the next page.
+  const [countAtEnd, setCountAtEnd] = useState<number>();
+  // Read here and not in the effect: react-query redraws only for what a render has read.
+  const canLoadMore =
+    query.hasNextPage && !query.isFetching && !query.isFetchNextPageError;
+  const atEnd = !!items?.length && items.length === countAtEnd;
   useEffect(() => {
-    if (!atEnd || query.isFetching) return;
-    setAtEnd(false);
-    if (query.hasNextPage && !query.isFetchNextPageError) {
-      query.fetchNextPage?.();
-    }
-  }, [atEnd, query]);
+    if (canLoadMore && atEnd) query.fetchNextPage?.();
+  }, [canLoadMore, atEnd, query]);
 
   const status = (): ReactNode => {
     if (query.isFetchingNextPage) return <Skeleton rows={1} />;
@@ -138,7 +138,8 @@ export function ListScreen<Item>({
           renderItem={({item, index}) => row(item, items?.[index - 1])}
           ListHeaderComponent={header}
           ListFooterComponent={footer}
-          onEndReached={() => setAtEnd(!!items?.length)}
+          onEndReached={() => setCountAtEnd(items?.length)}
+          onEndReachedThreshold={1}
           initialNumToRender={8}
           maxToRenderPerBatch={6}
           windowSize={5}
