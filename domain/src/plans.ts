@@ -58,5 +58,7 @@ export function featureAccess(
   feature: Feature,
 ): FeatureAccess {
   if (planIncludes(plan, feature)) return 'full';
+  // The at-risk flag is worked out, not stored, so a lapse leaves nothing of it to read.
+  if (feature === 'retention') return 'none';
   return planIncludes(highestPlan, feature) ? 'readOnly' : 'none';
 }

@@ -1,10 +1,10 @@
 import type {Member, RosterEntry} from '@group-fitness/domain/api/members';
 import type {InputOf, OutputOf} from '@group-fitness/domain/api/routes';
 import {isAtRisk} from '@group-fitness/domain/attendance';
-import {planIncludes} from '@group-fitness/domain/plans';
+import {featureAccess} from '@group-fitness/domain/plans';
 import {toIso} from '@group-fitness/domain/time';
 import {type InferResult} from 'kysely';
-import type {TribeScope} from '../../platform/access/guard';
+import {requireFeature, type TribeScope} from '../../platform/access/guard';
 import {inPage} from '../../platform/database/inPage';
 import {
   numberCursor,
@@ -14,7 +14,7 @@ import {
 } from '../../platform/database/paging';
 import type {Reader} from '../../platform/database/reader';
 import {toIsoOrNull} from '../../platform/database/values';
-import {orNotFound, Refusal} from '../../platform/refusal';
+import {orNotFound} from '../../platform/refusal';
 import {noShowCount} from '../attendance/noShows';
 import {roomOf} from '../tribes/room';
 import {nameHas} from './search';
@@ -65,9 +65,10 @@ function toMember(row: MemberRow, tribe: TribeScope, now: number): Member {
     requestedAt: toIso(row.requestedAt),
     joinedAt: toIsoOrNull(row.joinedAt),
     lastAttendedAt: toIsoOrNull(row.lastAttendedAt),
-    atRisk: planIncludes(tribe.plan, 'retention')
-      ? hasStoppedComing(row, now)
-      : null,
+    atRisk:
+      featureAccess(tribe, 'retention') === 'none'
+        ? null
+        : hasStoppedComing(row, now),
   };
 }
 
@@ -78,9 +79,7 @@ export async function listMembers(
   now: number,
 ): Promise<InputOf<'GET /tribes/:id/members', 'response'>> {
   const onlyAtRisk = status === 'atRisk';
-  // The flag is worked out, not stored, so a lapse leaves nothing of it to read.
-  if (onlyAtRisk && !planIncludes(tribe.plan, 'retention'))
-    throw new Refusal('plan_required');
+  if (onlyAtRisk) requireFeature(tribe, 'retention', 'read');
   const [found, {activeCount, pendingCount, memberLimit}] = await Promise.all([
     members(read)
       .where('tribeId', '=', tribe.id)

@@ -34,7 +34,7 @@ export interface TribeCaller {
 }
 
 /** After a lapse, what a feature stored can still be read. */
-function requireFeature(
+export function requireFeature(
   plan: PlanState,
   feature: Feature,
   use: 'read' | 'write',
