@@ -53,3 +53,8 @@ export function mondayOf(week: string): string {
 export function addWeeks(week: string, weeks: number): string {
   return weekOf(addDays(mondayOf(week), weeks * 7));
 }
+
+export function addMonths(month: string, months: number): string {
+  const first = new Date(`${month}-01`);
+  return monthOf(toDate(first.setUTCMonth(first.getUTCMonth() + months)));
+}

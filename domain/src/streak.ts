@@ -1,4 +1,4 @@
-import {addDays, addWeeks, mondayOf, monthOf, weekOf} from './dates';
+import {addDays, addMonths, addWeeks, mondayOf, monthOf, weekOf} from './dates';
 import {DEFAULT_WEEKLY_GOAL} from './limits';
 import {disciplineKey} from './text';
 import {localDate} from './time';
@@ -157,7 +157,7 @@ export function weeksAround(month: string): {
   to: string;
 } {
   const firstWeek = weekOf(`${month}-01`);
-  const nextMonth = monthOf(addDays(`${month}-01`, 31));
+  const nextMonth = addMonths(month, 1);
   const lastWeek = weekOf(addDays(`${nextMonth}-01`, -1));
   return {
     firstWeek,

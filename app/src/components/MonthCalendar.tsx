@@ -1,4 +1,4 @@
-import {addDays, monthOf} from '@group-fitness/domain/dates';
+import {addDays, addMonths} from '@group-fitness/domain/dates';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -18,14 +18,12 @@ interface Props extends DayOptions {
   /** As `2027-03`. */
   month: string;
   onMonthChange: (month: string) => void;
-  minMonth?: string;
   maxMonth?: string;
 }
 
 export function MonthCalendar({
   month,
   onMonthChange,
-  minMonth,
   maxMonth,
   ...days
 }: Props): ReactElement {
@@ -38,8 +36,7 @@ export function MonthCalendar({
         <IconButton
           icon="chevron-left"
           label={t('previousMonth')}
-          disabled={!!minMonth && month <= minMonth}
-          onPress={() => onMonthChange(monthOf(addDays(first, -1)))}
+          onPress={() => onMonthChange(addMonths(month, -1))}
         />
         <Text
           variant="heading"
@@ -53,7 +50,7 @@ export function MonthCalendar({
           icon="chevron-right"
           label={t('nextMonth')}
           disabled={!!maxMonth && month >= maxMonth}
-          onPress={() => onMonthChange(monthOf(addDays(first, 31)))}
+          onPress={() => onMonthChange(addMonths(month, 1))}
         />
       </View>
       <View aria-hidden style={styles.row}>

@@ -3,7 +3,7 @@ import type {
   ClassSession,
   SeriesScope,
 } from '@group-fitness/domain/api/schedule';
-import {addDays, monthOf} from '@group-fitness/domain/dates';
+import {addMonths} from '@group-fitness/domain/dates';
 import {instantOf, toIso} from '@group-fitness/domain/time';
 import {type Reply, request} from './http';
 import {type Read, readAll} from './reads';
@@ -15,7 +15,7 @@ export function monthClassesQuery(
 ): Read<Reply<'GET /tribes/:id/classes'>> {
   const startOf = (each: string): number =>
     instantOf(`${each}-01T00:00`, timezone);
-  const nextMonth = monthOf(addDays(`${month}-01`, 31));
+  const nextMonth = addMonths(month, 1);
   return readAll('GET /tribes/:id/classes', {
     params: {id},
     query: {from: toIso(startOf(month)), to: toIso(startOf(nextMonth) - 1)},

@@ -1,4 +1,5 @@
 import type {Fee, FeeInput} from '@group-fitness/domain/api/fees';
+import {addMonths} from '@group-fitness/domain/dates';
 import {
   AMOUNT_PROBLEMS,
   decimalsOf,
@@ -49,13 +50,12 @@ export function inputOf({
 
 /** The likeliest first: next month, this one and those before, then the rest of the year ahead. */
 export function monthsAround(thisMonth: string): string[] {
-  const shifted = (by: number): string => {
-    const first = new Date(`${thisMonth}-01`);
-    first.setUTCMonth(first.getUTCMonth() + by);
-    return first.toISOString().slice(0, 7);
-  };
   return [
-    ...Array.from({length: MONTHS_BACK + 2}, (_, index) => shifted(1 - index)),
-    ...Array.from({length: MONTHS_AHEAD - 1}, (_, index) => shifted(2 + index)),
+    ...Array.from({length: MONTHS_BACK + 2}, (_, index) =>
+      addMonths(thisMonth, 1 - index),
+    ),
+    ...Array.from({length: MONTHS_AHEAD - 1}, (_, index) =>
+      addMonths(thisMonth, 2 + index),
+    ),
   ];
 }
