@@ -17,7 +17,7 @@ import {TROPHIES, type Trophy} from '@group-fitness/domain/trophies';
 import {homeZoneOf, type Caller} from '../../platform/access/caller';
 import type {Reader} from '../../platform/database/reader';
 import {orNotFound} from '../../platform/refusal';
-import {readHistory} from './history';
+import {findTotalsBefore, readHistory} from './history';
 
 export async function readProgress(
   read: Reader,
@@ -89,14 +89,13 @@ export async function figuresAsOf(
     weeksAround(month).firstWeek,
     addWeeks(thisWeek, -1),
   ].sort();
-  const {before, trophies} = await readHistory(read, {
+  const [before = null] = await findTotalsBefore(read, {
     userId,
     week: oldest,
-    from: mondayOf(oldest),
     cutoff,
   });
   // Totals that were counted again after the cutoff are passed over, so `before` can be much older.
-  const {goals, entries} = await readHistory(read, {
+  const {goals, entries, trophies} = await readHistory(read, {
     userId,
     week: before?.week ?? FIRST_WEEK,
     from: before ? mondayOf(before.week) : '',

@@ -5,6 +5,7 @@ import type {TrophyCode} from '@group-fitness/domain/trophies';
 import {sql, type Kysely} from 'kysely';
 import {listsStatement} from '../../platform/database/lists';
 import type {Reader} from '../../platform/database/reader';
+import {statement} from '../../platform/database/statement';
 import type {Tables} from '../../platform/database/tables/all';
 
 interface Span {
@@ -54,7 +55,10 @@ function goals(db: Kysely<Tables>, {userId, week}: Span) {
     .orderBy('fromWeek');
 }
 
-const totalsBefore = (db: Kysely<Tables>, {userId, week, cutoff}: Span) =>
+const totalsBefore = (
+  db: Kysely<Tables>,
+  {userId, week, cutoff}: Omit<Span, 'from' | 'to'>,
+) =>
   db
     .selectFrom('weekTotals')
     .select(['week', 'run', 'best', 'classes'])
@@ -63,6 +67,8 @@ const totalsBefore = (db: Kysely<Tables>, {userId, week, cutoff}: Span) =>
     .where('countedAt', '<=', cutoff)
     .orderBy('week', 'desc')
     .limit(sql.lit(1));
+
+export const findTotalsBefore = statement(totalsBefore);
 
 const trophies = (db: Kysely<Tables>, {userId, cutoff}: Span) =>
   db
