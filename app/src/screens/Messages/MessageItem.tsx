@@ -10,7 +10,7 @@ import {ListRow} from '../../components/ListRow';
 import {Stack} from '../../components/Stack';
 import {Text} from '../../components/Text';
 import {times} from '../../components/times';
-import {useMe} from '../../hooks/useMe';
+import {useMe, useTribe} from '../../hooks/useMe';
 import {dotted} from '../../utils/format';
 import {Quote} from './Quote';
 import {ReportAndBlock} from './ReportAndBlock';
@@ -36,7 +36,7 @@ export function MessageItem({
   const {t} = useTranslation('community');
   const navigation = useNavigation();
   const me = useMe();
-  const tribe = me.tribes.find(each => each.id === tribeId);
+  const tribe = useTribe(tribeId);
   const mine = fromUserId === me.id;
   const addressee = toName
     ? t('messages.to', {name: toName})

@@ -27,8 +27,11 @@ export function unpackPermissions(packed: string): Permissions {
 
 const ROWS_PER_INSERT = 500;
 
-/** Splits rows so that no insert passes either database's limit on parameters. */
-export function* inBatches<Row>(rows: Row[]): Generator<Row[]> {
-  for (let start = 0; start < rows.length; start += ROWS_PER_INSERT)
-    yield rows.slice(start, start + ROWS_PER_INSERT);
+/** By default, splits rows so that no insert passes either database's limit on parameters. */
+export function* inBatches<Row>(
+  rows: Row[],
+  size = ROWS_PER_INSERT,
+): Generator<Row[]> {
+  for (let start = 0; start < rows.length; start += size)
+    yield rows.slice(start, start + size);
 }

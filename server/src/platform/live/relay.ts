@@ -4,6 +4,7 @@ import {setTimeout as pause} from 'node:timers/promises';
 import pLimit from 'p-limit';
 import pg from 'pg';
 import {connectionTo} from '../database/postgres';
+import {inBatches} from '../database/values';
 import type {Services} from '../services';
 import type {Signal} from './bus';
 
@@ -13,11 +14,7 @@ const PEOPLE_PER_MESSAGE = 100;
 const RETRY_AFTER = 1000;
 
 function inHundreds(ids: string[]): string[][] {
-  return Array.from(
-    {length: Math.ceil(ids.length / PEOPLE_PER_MESSAGE)},
-    (_none, index) =>
-      ids.slice(index * PEOPLE_PER_MESSAGE, (index + 1) * PEOPLE_PER_MESSAGE),
-  );
+  return [...inBatches(ids, PEOPLE_PER_MESSAGE)];
 }
 
 /** What other servers' sockets need of a signal, in parts that fit. */
