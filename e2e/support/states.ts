@@ -78,9 +78,17 @@ export async function expectLoadStates(
 
   await resume();
   const retry = button(page, 'Retry');
-  await expect(retry.first()).toBeVisible();
-  await expect(skeletons).toHaveCount(0);
-  await expectUsable(page, `${name} failed`);
+  // A live event starts a read, which brings the skeleton back in the middle of the check.
+  let disturbed;
+  page.on('request', request => {
+    disturbed ||= under(reads)(new URL(request.url()));
+  });
+  do {
+    await expect(retry.first()).toBeVisible();
+    await expect(skeletons).toHaveCount(0);
+    disturbed = false;
+    await expectUsable(page, `${name} failed`);
+  } while (disturbed || (await skeletons.count()));
 
   await mend();
   await expect(async () => {
