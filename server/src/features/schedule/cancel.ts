@@ -1,10 +1,11 @@
 import type {SeriesScope} from '@group-fitness/domain/api/schedule';
 import {addDays} from '@group-fitness/domain/dates';
 import {endOf} from '@group-fitness/domain/schedule';
-import {instantOf} from '@group-fitness/domain/time';
+import {instantOf, localDate} from '@group-fitness/domain/time';
 import type {Transaction} from '../../platform/database/database';
 import {lockTribe, type ClassRow} from '../../platform/database/locks';
 import {inBatches} from '../../platform/database/values';
+import {invalidInput} from '../../platform/refusal';
 import {notify} from '../notices/notify';
 import {lockScope, peopleAffected} from './affected';
 import {
@@ -65,6 +66,25 @@ export async function cancelClass(
   await cancelClasses(tx, tribe, [classId, ...following.map(row => row.id)]);
 }
 
+/** A frozen tribe lays nothing out, so its later classes would appear uncancelled on renewal. */
+async function requireLaidOut(
+  tx: Transaction,
+  tribe: TribeLabel,
+  end: number,
+): Promise<void> {
+  const missing = await tx.db
+    .selectFrom('classSeries')
+    .select('nextStartsAt')
+    .where('tribeId', '=', tribe.id)
+    .where('nextStartsAt', '<', end)
+    .orderBy('nextStartsAt')
+    .executeTakeFirst();
+  if (missing?.nextStartsAt)
+    throw invalidInput({
+      to: `Choose a day before ${localDate(missing.nextStartsAt, tribe.timezone)}: weekly classes stop there until the plan is renewed`,
+    });
+}
+
 export async function cancelDates(
   tx: Transaction,
   tribeId: string,
@@ -75,6 +95,7 @@ export async function cancelDates(
   requirePlausibleStart(end, tx.now, 'to');
   // A holiday may lie beyond what is laid out; its classes must exist to stay cancelled.
   await layOutSeries(tx, tribe, end);
+  await requireLaidOut(tx, tribe, end);
   const classes = await tx.db
     .selectFrom('classes')
     .select('id')

@@ -209,6 +209,24 @@ test('a holiday beyond the 8 weeks stays cancelled, both days included', async (
   ]);
 });
 
+test('a holiday that a lapsed plan cannot record is refused, not lost', async ({
+  world,
+}) => {
+  const {owner} = await world.createTribe();
+  await world.grantPlan(owner, 'pro', world.now() + DAY);
+  world.advance(HOUR);
+  const second = await world.createTribe({owner});
+  await second.addClass({localStart: '2027-03-09T18:00', repeatWeekly: true});
+  world.advance(DAY);
+  const cancelUntil = to =>
+    owner.post(`/tribes/${second.id}/cancel-dates`, {from: '2027-04-27', to});
+
+  await expect(cancelUntil('2027-05-04')).rejects.toThrow(
+    /"to":"Choose a day before 2027-05-04/,
+  );
+  expect(await cancelUntil('2027-05-03')).toEqual({cancelled: 1});
+});
+
 test('my classes merge my tribes, and pages lose none that start together', async ({
   world,
 }) => {
