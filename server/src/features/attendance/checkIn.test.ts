@@ -298,3 +298,22 @@ describe('staff', () => {
     expect(marks).toEqual([null, 14, null]);
   });
 });
+
+test("an instructor's history shows no walk-in, as the roll shows none", async ({
+  world,
+}) => {
+  const tribe = await world.createTribe();
+  const people = [await tribe.addStaff({}), await tribe.addStudent()];
+  const {id} = await tribe.addClass({inMinutes: 0});
+  const histories = [];
+  for (const person of people) {
+    await person.post(`/classes/${id}/check-ins`);
+    histories.push(
+      await tribe.owner.get(`/memberships/${person.membershipId}/attendance`),
+    );
+  }
+  expect(histories).toMatchObject([
+    {items: [{walkIn: false}]},
+    {items: [{walkIn: true}]},
+  ]);
+});

@@ -82,7 +82,7 @@ function toAttendee(
     at: toIso(row.at),
     source: row.source,
     isStaff: row.isStaff === 1,
-    walkIn: row.walkIn === 1 && row.isStaff === 0,
+    walkIn: isWalkIn(row),
     syncedLate: row.source === 'self' && syncedLate(row),
     unconfirmed: row.unconfirmed === 1,
     ...arrivalMarks(row.date, {
@@ -126,4 +126,9 @@ export async function readRoll(
         .length,
     })),
   };
+}
+
+/** Staff come without booking. */
+export function isWalkIn(row: {walkIn: number; isStaff: number}): boolean {
+  return row.walkIn === 1 && row.isStaff === 0;
 }

@@ -16,6 +16,7 @@ import type {Reader} from '../../platform/database/reader';
 import {toIsoOrNull} from '../../platform/database/values';
 import {orNotFound} from '../../platform/refusal';
 import {noShowCount} from '../attendance/noShows';
+import {isWalkIn} from '../attendance/roll';
 import {roomOf} from '../tribes/room';
 import {nameHas} from './search';
 
@@ -146,7 +147,14 @@ export async function listAttended(
         .onRef('checkIns.tribeId', '=', 'memberships.tribeId')
         .onRef('checkIns.userId', '=', 'memberships.userId'),
     )
-    .select(['checkIns.id', 'discipline', 'startsAt', 'source', 'walkIn'])
+    .select([
+      'checkIns.id',
+      'discipline',
+      'startsAt',
+      'source',
+      'walkIn',
+      'isStaff',
+    ])
     .where('memberships.id', '=', membershipId)
     .$call(
       inPage(numberCursor(cursor), limit, ['startsAt', 'checkIns.id'], 'desc'),
@@ -156,6 +164,6 @@ export async function listAttended(
     rows,
     limit,
     row => [row.startsAt, row.id],
-    row => ({...row, startsAt: toIso(row.startsAt), walkIn: row.walkIn === 1}),
+    row => ({...row, startsAt: toIso(row.startsAt), walkIn: isWalkIn(row)}),
   );
 }
