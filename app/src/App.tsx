@@ -9,12 +9,12 @@ import {ToastHost} from './components/toast';
 import {i18n} from './core/i18n';
 import {restoreKeptLink} from './core/keptLink';
 import {queryClient} from './core/queryClient';
-import {useSession} from './core/session';
+import {useSignedIn} from './core/signedIn';
 import {crashReports} from './device/crashReports';
 import {KeyboardRoot} from './device/keyboard';
 import {AppNavigation} from './navigation/AppNavigation';
 import {ErrorBoundary} from './screens/frame/ErrorBoundary';
-import {restoreSession} from './services/session';
+import {restoreSignIn} from './services/signIn';
 import {stayInSync} from './services/stayInSync';
 import {watchDevice} from './services/watchDevice';
 
@@ -22,10 +22,10 @@ crashReports.start();
 
 export default function App(): ReactElement {
   const [restored, setRestored] = useState(false);
-  const account = useSession(session => session.account);
+  const account = useSignedIn(state => state.account);
   useEffect(watchDevice, []);
   useEffect(() => {
-    void Promise.allSettled([restoreSession(), restoreKeptLink()]).then(() =>
+    void Promise.allSettled([restoreSignIn(), restoreKeptLink()]).then(() =>
       setRestored(true),
     );
   }, []);

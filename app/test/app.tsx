@@ -13,7 +13,7 @@ import App from '../src/App';
 import {useConnection} from '../src/core/connection';
 import {queryClient} from '../src/core/queryClient';
 import {useClockOffset} from '../src/core/serverClock';
-import {useSession} from '../src/core/session';
+import {useSignedIn} from '../src/core/signedIn';
 import {tokenStore} from '../src/device/tokenStore';
 import {REST_BETWEEN_REREADS} from '../src/services/reread';
 import {pause} from '../src/utils/turns';
@@ -54,7 +54,7 @@ export function openLink(path) {
 /** Loses all that is in memory, and leaves the phone in airplane mode. */
 export async function killApp() {
   await cleanupAsync();
-  useSession.setState(useSession.getInitialState());
+  useSignedIn.setState(useSignedIn.getInitialState());
   useClockOffset.setState(0);
   queryClient.clear();
   signal.set('airplane');

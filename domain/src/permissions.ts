@@ -22,7 +22,7 @@ export type MembershipStatus = (typeof MEMBERSHIP_STATUSES)[number];
 /** What a route, tab or event asks of an active member. */
 export type Authority = 'member' | 'staff' | Permission | 'owner';
 
-export interface Standing {
+export interface Rights {
   role: Role;
   permissions: Permissions;
 }
@@ -36,7 +36,7 @@ export function permissionsWhere(
 }
 
 export function hasAuthority(
-  {role, permissions}: Standing,
+  {role, permissions}: Rights,
   needed: Authority,
 ): boolean {
   if (needed === 'member' || role === 'owner') return true;

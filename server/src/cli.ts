@@ -1,8 +1,8 @@
 import {Command} from 'commander';
 import {version} from '../../package.json';
 import {addBackupCommands} from './commands/backup';
+import {addModerationCommands} from './commands/moderation';
 import {addPlanCommands} from './commands/plan';
-import {addReportCommands} from './commands/reports';
 import {addServeCommand} from './commands/serve';
 import {OperatorError, SETTINGS_HELP} from './platform/settings';
 
@@ -14,7 +14,7 @@ const program = new Command('group-fitness')
 addServeCommand(program);
 addPlanCommands(program);
 addBackupCommands(program);
-addReportCommands(program);
+addModerationCommands(program);
 
 try {
   await program.parseAsync();

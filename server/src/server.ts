@@ -1,5 +1,6 @@
 import type {AddressInfo} from 'node:net';
 import {createFeatures} from './features/all';
+import {createBus} from './platform/bus';
 import {systemClock, type Clock} from './platform/clock';
 import {createDatabase} from './platform/database/database';
 import {openEngine} from './platform/database/open';
@@ -10,7 +11,6 @@ import type {Handlers} from './platform/http/handler';
 import {stoppable} from './platform/http/stop';
 import {serveWebApp} from './platform/http/webApp';
 import {createJobRunner} from './platform/jobs';
-import {createBus} from './platform/live/bus';
 import {serveLiveEvents} from './platform/live/hub';
 import {relaySignals} from './platform/live/relay';
 import {createCourier} from './platform/mail/courier';

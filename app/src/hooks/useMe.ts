@@ -1,7 +1,7 @@
 import type {Me} from '@group-fitness/domain/api/accounts';
 import type {MyTribe} from '@group-fitness/domain/api/tribes';
 import {createContext, useContext} from 'react';
-import {useSession} from '../core/session';
+import {useSignedIn} from '../core/signedIn';
 
 export const MeContext = createContext<Me | null>(null);
 
@@ -20,7 +20,7 @@ export function useTribe(id: string | undefined): MyTribe | undefined {
 /** The tribe chosen in the header, or my only one. Undefined stands for all. */
 export function useSelectedTribe(): MyTribe | undefined {
   const {tribes} = useMe();
-  const selectedId = useSession(session => session.selectedTribeId);
+  const selectedId = useSignedIn(state => state.selectedTribeId);
   return tribes.length === 1
     ? tribes[0]
     : tribes.find(({id}) => id === selectedId);

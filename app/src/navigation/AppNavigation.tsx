@@ -5,7 +5,7 @@ import {
 import {type ReactElement, useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {takeKeptLink} from '../core/keptLink';
-import {useSession} from '../core/session';
+import {useSignedIn} from '../core/signedIn';
 import {splash} from '../device/splash';
 import {linking, stateForPath} from './linking';
 import {RootStack} from './RootStack';
@@ -16,7 +16,7 @@ const Navigation = createStaticNavigation(RootStack);
 export function AppNavigation(): ReactElement {
   const {t} = useTranslation('common');
   const navigation = useNavigationContainerRef();
-  const account = useSession(session => session.account);
+  const account = useSignedIn(state => state.account);
   const shownFor = useRef(account);
 
   // A sign-in leads to the link that was kept for it, or else Home.
@@ -39,7 +39,7 @@ export function AppNavigation(): ReactElement {
       return;
     }
     const {routes} = stateForPath(takeKeptLink() ?? '/');
-    const {offerPassword} = useSession.getState();
+    const {offerPassword} = useSignedIn.getState();
     navigation.resetRoot({
       routes: offerPassword ? [...routes, {name: 'NewPassword'}] : routes,
     });

@@ -1,5 +1,5 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
-import {useSession} from '../core/session';
+import {useSignedIn} from '../core/signedIn';
 import {ErrorBoundary} from '../screens/frame/ErrorBoundary';
 import {WithMe} from '../screens/frame/WithMe';
 import {Companions} from './Companions';
@@ -7,7 +7,7 @@ import {HomeTabs} from './HomeTabs';
 import {openScreens, signedInScreens, signedOutScreens} from './routes';
 
 const useIsSignedIn = (): boolean =>
-  useSession(({account}) => account !== null);
+  useSignedIn(({account}) => account !== null);
 const useIsSignedOut = (): boolean => !useIsSignedIn();
 
 export const RootStack = createNativeStackNavigator({

@@ -5,7 +5,7 @@ import {
   type PartialState,
 } from '@react-navigation/native';
 import {keepLink} from '../core/keptLink';
-import {currentAccount} from '../core/session';
+import {currentAccount} from '../core/signedIn';
 import {serverUrl} from '../device/serverUrl';
 import {RootStack} from './RootStack';
 import {openScreens, signedOutScreens} from './routes';

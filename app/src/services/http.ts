@@ -10,9 +10,9 @@ import {API_PREFIX, SERVER_TIME_HEADER} from '@group-fitness/domain/protocol';
 import axios, {type AxiosResponse} from 'axios';
 import {useConnection} from '../core/connection';
 import {noteServerTime} from '../core/serverClock';
-import {type Account, currentAccount, expireToken} from '../core/session';
+import {type Account, currentAccount, expireToken} from '../core/signedIn';
 import {serverUrl} from '../device/serverUrl';
-import {ApiError, codeOf, isPassing} from '../utils/apiError';
+import {ApiError, codeOf, isTemporary} from '../utils/apiError';
 import {backoff, pause} from '../utils/turns';
 
 const TIMEOUT = 12_000;
@@ -143,7 +143,7 @@ export async function send(
       if (!(
         repeatable &&
         hasNetwork &&
-        isPassing(code) &&
+        isTemporary(code) &&
         failures < RETRIES
       )) {
         if (code === 'offline') useConnection.setState({serverAnswers: false});

@@ -3,7 +3,7 @@ import {classTimes} from '@group-fitness/domain/schedule';
 import {i18n} from '../core/i18n';
 import {queryClient} from '../core/queryClient';
 import {serverNow} from '../core/serverClock';
-import {currentAccount} from '../core/session';
+import {currentAccount} from '../core/signedIn';
 import {notifications} from '../device/notifications';
 import type {NotificationPress} from '../device/notificationTypes';
 import {codeOf, codeText, type FailureCode} from '../utils/apiError';
@@ -11,7 +11,7 @@ import {checkIn} from './checkIns';
 import {classQuery, myClassesQuery} from './classes.api';
 import {useQueueItems} from './queue/items';
 import {flushQueue} from './queue/queue';
-import {restoreSession} from './session';
+import {restoreSignIn} from './signIn';
 
 /** Queues the tap and tries to send it. Answers with the reason if it does not count. */
 async function tap(classId: string): Promise<FailureCode | null> {
@@ -35,7 +35,7 @@ async function checkInFrom({
   id,
   data: {classId, userId},
 }: NotificationPress): Promise<void> {
-  await restoreSession();
+  await restoreSignIn();
   if (!classId || !userId || currentAccount()?.id !== userId) return;
   const problem = await tap(classId).catch(codeOf);
   if (!problem || problem === 'already_checked_in')

@@ -4,7 +4,7 @@ import {times} from '../components/times';
 import {disk} from '../core/disk';
 import {i18n} from '../core/i18n';
 import {useClockOffset} from '../core/serverClock';
-import {currentAccount} from '../core/session';
+import {currentAccount} from '../core/signedIn';
 import {notifications} from '../device/notifications';
 import type {
   LocalNotification,

@@ -5,7 +5,7 @@ import {
 } from '@tanstack/react-query';
 import {useConnection} from '../core/connection';
 import {queryClient} from '../core/queryClient';
-import type {Account} from '../core/session';
+import type {Account} from '../core/signedIn';
 import {type Stop, stopAll} from '../core/stopAll';
 import {meQuery} from './accounts.api';
 import {myClassesQuery} from './classes.api';

@@ -3,7 +3,7 @@ import {AppState} from 'react-native';
 import {isOnline, useConnection} from '../core/connection';
 import {type Stop, stopAll} from '../core/stopAll';
 import {network} from '../device/network';
-import {restoreSession} from './session';
+import {restoreSignIn} from './signIn';
 
 /** Tells react-query, and through it the rest, about the network and the foreground. */
 export function watchDevice(): Stop {
@@ -12,7 +12,7 @@ export function watchDevice(): Stop {
     if (state !== 'active') return;
     void network.refresh();
     // Another tab may have signed in or out.
-    void restoreSession();
+    void restoreSignIn();
   });
   return stopAll([
     () => appState.remove(),

@@ -20,7 +20,7 @@ export function codeOf(error: unknown): FailureCode {
 }
 
 /** Whether the same request may well succeed in a moment. */
-export function isPassing(code: FailureCode): boolean {
+export function isTemporary(code: FailureCode): boolean {
   return ['offline', 'unavailable', 'internal_error'].includes(code);
 }
 

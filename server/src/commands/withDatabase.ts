@@ -1,7 +1,7 @@
+import {createBus} from '../platform/bus';
 import {systemClock} from '../platform/clock';
 import {createDatabase, type Database} from '../platform/database/database';
 import {openEngine} from '../platform/database/open';
-import {createBus} from '../platform/live/bus';
 import {readSettings, type Settings} from '../platform/settings';
 
 /** Runs an operator's command on the configured database, beside any running server. */

@@ -1,7 +1,7 @@
 import type {FastifyBaseLogger} from 'fastify';
+import type {Bus} from './bus';
 import type {Clock} from './clock';
 import type {Database} from './database/database';
-import type {Bus} from './live/bus';
 import type {Environment, Settings} from './settings';
 
 /** What every feature is handed. */

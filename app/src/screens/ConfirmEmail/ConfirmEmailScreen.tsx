@@ -10,7 +10,7 @@ import {Skeleton} from '../../components/Skeleton';
 import {useMe} from '../../hooks/useMe';
 import {confirmEmail} from '../../services/accounts.api';
 import {reread} from '../../services/reread';
-import {codeOf, errorText, isPassing} from '../../utils/apiError';
+import {codeOf, errorText, isTemporary} from '../../utils/apiError';
 import {useFrame} from '../frame/useFrame';
 import {UnconfirmedNotice} from './UnconfirmedNotice';
 
@@ -44,7 +44,7 @@ export function ConfirmEmailScreen({
       );
     }
     if (!error) return <Skeleton rows={1} />;
-    if (isPassing(codeOf(error)))
+    if (isTemporary(codeOf(error)))
       return <ErrorState error={error} onRetry={() => mutate(params.token)} />;
     return (
       <EmptyState

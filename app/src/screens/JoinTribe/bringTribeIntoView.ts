@@ -1,7 +1,7 @@
-import {useSession} from '../../core/session';
-import {selectTribe} from '../../services/session';
+import {useSignedIn} from '../../core/signedIn';
+import {selectTribe} from '../../services/signIn';
 
 /** The header may have narrowed the tabs to another tribe. */
 export function bringTribeIntoView(tribeId: string): void {
-  if (useSession.getState().selectedTribeId) selectTribe(tribeId);
+  if (useSignedIn.getState().selectedTribeId) selectTribe(tribeId);
 }

@@ -9,7 +9,7 @@ import {showToast} from '../../components/toast';
 import {useConfirmedWrite} from '../../hooks/useConfirmedWrite';
 import {useMe} from '../../hooks/useMe';
 import {deleteAccount} from '../../services/leaving.api';
-import {forgetAccount} from '../../services/session';
+import {forgetAccount} from '../../services/signIn';
 import {useFrame} from '../frame/useFrame';
 import {OwnershipCard} from './OwnershipCard';
 import {useDownload} from './useDownload';

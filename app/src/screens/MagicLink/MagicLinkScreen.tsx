@@ -9,10 +9,10 @@ import {Button} from '../../components/Button';
 import {FormError} from '../../components/form/FormError';
 import {SubmitButton} from '../../components/form/SubmitButton';
 import {TextField} from '../../components/form/TextField';
-import {useSession} from '../../core/session';
+import {useSignedIn} from '../../core/signedIn';
 import {submitWith} from '../../hooks/submitWith';
 import {redeemMagicLink} from '../../services/accounts.api';
-import {signIn} from '../../services/session';
+import {signIn} from '../../services/signIn';
 import {codeText} from '../../utils/apiError';
 import {
   BirthdayAndGoalFields,
@@ -27,7 +27,7 @@ const schema = object(newcomerRules);
 function Landing({token}: {token: string}): ReactElement {
   const {t} = useTranslation('accounts');
   const navigation = useNavigation();
-  const signedIn = useSession(({account}) => account !== null);
+  const signedIn = useSignedIn(({account}) => account !== null);
   const [step, setStep] = useState<'press' | 'newcomer' | 'expired'>('press');
   const isNew = step === 'newcomer';
   const back = (): void => navigation.goBack();

@@ -3,7 +3,7 @@ import {newId} from '../../device/newId';
 import type {PickedPhoto} from '../../device/photoPicker';
 import {PHOTO_READS, postPhoto} from '../../services/photos.api';
 import {reread} from '../../services/reread';
-import {codeOf, type FailureCode, isPassing} from '../../utils/apiError';
+import {codeOf, type FailureCode, isTemporary} from '../../utils/apiError';
 
 export interface Draft {
   /** Kept across retries, so that the server takes the photo once. */
@@ -80,7 +80,7 @@ export function useDrafts(classId: string): Drafts {
           const failure = codeOf(error);
           update(draft, {failure});
           // The rest would only fail the same way, slowly.
-          if (isPassing(failure)) break;
+          if (isTemporary(failure)) break;
         }
       }
       void reread(PHOTO_READS);

@@ -5,7 +5,7 @@ import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {useConfirmedWrite} from '../../hooks/useConfirmedWrite';
 import {useQueueItems} from '../../services/queue/items';
-import {signOut} from '../../services/session';
+import {signOut} from '../../services/signIn';
 
 export function SignOutCard(): ReactElement {
   const {t} = useTranslation(['accounts', 'leaving']);

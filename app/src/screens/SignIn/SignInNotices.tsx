@@ -3,13 +3,13 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Banner} from '../../components/Banner';
 import {useKeptLink} from '../../core/keptLink';
-import {useSession} from '../../core/session';
+import {useSignedIn} from '../../core/signedIn';
 import {countUnsent} from '../../services/queue/items';
 
 /** Why the person is here, and what is waiting for them. */
 export function SignInNotices(): ReactElement {
   const {t} = useTranslation('accounts');
-  const expired = useSession(session => session.expired);
+  const expired = useSignedIn(state => state.expired);
   const {link} = useKeptLink();
   const {data: count = 0} = useQuery({
     queryKey: ['unsent'],

@@ -12,7 +12,7 @@ import {Stack} from '../../components/Stack';
 import {useTypedEmail} from '../../core/typedEmail';
 import {submitWith} from '../../hooks/submitWith';
 import {checkPassword} from '../../services/accounts.api';
-import {signIn} from '../../services/session';
+import {signIn} from '../../services/signIn';
 import {commonText} from '../../utils/commonText';
 import {emailRule} from '../../utils/fieldRules';
 import {SignInNotices} from './SignInNotices';

@@ -14,7 +14,7 @@ import {useKeptLink} from '../../core/keptLink';
 import {useTypedEmail} from '../../core/typedEmail';
 import {submitWith} from '../../hooks/submitWith';
 import {openAccount} from '../../services/accounts.api';
-import {signIn} from '../../services/session';
+import {signIn} from '../../services/signIn';
 import {emailRule, passwordRule} from '../../utils/fieldRules';
 import {
   BirthdayAndGoalFields,

@@ -3,7 +3,7 @@ import {useNavigation} from '@react-navigation/native';
 import {type ReactNode, useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {showToast} from '../../components/toast';
-import {useSession} from '../../core/session';
+import {useSignedIn} from '../../core/signedIn';
 import {localPush} from '../../services/push/localPush';
 import {rereadSoon} from '../../services/reread';
 import {noticeText} from '../Inbox/noticeText';
@@ -14,7 +14,7 @@ export function NoticeToasts(): ReactNode {
   const {t} = useTranslation('inbox');
   const navigation = useNavigation();
   const open = useOpenNotice();
-  const token = useSession(session => session.account?.token);
+  const token = useSignedIn(state => state.account?.token);
 
   useEffect(() => {
     const arrived: Notice[] = [];

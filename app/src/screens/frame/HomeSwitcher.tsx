@@ -5,7 +5,7 @@ import {useTranslation} from 'react-i18next';
 import type {ButtonProps} from '../../components/Button';
 import {TribeSwitcher} from '../../components/TribeSwitcher';
 import {useMe, useSelectedTribe} from '../../hooks/useMe';
-import {selectTribe} from '../../services/session';
+import {selectTribe} from '../../services/signIn';
 
 export function HomeSwitcher(): ReactElement | null {
   const {t} = useTranslation('tribes');

@@ -5,10 +5,10 @@ import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {Loaded} from '../../components/Loaded';
 import {Screen} from '../../components/Screen';
-import {useSession} from '../../core/session';
+import {useSignedIn} from '../../core/signedIn';
 import {MeContext} from '../../hooks/useMe';
 import {meQuery} from '../../services/accounts.api';
-import {signOut} from '../../services/session';
+import {signOut} from '../../services/signIn';
 
 interface Props {
   children: ReactNode;
@@ -40,6 +40,6 @@ function Provider({children, silent}: Props): ReactNode {
 
 /** Draws its children once `useMe` has an answer, and afresh for each sign-in. */
 export function WithMe(props: Props): ReactElement | null {
-  const account = useSession(session => session.account);
+  const account = useSignedIn(state => state.account);
   return account && <Provider key={account.token} {...props} />;
 }

@@ -4,8 +4,9 @@ import type {
   ServerMessage,
 } from '@group-fitness/domain/api/live';
 import {CLOSE_UNAUTHORIZED, LIVE_PATH} from '@group-fitness/domain/protocol';
+import WebSocket from 'ws';
 import {useConnection} from '../../core/connection';
-import {expireToken} from '../../core/session';
+import {expireToken} from '../../core/signedIn';
 import {serverUrl} from '../../device/serverUrl';
 import {backoff} from '../../utils/turns';
 

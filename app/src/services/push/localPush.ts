@@ -1,6 +1,6 @@
 import type {Notice} from '@group-fitness/domain/api/notices';
 import {focusManager} from '@tanstack/react-query';
-import {currentAccount} from '../../core/session';
+import {currentAccount} from '../../core/signedIn';
 import {stopAll} from '../../core/stopAll';
 import {coalescing} from '../../utils/turns';
 import {onLiveEvent} from '../live/events';

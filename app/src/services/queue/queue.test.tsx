@@ -28,7 +28,7 @@ import {serverNow} from '../../core/serverClock';
 import {newId} from '../../device/newId';
 import {notifications} from '../../device/notifications';
 import {myClassesQuery} from '../classes.api';
-import {restoreSession} from '../session';
+import {restoreSignIn} from '../signIn';
 import {useQueueItems} from './items';
 import {enqueue, flushQueue} from './queue';
 
@@ -122,7 +122,7 @@ test.each(['passesNothing', 'signInPage'])(
 test('with no screen, a delivered tap stays until the saved classes hold it', async () => {
   await killApp();
   signal.set('good');
-  await restoreSession();
+  await restoreSignIn();
   const held = signal.holdReply(/GET \/me\/classes/);
   await tap(session);
   await held.handled;

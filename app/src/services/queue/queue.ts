@@ -1,6 +1,6 @@
 import {notifyManager} from '@tanstack/react-query';
 import {queryClient} from '../../core/queryClient';
-import {type Account, currentAccount} from '../../core/session';
+import {type Account, currentAccount} from '../../core/signedIn';
 import {crashReports} from '../../device/crashReports';
 import {newId} from '../../device/newId';
 import {withSendingLock} from '../../device/sendingLock';
@@ -8,7 +8,7 @@ import {
   ApiError,
   codeOf,
   type FailureCode,
-  isPassing,
+  isTemporary,
 } from '../../utils/apiError';
 import {backoff, takingTurns} from '../../utils/turns';
 import {myClassesQuery} from '../classes.api';
@@ -55,7 +55,7 @@ async function deliver(item: QueueItem, account: Account): Promise<Outcome> {
     return {state: 'delivered'};
   } catch (error) {
     const code = codeOf(error);
-    if (isPassing(code) || TRY_LATER.includes(code)) throw error;
+    if (isTemporary(code) || TRY_LATER.includes(code)) throw error;
     return deliveredCodes.some(known => known === code)
       ? {state: 'delivered'}
       : {state: 'refused', code};

@@ -6,7 +6,7 @@ import type {Transaction} from '../../platform/database/database';
 import {orNotFound, Refusal} from '../../platform/refusal';
 import type {Services} from '../../platform/services';
 import {mailLink, takeLink} from './mailedLinks';
-import {endSessions, openSession, type SignedIn} from './sessions';
+import {endSignIns, startSignIn, type SignedIn} from './signIns';
 import {createUser} from './users';
 
 // Per 15 minutes.
@@ -41,7 +41,7 @@ async function takeOverIfUnconfirmed(
     .returning('id')
     .executeTakeFirst();
   if (!wasUnconfirmed) return false;
-  await endSessions(tx, userId);
+  await endSignIns(tx, userId);
   await tx.db.deleteFrom('privateLinks').where('userId', '=', userId).execute();
   return true;
 }
@@ -66,7 +66,7 @@ export async function redeemMagicLink(
   const lostPassword =
     (await takeOverIfUnconfirmed(tx, userId)) && known !== undefined;
   return {
-    ...(await openSession(tx, userId, 'magicLink')),
+    ...(await startSignIn(tx, userId, 'magicLink')),
     offerPassword: lostPassword || purpose === 'resetPassword',
   };
 }

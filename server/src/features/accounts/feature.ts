@@ -10,7 +10,7 @@ import {
 } from './emailProof';
 import {readMe} from './me';
 import {setPassword, signIn, signUp} from './passwords';
-import {signOut} from './sessions';
+import {signOut} from './signIns';
 import {updateUser} from './users';
 
 const forgetExpiredSecrets: Job = ({write}) =>

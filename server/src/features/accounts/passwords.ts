@@ -6,7 +6,7 @@ import {invalidInput, Refusal} from '../../platform/refusal';
 import type {Services} from '../../platform/services';
 import {newToken} from '../../platform/tokens';
 import {mailLink} from './mailedLinks';
-import {endSessions, openSession, type SignedIn} from './sessions';
+import {endSignIns, startSignIn, type SignedIn} from './signIns';
 import {createUser} from './users';
 
 // Per 15 minutes. A whole studio shares one network address, so those limits are wide.
@@ -42,7 +42,7 @@ export async function signUp(
       userId,
       purpose: 'confirm',
     });
-    return openSession(tx, userId, 'password');
+    return startSignIn(tx, userId, 'password');
   });
 }
 
@@ -78,7 +78,7 @@ export async function signIn(
       .returning('id')
       .executeTakeFirst();
     if (!unchanged) throw new Refusal('wrong_credentials');
-    return openSession(tx, user.id, 'password');
+    return startSignIn(tx, user.id, 'password');
   });
 }
 
@@ -120,6 +120,6 @@ export async function setPassword(
       .returning('userId')
       .executeTakeFirst();
     if (!stillSignedIn) throw new Refusal('unauthorized');
-    await endSessions(tx, caller.id, caller.tokenHash);
+    await endSignIns(tx, caller.id, caller.tokenHash);
   });
 }

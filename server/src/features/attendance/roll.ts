@@ -8,7 +8,7 @@ import type {Reader} from '../../platform/database/reader';
 import {statement} from '../../platform/database/statement';
 import type {Tables} from '../../platform/database/tables/all';
 import {toIsoOrNull, type Flag} from '../../platform/database/values';
-import {readClass, type Viewer} from '../schedule/views';
+import {readClass, type Viewer} from '../classes/views';
 import {isNotIn} from './noShows';
 
 // Only this tribe's classes: staff never see what someone does elsewhere.

@@ -9,9 +9,9 @@ import {pick, statement} from '../../platform/database/statement';
 import type {Tables} from '../../platform/database/tables/all';
 import {toFlag, type Flag} from '../../platform/database/values';
 import {orNotFound, Refusal} from '../../platform/refusal';
+import {announceClass, announceSchedule} from '../classes/announce';
 import {photoAccessChanged, photoAccessEnded} from '../photos/hooks';
 import {countEntry, recountFrom} from '../progress/recount';
-import {announceClass, announceSchedule} from '../schedule/announce';
 
 export interface Arrival {
   id: string;

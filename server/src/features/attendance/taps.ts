@@ -93,11 +93,11 @@ export async function undoTap(
     }))
   )
     return;
-  const [standing] = await findCheckIn(tx, {classId, userId});
-  if (standing?.id !== id) return;
+  const [current] = await findCheckIn(tx, {classId, userId});
+  if (current?.id !== id) return;
   const inTime =
     windowState(row, at) === 'open' && isBelievableTime(at, tx.now);
-  if (!inTime || standing.source !== 'self' || standing.photosSeen)
+  if (!inTime || current.source !== 'self' || current.photosSeen)
     throw new Refusal('cannot_undo');
   await removeCheckIn(tx, classId, userId);
 }

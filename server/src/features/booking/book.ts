@@ -8,7 +8,7 @@ import {statement} from '../../platform/database/statement';
 import type {Tables} from '../../platform/database/tables/all';
 import {toFlag, type Flag} from '../../platform/database/values';
 import {orNotFound, Refusal} from '../../platform/refusal';
-import {announceClass, announceSchedule} from '../schedule/announce';
+import {announceClass, announceSchedule} from '../classes/announce';
 import {settleBookings} from './waitlist';
 
 type Status = 'booked' | 'waitlisted';

@@ -2,7 +2,7 @@ import type {ClassSession} from '@group-fitness/domain/api/schedule';
 import type {ServerFeature} from '../../platform/feature';
 import type {Call, HandlersOf} from '../../platform/http/handler';
 import type {Services} from '../../platform/services';
-import {readClass, toClassSession} from '../schedule/views';
+import {readClass, toClassSession} from '../classes/views';
 import {book} from './book';
 import {release} from './release';
 

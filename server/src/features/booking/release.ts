@@ -7,7 +7,7 @@ import {statement} from '../../platform/database/statement';
 import type {Tables} from '../../platform/database/tables/all';
 import {toFlag} from '../../platform/database/values';
 import {Refusal} from '../../platform/refusal';
-import {announceSchedule, type TribeLabel} from '../schedule/announce';
+import {announceSchedule, type TribeLabel} from '../classes/announce';
 import {settleBookings} from './waitlist';
 
 interface Held {

@@ -7,13 +7,13 @@ import type {Transaction} from '../../platform/database/database';
 import type {ClassRow} from '../../platform/database/locks';
 import {statement} from '../../platform/database/statement';
 import {orNotFound} from '../../platform/refusal';
-import {notify} from '../notices/notify';
 import {
   announceClass,
   announceSchedule,
   describeClass,
   type TribeLabel,
-} from '../schedule/announce';
+} from '../classes/announce';
+import {notify} from '../notices/notify';
 
 const recountRows = statement((db, {classId}: {classId: string}) => {
   const count = (status: 'booked' | 'waitlisted') =>

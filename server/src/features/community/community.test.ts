@@ -1,7 +1,7 @@
 import {expect} from 'vitest';
 import {newNotices} from '../../../test/people';
 import {test} from '../../../test/worldTest';
-import {celebrateAchievement} from './hooks';
+import {celebrateAchievement} from '../feed/achievements';
 
 const feedOf = async person => (await person.get('/me/feed')).items;
 const POLL = {

@@ -2,13 +2,13 @@ import type {ServerFeature} from '../../platform/feature';
 import type {HandlersOf} from '../../platform/http/handler';
 import type {Services} from '../../platform/services';
 import {runMornings} from './automations/job';
-import {findStudentOfMonth, nameStudentOfMonth} from './studentOfMonth';
-import {readFeed} from './feed/feed';
+import {readFeed} from './feed';
 import {countOpenRequests, listMessages} from './messages/lists';
 import {answerRequest, send, sendToMember} from './messages/send';
 import {deletePoll, startPoll, vote} from './polls/polls';
 import {listPolls} from './polls/views';
 import {countReferrals} from './referrals';
+import {findStudentOfMonth, nameStudentOfMonth} from './studentOfMonth';
 
 export function communityFeature({read, write}: Services): ServerFeature {
   const handlers: HandlersOf<'community'> = {

@@ -5,9 +5,9 @@ import type {Transaction} from '../../platform/database/database';
 import {lockTribe} from '../../platform/database/locks';
 import type {Reader} from '../../platform/database/reader';
 import {Refusal} from '../../platform/refusal';
-import {activeMember} from '../members/active';
+import {addPosts} from '../feed/posts';
 import {notify} from '../notices/notify';
-import {addPosts} from './feed/posts';
+import {activeMember} from '../roster/active';
 
 function thisMonth(
   tribe: TribeScope,

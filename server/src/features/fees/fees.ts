@@ -4,7 +4,7 @@ import type {Transaction} from '../../platform/database/database';
 import {lockTribe} from '../../platform/database/locks';
 import {inBatches} from '../../platform/database/values';
 import {orNotFound} from '../../platform/refusal';
-import {activeMember} from '../members/active';
+import {activeMember} from '../roster/active';
 import {findFee} from './lists';
 
 function announce(tx: Transaction, tribeId: string, userIds: string[]): void {

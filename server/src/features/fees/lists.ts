@@ -15,7 +15,7 @@ import {
 import type {Reader} from '../../platform/database/reader';
 import type {Tables} from '../../platform/database/tables/all';
 import {orNotFound} from '../../platform/refusal';
-import {nameHas} from '../members/search';
+import {nameHas} from '../roster/search';
 
 interface Paging {
   cursor?: string;

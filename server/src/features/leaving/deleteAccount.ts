@@ -4,9 +4,9 @@ import {lockUser, type UserRow} from '../../platform/database/locks';
 import {removeOutboxMail} from '../../platform/mail/removeOutboxMail';
 import {Refusal} from '../../platform/refusal';
 import type {Services} from '../../platform/services';
+import {announceSchedule} from '../classes/announce';
 import {endMembership} from '../members/departure';
 import {removeAvatarFile} from '../publicProfile/avatars';
-import {announceSchedule} from '../schedule/announce';
 
 /** Takes the person out of past classes' cached counts; their rows go by cascade. */
 async function uncount({db}: Transaction, userId: string): Promise<void> {

@@ -1,7 +1,7 @@
 import type {Transaction} from '../../platform/database/database';
 import {inBatches} from '../../platform/database/values';
+import {announceSchedule} from '../classes/announce';
 import {notify} from '../notices/notify';
-import {announceSchedule} from '../schedule/announce';
 import {lockOwnTribe} from '../tribes/tribes';
 
 /** Its rows go by cascade. Check-ins outlive it, so streaks and trophies stay whole. */

@@ -10,9 +10,9 @@ import type {Reader} from '../../platform/database/reader';
 import {invalidInput, Refusal} from '../../platform/refusal';
 import {recountFutureBookings} from '../booking/release';
 import {notify} from '../notices/notify';
+import {quotaOf} from '../roster/quota';
 import {announceMembers} from '../tribes/admission';
-import {roomOf} from '../tribes/room';
-import {lockOwnTribe, requireRoomToOwn} from '../tribes/tribes';
+import {lockOwnTribe, requireTribeQuota} from '../tribes/tribes';
 
 const openOffers = ({db}: Reader) =>
   db
@@ -141,8 +141,8 @@ export async function acceptTribe(
   // Classes are locked before people; a refusal below rolls this back.
   for (const [userId, role] of roles)
     await recountFutureBookings(tx, tribe, userId, role);
-  await requireRoomToOwn(tx, myId);
-  const {activeCount} = await roomOf(tx, tribeId, tx.now);
+  await requireTribeQuota(tx, myId);
+  const {activeCount} = await quotaOf(tx, tribeId, tx.now);
   if (activeCount > MEMBER_LIMITS[planAt(await lockUser(tx, myId), tx.now)])
     throw new Refusal('plan_required');
 

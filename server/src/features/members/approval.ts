@@ -3,14 +3,17 @@ import type {Transaction} from '../../platform/database/database';
 import {lockTribe, type TribeRow} from '../../platform/database/locks';
 import {orNotFound, Refusal} from '../../platform/refusal';
 import {notify} from '../notices/notify';
+import {quotaOf, type Quota} from '../roster/quota';
 import {admit, announceMembers} from '../tribes/admission';
-import {roomOf, type Room} from '../tribes/room';
 
-async function roomToApprove(tx: Transaction, tribeId: string): Promise<Room> {
-  const room = await roomOf(tx, tribeId, tx.now);
-  if (room.frozen) throw new Refusal('plan_required');
-  if (room.places === 0) throw new Refusal('tribe_full');
-  return room;
+async function quotaToApprove(
+  tx: Transaction,
+  tribeId: string,
+): Promise<Quota> {
+  const quota = await quotaOf(tx, tribeId, tx.now);
+  if (quota.frozen) throw new Refusal('plan_required');
+  if (quota.places === 0) throw new Refusal('tribe_full');
+  return quota;
 }
 
 async function welcome(
@@ -40,7 +43,7 @@ export async function approve(
   );
   if (status !== 'active') {
     if (status !== 'pending') throw new Refusal('not_pending');
-    await roomToApprove(tx, tribeId);
+    await quotaToApprove(tx, tribeId);
     await welcome(tx, tribe, [id]);
   }
   return {id, tribeId, status: 'active'};
@@ -51,7 +54,7 @@ export async function approveAll(
   tribeId: string,
 ): Promise<{approved: number; stillPending: number}> {
   const tribe = await lockTribe(tx, tribeId);
-  const {places, pendingCount} = await roomToApprove(tx, tribeId);
+  const {places, pendingCount} = await quotaToApprove(tx, tribeId);
   const waiting = await tx.db
     .selectFrom('memberships')
     .select('id')

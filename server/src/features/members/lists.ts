@@ -17,8 +17,8 @@ import {toIsoOrNull} from '../../platform/database/values';
 import {orNotFound} from '../../platform/refusal';
 import {noShowCount} from '../attendance/noShows';
 import {isWalkIn} from '../attendance/roll';
-import {roomOf} from '../tribes/room';
-import {nameHas} from './search';
+import {quotaOf} from '../roster/quota';
+import {nameHas} from '../roster/search';
 
 const people = ({db}: Reader) =>
   db
@@ -90,7 +90,7 @@ export async function listMembers(
       // The rule for "at risk" is domain's, so that list is cut after filtering; the plan bounds its size.
       .$if(!onlyAtRisk, query => query.limit(limit + 1))
       .execute(),
-    roomOf(read, tribe.id, now),
+    quotaOf(read, tribe.id, now),
   ]);
   const rows = onlyAtRisk
     ? found.filter(row => hasStoppedComing(row, now))

@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import type {Mix, MixInput} from '@group-fitness/domain/api/mixes';
 import type {Transaction} from '../../platform/database/database';
-import {addPosts} from '../community/feed/posts';
+import {addPosts} from '../feed/posts';
 
 interface MixKey {
   id: string;

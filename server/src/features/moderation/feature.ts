@@ -3,7 +3,7 @@ import type {ServerFeature} from '../../platform/feature';
 import type {HandlersOf} from '../../platform/http/handler';
 import type {Services} from '../../platform/services';
 import {block, listBlocks, unblock} from './blocks';
-import {reportMessage} from './reports';
+import {reportMessage} from './reportedMessages';
 
 export function moderationFeature({read, write}: Services): ServerFeature {
   const handlers: HandlersOf<'moderation'> = {

@@ -4,7 +4,7 @@ import {lockClass} from '../../platform/database/locks';
 import {statement} from '../../platform/database/statement';
 import {orNotFound, Refusal} from '../../platform/refusal';
 import type {Services} from '../../platform/services';
-import {announceSchedule} from '../schedule/announce';
+import {announceSchedule} from '../classes/announce';
 import {photosOpenTo} from './audience';
 import {readPhotoFile} from './files';
 

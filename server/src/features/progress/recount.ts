@@ -11,7 +11,7 @@ import {trophiesReached, type Trophy} from '@group-fitness/domain/trophies';
 import type {Transaction} from '../../platform/database/database';
 import {holdUser} from '../../platform/database/locks';
 import {pick, statement} from '../../platform/database/statement';
-import {celebrateAchievement} from '../community/hooks';
+import {celebrateAchievement} from '../feed/achievements';
 import {readHistory} from './history';
 
 const saveTotals = statement(

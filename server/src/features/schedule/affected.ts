@@ -2,7 +2,7 @@
 import type {SeriesScope} from '@group-fitness/domain/api/schedule';
 import type {Transaction} from '../../platform/database/database';
 import {lockClass, type ClassRow} from '../../platform/database/locks';
-import {activeUserIds} from '../members/active';
+import {activeUserIds} from '../roster/active';
 
 export interface Scope {
   chosen: ClassRow;

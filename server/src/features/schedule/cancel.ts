@@ -6,14 +6,14 @@ import type {Transaction} from '../../platform/database/database';
 import {lockTribe, type ClassRow} from '../../platform/database/locks';
 import {inBatches} from '../../platform/database/values';
 import {invalidInput} from '../../platform/refusal';
-import {notify} from '../notices/notify';
-import {lockScope, peopleAffected} from './affected';
 import {
   announceClass,
   announceSchedule,
   describeClass,
   type TribeLabel,
-} from './announce';
+} from '../classes/announce';
+import {notify} from '../notices/notify';
+import {lockScope, peopleAffected} from './affected';
 import {requirePlausibleStart} from './create';
 import {layOutSeries} from './series';
 

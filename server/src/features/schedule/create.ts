@@ -9,8 +9,8 @@ import {instantOf} from '@group-fitness/domain/time';
 import type {Transaction} from '../../platform/database/database';
 import {lockTribe} from '../../platform/database/locks';
 import {invalidInput, Refusal} from '../../platform/refusal';
-import {roomOf} from '../tribes/room';
-import {announceSchedule} from './announce';
+import {announceSchedule} from '../classes/announce';
+import {quotaOf} from '../roster/quota';
 import {layOutSeries, startOfOccurrence} from './series';
 
 const START_PROBLEMS = {
@@ -38,7 +38,7 @@ export async function createClass(
   }: OutputOf<'POST /tribes/:id/classes', 'body'>,
 ): Promise<string> {
   const tribe = await lockTribe(tx, tribeId);
-  if ((await roomOf(tx, tribeId, tx.now)).frozen)
+  if ((await quotaOf(tx, tribeId, tx.now)).frozen)
     throw new Refusal('plan_required');
   const startsAt = instantOf(localStart, tribe.timezone);
   requirePlausibleStart(startsAt, tx.now, 'localStart');

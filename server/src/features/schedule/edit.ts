@@ -8,10 +8,14 @@ import {lockTribe, type ClassRow} from '../../platform/database/locks';
 import {Refusal} from '../../platform/refusal';
 import {renameCheckIns} from '../attendance/rows';
 import {settleBookings} from '../booking/waitlist';
-import {activeUserIds} from '../members/active';
+import {
+  announceSchedule,
+  describeClass,
+  type TribeLabel,
+} from '../classes/announce';
 import {notify} from '../notices/notify';
+import {activeUserIds} from '../roster/active';
 import {lockScope, peopleAffected} from './affected';
-import {announceSchedule, describeClass, type TribeLabel} from './announce';
 import {requirePlausibleStart} from './create';
 import {layOutSeries, startOfOccurrence} from './series';
 

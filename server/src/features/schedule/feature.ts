@@ -1,11 +1,11 @@
 import type {ServerFeature} from '../../platform/feature';
 import type {HandlersOf} from '../../platform/http/handler';
 import type {Services} from '../../platform/services';
+import {listMyClasses, listTribeClasses, readClass} from '../classes/views';
 import {cancelClass, cancelDates} from './cancel';
 import {createClass} from './create';
 import {editClass} from './edit';
 import {keepSeriesLaidOut} from './series';
-import {listMyClasses, listTribeClasses, readClass} from './views';
 
 export function scheduleFeature({read, write}: Services): ServerFeature {
   const handlers: HandlersOf<'schedule'> = {

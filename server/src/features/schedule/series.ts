@@ -5,8 +5,8 @@ import {DAY, instantOf} from '@group-fitness/domain/time';
 import type {Transaction} from '../../platform/database/database';
 import {lockTribe} from '../../platform/database/locks';
 import type {Job} from '../../platform/feature';
-import {roomOf} from '../tribes/room';
-import {announceSchedule, type TribeLabel} from './announce';
+import {announceSchedule, type TribeLabel} from '../classes/announce';
+import {quotaOf} from '../roster/quota';
 
 const LAID_OUT = WEEKS_LAID_OUT * 7 * DAY;
 
@@ -32,7 +32,7 @@ export async function layOutSeries(
     .where('tribeId', '=', tribe.id)
     .where('nextStartsAt', '<=', horizon)
     .execute();
-  if (due.length === 0 || (await roomOf(tx, tribe.id, tx.now)).frozen) return;
+  if (due.length === 0 || (await quotaOf(tx, tribe.id, tx.now)).frozen) return;
 
   for (const {
     id: seriesId,

@@ -54,14 +54,14 @@ export async function admit(
   tx: Transaction,
   tribe: Pick<TribeRow, 'id' | 'timezone'>,
   membershipIds: string[],
-  standing: {role: Role; permissions: string} = {
+  rights: {role: Role; permissions: string} = {
     role: 'student',
     permissions: '',
   },
 ): Promise<string[]> {
   const admitted = await tx.db
     .updateTable('memberships')
-    .set({status: 'active', joinedAt: tx.now, ...standing})
+    .set({status: 'active', joinedAt: tx.now, ...rights})
     .where('id', 'in', membershipIds)
     .returning('userId')
     .execute();

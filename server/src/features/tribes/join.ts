@@ -5,9 +5,9 @@ import type {Database, Transaction} from '../../platform/database/database';
 import {lockTribe, type TribeRow} from '../../platform/database/locks';
 import {Refusal} from '../../platform/refusal';
 import {recountFutureBookings} from '../booking/release';
+import {quotaOf} from '../roster/quota';
 import {admit, announceMembers, applyTo} from './admission';
 import {findInvitation} from './codes';
-import {roomOf} from './room';
 
 // Per 15 minutes. A whole studio shares one network address.
 const WRONG_PER_ACCOUNT = 10;
@@ -31,11 +31,11 @@ async function joinAsStudent(
 ): Promise<Joined> {
   if (current?.status === 'active' || current?.status === 'pending')
     return {id: current.id, status: current.status, changed: false};
-  const room = await roomOf(tx, tribe.id, tx.now);
-  if (room.places === 0 || room.pendingCount >= MAX_PENDING)
+  const quota = await quotaOf(tx, tribe.id, tx.now);
+  if (quota.places === 0 || quota.pendingCount >= MAX_PENDING)
     throw new Refusal('tribe_full');
   const referredBy =
-    referral && planIncludes(room.plan, 'referrals') ? tribe.ownerId : null;
+    referral && planIncludes(quota.plan, 'referrals') ? tribe.ownerId : null;
   const id = await applyTo(tx, tribe.id, userId, referredBy);
   announceMembers(tx, tribe.id);
   tx.markStale({userIds: [userId]}, 'GET /me');
@@ -57,25 +57,25 @@ async function joinAsStaff(
     .returning('permissions')
     .executeTakeFirst();
   if (!invite) throw new Refusal('code_not_found');
-  const standing = {
+  const rights = {
     role: 'coinstructor',
     permissions: invite.permissions,
   } as const;
   if (current?.status === 'active') {
     await tx.db
       .updateTable('memberships')
-      .set(standing)
+      .set(rights)
       .where('id', '=', current.id)
       .execute();
-    await recountFutureBookings(tx, tribe, userId, standing.role);
+    await recountFutureBookings(tx, tribe, userId, rights.role);
     tx.accessChanged(userId);
     announceMembers(tx, tribe.id);
     return {id: current.id, status: 'active', changed: true};
   }
-  if ((await roomOf(tx, tribe.id, tx.now)).places === 0)
+  if ((await quotaOf(tx, tribe.id, tx.now)).places === 0)
     throw new Refusal('tribe_full');
   const id = await applyTo(tx, tribe.id, userId);
-  await admit(tx, tribe, [id], standing);
+  await admit(tx, tribe, [id], rights);
   return {id, status: 'active', changed: true};
 }
 

@@ -8,7 +8,7 @@ import {toIso} from '@group-fitness/domain/time';
 import type {Reader} from '../../platform/database/reader';
 import {statement} from '../../platform/database/statement';
 import {unpackPermissions} from '../../platform/database/values';
-import {isFrozen, memberCount, oldestTribeId} from './room';
+import {isFrozen, memberCount, oldestTribeId} from '../roster/quota';
 
 const findMemberships = statement((db, {userId}: {userId: string}) =>
   db
@@ -54,8 +54,8 @@ export async function readMyTribes(
     if (status === 'pending' || status === 'rejected')
       mine.applications.push({membershipId, tribeName: name, status});
     if (joinedAt === null) continue;
-    const standing = {role, permissions: unpackPermissions(row.permissions)};
-    const permissions = permissionsWhere(flag => hasAuthority(standing, flag));
+    const rights = {role, permissions: unpackPermissions(row.permissions)};
+    const permissions = permissionsWhere(flag => hasAuthority(rights, flag));
     mine.tribes.push({
       id,
       name,

@@ -23,7 +23,7 @@ export async function lockOwnTribe(
 }
 
 /** Locks the person, and refuses unless their plan has room for one more tribe. */
-export async function requireRoomToOwn(
+export async function requireTribeQuota(
   tx: Transaction,
   userId: string,
 ): Promise<void> {
@@ -43,7 +43,7 @@ export async function createTribe(
   ownerId: string,
   {name, disciplines, timezone}: OutputOf<'POST /tribes', 'body'>,
 ): Promise<{id: string; inviteCode: string}> {
-  await requireRoomToOwn(tx, ownerId);
+  await requireTribeQuota(tx, ownerId);
   const id = randomUUID();
   const inviteCode = await unusedCode(tx);
   await tx.db

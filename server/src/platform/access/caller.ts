@@ -23,7 +23,7 @@ export function homeZoneOf(user: {
   return user.firstTribeZone ?? user.signUpZone;
 }
 
-export const sessionQuery = (
+export const signInQuery = (
   db: Kysely<Tables>,
   {tokenHash}: {tokenHash: string},
   // eslint-disable-next-line @typescript-eslint/explicit-module-boundary-types -- Kysely infers the row
@@ -39,19 +39,19 @@ export const sessionQuery = (
       'users.signUpZone',
     ]);
 
-type SessionRow = InferResult<ReturnType<typeof sessionQuery>>[number];
+type SignInRow = InferResult<ReturnType<typeof signInQuery>>[number];
 
 /** Refuses a dead sign-in, and keeps a live one alive. */
 export async function callerFrom(
   {write}: Database,
   tokenHash: string,
-  session: SessionRow | undefined,
+  signIn: SignInRow | undefined,
   now: number,
 ): Promise<Caller> {
-  if (!session || now - session.lastUsedAt >= SIGN_IN_IDLE)
+  if (!signIn || now - signIn.lastUsedAt >= SIGN_IN_IDLE)
     throw new Refusal('unauthorized');
   // Written at most hourly, so that a read stays a read.
-  if (now - session.lastUsedAt >= HOUR) {
+  if (now - signIn.lastUsedAt >= HOUR) {
     await write(tx =>
       tx.db
         .updateTable('sessions')
@@ -63,16 +63,16 @@ export async function callerFrom(
       if (!outageOf(error)) throw error;
     });
   }
-  return {id: session.userId, tokenHash, homeZone: homeZoneOf(session)};
+  return {id: signIn.userId, tokenHash, homeZone: homeZoneOf(signIn)};
 }
 
-const findSession = statement(sessionQuery);
+const findSignIn = statement(signInQuery);
 
 export async function identify(
   database: Database,
   tokenHash: string,
   now: number,
 ): Promise<Caller> {
-  const [session] = await findSession(database.read, {tokenHash});
-  return callerFrom(database, tokenHash, session, now);
+  const [signIn] = await findSignIn(database.read, {tokenHash});
+  return callerFrom(database, tokenHash, signIn, now);
 }

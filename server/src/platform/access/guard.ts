@@ -1,5 +1,5 @@
 import type {TribeAccess} from '@group-fitness/domain/api/route';
-import {hasAuthority, type Standing} from '@group-fitness/domain/permissions';
+import {hasAuthority, type Rights} from '@group-fitness/domain/permissions';
 import {
   featureAccess,
   planStateAt,
@@ -10,7 +10,7 @@ import type {Database} from '../database/database';
 import {statement} from '../database/statement';
 import {unpackPermissions} from '../database/values';
 import {Refusal} from '../refusal';
-import {callerFrom, sessionQuery, type Caller} from './caller';
+import {callerFrom, signInQuery, type Caller} from './caller';
 
 export interface TribeScope extends PlanState {
   id: string;
@@ -19,7 +19,7 @@ export interface TribeScope extends PlanState {
   ownerId: string;
 }
 
-export interface MemberScope extends Standing {
+export interface MemberScope extends Rights {
   /** The membership's id. */
   id: string;
   userId: string;
@@ -58,7 +58,7 @@ export function tribeGuard(
   use: 'read' | 'write',
 ): TribeGuard {
   const findScope = statement((db, values: {tokenHash: string; id: string}) =>
-    sessionQuery(db, values)
+    signInQuery(db, values)
       // Typed as one such table; the others have the same `id` and `tribeId`.
       .leftJoin(`${table as 'memberships'} as subject`, join =>
         join.on('subject.id', '=', values.id),

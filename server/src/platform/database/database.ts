@@ -1,7 +1,7 @@
 import type {LiveEvent} from '@group-fitness/domain/api/live';
 import type {ReadRoute} from '@group-fitness/domain/api/routes';
+import type {Audience, Bus, Signal} from '../bus';
 import type {Clock} from '../clock';
-import type {Audience, Bus, Signal} from '../live/bus';
 import type {Engine, EngineName, Query, RunQuery} from './engine';
 import {Reader} from './reader';
 

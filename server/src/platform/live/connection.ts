@@ -3,7 +3,7 @@ import {
   type ClientMessage,
   type ServerMessage,
 } from '@group-fitness/domain/api/live';
-import type {Standing} from '@group-fitness/domain/permissions';
+import type {Rights} from '@group-fitness/domain/permissions';
 import {CLOSE_UNAUTHORIZED} from '@group-fitness/domain/protocol';
 import type {WebSocket} from 'ws';
 import {identify, type Caller} from '../access/caller';
@@ -18,7 +18,7 @@ const MAX_UNSENT_BYTES = 256 * 1024;
 const MAX_WAITING_MESSAGES = 200;
 const CLOSE_SERVER_ERROR = 1011;
 
-const findStanding = statement(
+const findRights = statement(
   (db, {userId, tribeId}: {userId: string; tribeId: string}) =>
     db
       .selectFrom('memberships')
@@ -38,8 +38,8 @@ function readMessage(text: string): ClientMessage | undefined {
 
 /** One socket, and what it is allowed to hear. */
 export class Connection {
-  /** The joined tribes, with the person's standing in each. */
-  readonly standings = new Map<string, Standing>();
+  /** The joined tribes, with the person's rights in each. */
+  readonly rights = new Map<string, Rights>();
   private readonly joined = new Set<string>();
   private caller?: Caller;
   private turn: Promise<void> = Promise.resolve();
@@ -74,7 +74,7 @@ export class Connection {
 
   /** Stops the tribes' events at once, then lets through what is still allowed. */
   recheck(): void {
-    this.standings.clear();
+    this.rights.clear();
     this.inTurn(async () => {
       if (!this.caller) return;
       const {id} = await identify(
@@ -135,10 +135,10 @@ export class Connection {
   }
 
   private async join(userId: string, tribeId: string): Promise<boolean> {
-    const [row] = await findStanding(this.services.read, {userId, tribeId});
+    const [row] = await findRights(this.services.read, {userId, tribeId});
     if (row) {
       this.joined.add(tribeId);
-      this.standings.set(tribeId, {
+      this.rights.set(tribeId, {
         role: row.role,
         permissions: unpackPermissions(row.permissions),
       });
@@ -151,7 +151,7 @@ export class Connection {
 
   private leave(tribeId: string): void {
     this.joined.delete(tribeId);
-    this.standings.delete(tribeId);
+    this.rights.delete(tribeId);
     this.byTribe.remove(tribeId, this);
   }
 

@@ -3,9 +3,9 @@ import type {LiveEvent} from '@group-fitness/domain/api/live';
 import {hasAuthority} from '@group-fitness/domain/permissions';
 import {LIVE_PATH} from '@group-fitness/domain/protocol';
 import type {FastifyInstance} from 'fastify';
+import type {Audience} from '../bus';
 import {PUBLIC_PAGE} from '../http/api';
 import type {Services} from '../services';
-import type {Audience} from './bus';
 import {Channels} from './channels';
 import {Connection} from './connection';
 
@@ -32,8 +32,8 @@ export async function serveLiveEvents(
         connection.sendText(text),
       );
     for (const connection of byTribe.of(to.tribeId)) {
-      const standing = connection.standings.get(to.tribeId);
-      if (standing && hasAuthority(standing, to.needs ?? 'member'))
+      const rights = connection.rights.get(to.tribeId);
+      if (rights && hasAuthority(rights, to.needs ?? 'member'))
         connection.sendText(text);
     }
   }

@@ -3,10 +3,10 @@ import {randomUUID} from 'node:crypto';
 import {setTimeout as pause} from 'node:timers/promises';
 import pLimit from 'p-limit';
 import pg from 'pg';
+import type {Signal} from '../bus';
 import {connectionTo} from '../database/postgres';
 import {inBatches} from '../database/values';
 import type {Services} from '../services';
-import type {Signal} from './bus';
 
 const CHANNEL = 'signals';
 /** A notification holds 8,000 bytes. */

@@ -6,9 +6,9 @@ import {
 import {formatDate, localDate} from '@group-fitness/domain/time';
 import type {Transaction} from '../../../platform/database/database';
 import type {TribeRow} from '../../../platform/database/locks';
-import {membersWith} from '../../members/active';
+import {addPosts} from '../../feed/posts';
 import {notify} from '../../notices/notify';
-import {addPosts} from '../feed/posts';
+import {membersWith} from '../../roster/active';
 
 /** Birthdays, join anniversaries and the tribe's own that fall on `date`. */
 export async function markAnniversaries(

@@ -2,9 +2,9 @@ import {randomUUID} from 'node:crypto';
 import type {TribeCaller} from '../../../platform/access/guard';
 import type {Transaction} from '../../../platform/database/database';
 import {orNotFound} from '../../../platform/refusal';
-import {activeMember, activeUserIds, membersWith} from '../../members/active';
 import {withoutBlockersOf} from '../../moderation/blocks';
 import {notify} from '../../notices/notify';
+import {activeMember, activeUserIds, membersWith} from '../../roster/active';
 
 interface Letter {
   body: string;

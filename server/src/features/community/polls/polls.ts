@@ -9,9 +9,9 @@ import {instantOf} from '@group-fitness/domain/time';
 import type {TribeCaller} from '../../../platform/access/guard';
 import type {Transaction} from '../../../platform/database/database';
 import {invalidInput, orNotFound, Refusal} from '../../../platform/refusal';
-import {membersWith} from '../../members/active';
+import {addPosts} from '../../feed/posts';
 import {notify} from '../../notices/notify';
-import {addPosts} from '../feed/posts';
+import {membersWith} from '../../roster/active';
 
 const POLL_READS = ['GET /me/feed', 'GET /tribes/:id/polls'] as const;
 

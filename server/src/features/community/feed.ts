@@ -2,16 +2,12 @@ import type {Post} from '@group-fitness/domain/api/community';
 import type {OutputOf} from '@group-fitness/domain/api/routes';
 import {hasAuthority} from '@group-fitness/domain/permissions';
 import {toIso} from '@group-fitness/domain/time';
-import {inPage} from '../../../platform/database/inPage';
-import {
-  numberCursor,
-  pageOf,
-  type Page,
-} from '../../../platform/database/paging';
-import type {Reader} from '../../../platform/database/reader';
-import {unpackPermissions} from '../../../platform/database/values';
-import {findMixes} from '../../mixes/views';
-import {findPolls, withResults} from '../polls/views';
+import {inPage} from '../../platform/database/inPage';
+import {numberCursor, pageOf, type Page} from '../../platform/database/paging';
+import type {Reader} from '../../platform/database/reader';
+import {unpackPermissions} from '../../platform/database/values';
+import {findMixes} from '../mixes/views';
+import {findPolls, withResults} from './polls/views';
 
 export async function readFeed(
   read: Reader,

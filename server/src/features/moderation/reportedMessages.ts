@@ -1,7 +1,7 @@
 import type {Transaction} from '../../platform/database/database';
 import type {Reader} from '../../platform/database/reader';
 import {orNotFound, Refusal} from '../../platform/refusal';
-import {membersWith} from '../members/active';
+import {membersWith} from '../roster/active';
 
 interface ReportedMessage {
   id: string;

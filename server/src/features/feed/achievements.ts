@@ -1,7 +1,7 @@
 import {achievementShownAt} from '@group-fitness/domain/community';
 import type {Transaction} from '../../platform/database/database';
 import {statement} from '../../platform/database/statement';
-import {addPosts} from './feed/posts';
+import {addPosts} from './posts';
 
 export type Achievement =
   | {kind: 'streak'; weeks: number; week: string}

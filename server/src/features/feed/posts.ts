@@ -1,8 +1,8 @@
 import {randomUUID} from 'node:crypto';
 import type {Insertable} from 'kysely';
-import type {Transaction} from '../../../platform/database/database';
-import type {Tables} from '../../../platform/database/tables/all';
-import {inBatches} from '../../../platform/database/values';
+import type {Transaction} from '../../platform/database/database';
+import type {Tables} from '../../platform/database/tables/all';
+import {inBatches} from '../../platform/database/values';
 
 export type NewPost = Omit<Insertable<Tables['posts']>, 'id'>;
 

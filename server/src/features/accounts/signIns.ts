@@ -9,7 +9,7 @@ export interface SignedIn {
   user: {id: string};
 }
 
-export async function openSession(
+export async function startSignIn(
   tx: Transaction,
   userId: string,
   by: 'password' | 'magicLink',
@@ -37,7 +37,7 @@ export async function signOut(tx: Transaction, caller: Caller): Promise<void> {
   tx.accessChanged(caller.id);
 }
 
-export async function endSessions(
+export async function endSignIns(
   tx: Transaction,
   userId: string,
   exceptTokenHash = '',

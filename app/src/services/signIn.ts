@@ -1,7 +1,7 @@
 import {accountPrefix, disk, inBackground} from '../core/disk';
 import {closeCache, openCache} from '../core/savedCache';
 import {restoreClock} from '../core/serverClock';
-import {type Account, currentAccount, useSession} from '../core/session';
+import {type Account, currentAccount, useSignedIn} from '../core/signedIn';
 import {crashReports} from '../device/crashReports';
 import {notifications} from '../device/notifications';
 import {tokenStore} from '../device/tokenStore';
@@ -34,7 +34,7 @@ async function open(account: Account, offerPassword = false): Promise<void> {
     ].map(step => step.catch(crashReports.report)),
   );
   crashReports.setUser(account.id);
-  useSession.setState({
+  useSignedIn.setState({
     account,
     offerPassword,
     selectedTribeId,
@@ -57,7 +57,7 @@ async function erase({id, token}: Account): Promise<void> {
 }
 
 // A sign-out and a 401 both end here.
-useSession.subscribe(({account, ready}, {account: previous}) => {
+useSignedIn.subscribe(({account, ready}, {account: previous}) => {
   if (!previous || account) return;
   closeCache();
   closeQueue();
@@ -69,19 +69,19 @@ useSession.subscribe(({account, ready}, {account: previous}) => {
  * Opens whichever sign-in the phone has stored, with no wait on the network.
  * Safe to call again; a background task must call it first.
  */
-export async function restoreSession(): Promise<void> {
+export async function restoreSignIn(): Promise<void> {
   await inTurn(async () => {
     try {
-      if (!useSession.getState().ready)
+      if (!useSignedIn.getState().ready)
         await restoreClock().catch(crashReports.report);
       const stored = await storedAccount();
       if (stored?.token === currentAccount()?.token) return;
-      useSession.setState({account: null});
+      useSignedIn.setState({account: null});
       if (stored) await open(stored);
     } catch (error) {
       crashReports.report(error);
     } finally {
-      useSession.setState({ready: true});
+      useSignedIn.setState({ready: true});
     }
   });
 }
@@ -89,7 +89,7 @@ export async function restoreSession(): Promise<void> {
 /** Works offline too. What is unsent stays for this account's next sign-in. */
 export async function signOut(): Promise<void> {
   const account = currentAccount();
-  useSession.setState({account: null, expired: false});
+  useSignedIn.setState({account: null, expired: false});
   // Offline, the forgotten token is left to expire.
   if (account)
     void Promise.allSettled([requestAs(account)('POST /auth/sign-out')]);
@@ -120,7 +120,7 @@ export async function forgetAccount(accountId: string): Promise<void> {
 /** Null stands for all tribes. */
 export function selectTribe(selectedTribeId: string | null): void {
   const account = currentAccount();
-  useSession.setState({selectedTribeId});
+  useSignedIn.setState({selectedTribeId});
   if (account)
     inBackground(disk.write(selectionKey(account.id), selectedTribeId));
 }

@@ -5,7 +5,7 @@ export interface Account {
   token: string;
 }
 
-interface Session {
+interface SignedInState {
   /** False until what the phone has stored is read. */
   ready: boolean;
   account: Account | null;
@@ -17,7 +17,7 @@ interface Session {
   selectedTribeId: string | null;
 }
 
-export const useSession = create<Session>(() => ({
+export const useSignedIn = create<SignedInState>(() => ({
   ready: false,
   account: null,
   expired: false,
@@ -26,12 +26,12 @@ export const useSession = create<Session>(() => ({
 }));
 
 export function currentAccount(): Account | null {
-  return useSession.getState().account;
+  return useSignedIn.getState().account;
 }
 
 /** A late refusal of an earlier token must not end the present sign-in. */
 export function expireToken(token: string): void {
   if (currentAccount()?.token === token) {
-    useSession.setState({account: null, expired: true});
+    useSignedIn.setState({account: null, expired: true});
   }
 }

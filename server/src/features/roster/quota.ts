@@ -51,7 +51,7 @@ export function isFrozen(
   );
 }
 
-const findRoom = statement((db, {tribeId}: {tribeId: string}) =>
+const findQuota = statement((db, {tribeId}: {tribeId: string}) =>
   db
     .selectFrom('tribes')
     .innerJoin('users', 'users.id', 'tribes.ownerId')
@@ -66,7 +66,7 @@ const findRoom = statement((db, {tribeId}: {tribeId: string}) =>
     .where('tribes.id', '=', tribeId),
 );
 
-export interface Room {
+export interface Quota {
   plan: Plan;
   frozen: boolean;
   activeCount: number;
@@ -76,12 +76,12 @@ export interface Room {
   places: number;
 }
 
-export async function roomOf(
+export async function quotaOf(
   read: Reader,
   tribeId: string,
   now: number,
-): Promise<Room> {
-  const tribe = orNotFound((await findRoom(read, {tribeId}))[0]);
+): Promise<Quota> {
+  const tribe = orNotFound((await findQuota(read, {tribeId}))[0]);
   const {activeCount, pendingCount} = tribe;
   const plan = planAt(tribe, now);
   const frozen = isFrozen(tribe, now);

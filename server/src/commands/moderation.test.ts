@@ -2,14 +2,14 @@ import {Command} from 'commander';
 import sharp from 'sharp';
 import {expect, vi} from 'vitest';
 import {test} from '../../test/worldTest';
-import {addReportCommands} from './reports';
+import {addModerationCommands} from './moderation';
 
 async function reports(world, ...words) {
   vi.stubEnv('DATA_DIR', world.dataDir);
   vi.stubEnv('DATABASE_URL', world.databaseUrl);
   const printed = vi.spyOn(process.stdout, 'write').mockReturnValue(true);
   const program = new Command();
-  addReportCommands(program);
+  addModerationCommands(program);
   try {
     await program.parseAsync(['reports', ...words], {from: 'user'});
     return printed.mock.calls.map(([line]) => line);

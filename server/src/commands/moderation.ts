@@ -4,14 +4,14 @@ import {
   dismissReports,
   listReportedMessages,
   takeDownMessage,
-} from '../features/moderation/reports';
+} from '../features/moderation/reportedMessages';
 import {deletePhoto, listReportedPhotos} from '../features/photos/moderation';
 import {OperatorError} from '../platform/settings';
 import {withDatabase} from './withDatabase';
 
 const print = (line: string): void => void process.stdout.write(`${line}\n`);
 
-export function addReportCommands(program: Command): void {
+export function addModerationCommands(program: Command): void {
   const reports = program
     .command('reports')
     .description('review what people have reported');

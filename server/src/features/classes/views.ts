@@ -26,7 +26,7 @@ import {
   type MyCheckIn,
   type Range,
   type ShownClass,
-} from './rows';
+} from './queries';
 
 const LONGEST_WINDOW = limits.classMinutes.max * MINUTE + WINDOW_AFTER_END;
 
