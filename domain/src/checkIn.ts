@@ -42,3 +42,23 @@ export function tapRefusal(
     ? null
     : 'outside_window';
 }
+
+/** Only a person's own tap can be taken back, and not once it has opened the class's photos. */
+export function isUndoable(checkIn: {
+  source: 'self' | 'manual';
+  photosSeen: number;
+}): boolean {
+  return checkIn.source === 'self' && !checkIn.photosSeen;
+}
+
+/** Whether an undo made at `at` and judged `now` goes through. */
+export function canUndo(
+  {undoable}: {undoable: boolean},
+  times: Omit<ClassTimes, 'cancelledAt'>,
+  at: number,
+  now: number,
+): boolean {
+  return (
+    undoable && windowState(times, at) === 'open' && isBelievableTime(at, now)
+  );
+}

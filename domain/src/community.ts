@@ -56,7 +56,9 @@ export function anniversaryYears(origin: string, date: string): number {
     : 0;
 }
 
-/** An achievement is filed under its day alone, since its hour would name the class. */
+/** Achievements show together at the next morning, since the moment that one appeared would name its class. */
 export function achievementShownAt(now: number, zone: string): number {
-  return instantOf(localDate(now, zone), zone);
+  const today = localDate(now, zone);
+  const morning = morningOf(today, zone);
+  return morning > now ? morning : morningOf(addDays(today, 1), zone);
 }

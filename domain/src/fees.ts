@@ -5,7 +5,7 @@ export const FEE_STATUSES = ['paid', 'pending', 'overdue'] as const;
 export type FeeStatus = (typeof FEE_STATUSES)[number];
 
 export const FEE_NOTE = {min: 0, max: 200};
-const MAX_WHOLE_DIGITS = 9;
+export const MAX_WHOLE_DIGITS = 9;
 
 /** A pending fee becomes overdue once its month has ended. */
 export function feeStatusIn(
@@ -62,18 +62,6 @@ export function formatAmount(amountMinor: number, currency: string): string {
   const decimals = decimalsOf(currency) ?? 0;
   return (amountMinor / 10 ** decimals).toFixed(decimals);
 }
-
-export const AMOUNT_PROBLEMS = {
-  notANumber: 'Enter an amount, such as 45 or 86.40',
-  ambiguousThousandths:
-    'That mark could mean thousands or decimals. Leave out a thousands mark, or put a 0 first, as in 01.250',
-  ambiguous:
-    'That mark could mean thousands or decimals. Leave out the thousands mark, or use two decimals',
-  tooManyDecimals: 'That has more decimals than this currency has',
-  tooLarge: `Use at most ${MAX_WHOLE_DIGITS} digits before the decimals`,
-} as const satisfies Record<AmountProblem, string>;
-
-export const UNKNOWN_CURRENCY = 'Enter a currency code, such as EUR or USD';
 
 /** An amount as a form shows it, which `parseAmount` reads back the same. */
 export function editableAmount(amountMinor: number, currency: string): string {

@@ -6,3 +6,6 @@ export const SERVER_TIME_HEADER = 'x-server-time';
 
 /** The socket's close code for a missing or dead token. */
 export const CLOSE_UNAUTHORIZED = 4401;
+
+/** On the reply to a repeated `id`: `same`, or `changed` if the body differed and so was not saved. */
+export const REPEAT_HEADER = 'x-repeat';

@@ -1,3 +1,4 @@
+import type {Role} from './permissions';
 import {DAY, HOUR, MINUTE} from './time';
 
 /** How far ahead a weekly class is always laid out. */
@@ -65,6 +66,16 @@ export function placesLeft({
   booked: number;
 }): number {
   return Math.max(0, capacity - booked);
+}
+
+/** Staff may book and check in, but take no place and are in no count. */
+export function takesPlace(role: Role): boolean {
+  return role === 'student';
+}
+
+/** Whether someone who does not hold a place yet would have to wait for one. */
+export function mustWait(role: Role, placesFree: number): boolean {
+  return takesPlace(role) && placesFree === 0;
 }
 
 export function bookingRefusal(

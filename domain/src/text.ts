@@ -1,3 +1,5 @@
+import {limits} from './limits';
+
 const UNSEEN = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069]/g;
 
 /** One line as the person meant it: composed accents, single spaces, and empty if nothing shows. */
@@ -18,6 +20,17 @@ export function tidyEmail(email: string): string {
 /** An email address must be: many mail servers take nothing else, and other scripts can pass for Latin. */
 export function isAscii(text: string): boolean {
   return !/[^\t-~]/.test(text);
+}
+
+const ADDRESS =
+  /^[\w.!#$%&'*+/=?^`{|}~-]+@[a-z\d]([a-z\d-]{0,61}[a-z\d])?(\.[a-z\d]([a-z\d-]{0,61}[a-z\d])?)+$/;
+
+/** Why mail could not reach a tidied address, if it could not. */
+export function emailProblem(email: string): 'emailLetters' | 'email' | null {
+  if (!isAscii(email)) return 'emailLetters';
+  return email.length <= limits.email.max && ADDRESS.test(email)
+    ? null
+    : 'email';
 }
 
 /** What sorting and searching compare: no case and no accents. */

@@ -1,5 +1,6 @@
 import type {AddressInfo} from 'node:net';
 import {createFeatures} from './features/all';
+import type {Stores} from './features/billing/store';
 import {createBus} from './platform/bus';
 import {systemClock, type Clock} from './platform/clock';
 import {createDatabase} from './platform/database/database';
@@ -8,9 +9,11 @@ import type {Job} from './platform/feature';
 import {PUBLIC_PAGE, serveApi} from './platform/http/api';
 import {createHttp, LISTEN_BACKLOG} from './platform/http/createHttp';
 import type {Handlers} from './platform/http/handler';
+import {forgetDoneWrites} from './platform/http/once';
 import {stoppable} from './platform/http/stop';
 import {serveWebApp} from './platform/http/webApp';
 import {createJobRunner} from './platform/jobs';
+import {collectSignals} from './platform/live/commandSignals';
 import {serveLiveEvents} from './platform/live/hub';
 import {relaySignals} from './platform/live/relay';
 import {createCourier} from './platform/mail/courier';
@@ -29,7 +32,8 @@ export interface ServerOptions {
   // No setting reaches the rest: they are for the demo and the tests.
   clock?: Clock;
   inMemory?: boolean;
-  testStore?: boolean;
+  /** Stores to accept beside those that the settings name. */
+  stores?: Stores;
   /** Jobs run only through `runJobs`. */
   manualJobs?: boolean;
 }
@@ -59,7 +63,7 @@ export async function startServer(options: ServerOptions): Promise<Server> {
     publicUrl: () => settings.PUBLIC_URL ?? url,
   };
 
-  const features = createFeatures(services, options);
+  const features = createFeatures(services, options.stores);
   const courier = createCourier(services);
   const featureJobs = features.flatMap(feature =>
     Object.entries<Job>(feature.jobs ?? {}),
@@ -67,6 +71,7 @@ export async function startServer(options: ServerOptions): Promise<Server> {
   const jobs = createJobRunner(services, {
     ...Object.fromEntries(featureJobs),
     mail: courier.deliver,
+    forgetDoneWrites,
   });
 
   await serveLiveEvents(http, services);
@@ -85,10 +90,11 @@ export async function startServer(options: ServerOptions): Promise<Server> {
   const stopRelay = settings.DATABASE_URL
     ? await relaySignals(settings.DATABASE_URL, services)
     : undefined;
+  const stopCollecting = collectSignals(services);
   const stopHttp = stoppable(http);
   async function close(): Promise<void> {
     await stopHttp();
-    await Promise.all([jobs.stop(), courier.close()]);
+    await Promise.all([jobs.stop(), courier.close(), stopCollecting()]);
     for (const feature of features) await feature.close?.();
     await stopRelay?.();
     await engine.close();

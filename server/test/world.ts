@@ -5,6 +5,7 @@ import {join} from 'node:path';
 import {FOREVER} from '@group-fitness/domain/plans';
 import {instantOf, localDateTime, MINUTE} from '@group-fitness/domain/time';
 import {simpleParser} from 'mailparser';
+import {testStore} from '../demo/testStore';
 import {grantPlan} from '../src/features/billing/plans';
 import {startServer} from '../src/server';
 import {client} from './client';
@@ -18,10 +19,12 @@ export async function startWorld({
   now = '2027-03-09T12:00',
   ticking = false,
   env = {},
+  fill = undefined,
   ...options
 } = {}) {
   const dataDir = await mkdtemp(join(tmpdir(), 'group-fitness-'));
   const database = await scratchDatabase();
+  await fill?.(dataDir, database.url);
   const base = () => (ticking ? Date.now() : 0);
   let offset = instantOf(now, ZONE) - base();
   const clock = () => base() + offset;
@@ -36,7 +39,7 @@ export async function startWorld({
       },
       clock,
       manualJobs: true,
-      testStore: true,
+      stores: {test: testStore},
       ...options,
     });
   let server = await start('0');

@@ -1,18 +1,22 @@
 import {z} from 'zod';
 import {DEFAULT_WEEKLY_GOAL, limits} from '../limits';
-import {date, email, instant, line, timezone, wholeNumber} from './fields';
+import {isAscii} from '../text';
+import {
+  anyEmail,
+  date,
+  email,
+  instant,
+  line,
+  timezone,
+  wholeNumber,
+} from './fields';
+import {issue} from './issues';
 import type {RouteSpecs} from './route';
 import {myTribe, planState} from './tribes';
 
 const {min, max} = limits.password;
-const anyPassword = z
-  .string()
-  .max(max, `Must have at most ${max} characters`)
-  .normalize('NFC');
-const newPassword = anyPassword.min(
-  min,
-  `Must have at least ${min} characters`,
-);
+const anyPassword = z.string().max(max).normalize('NFC');
+const newPassword = anyPassword.min(min);
 const linkToken = z.string().trim().max(200);
 
 const newcomer = z.object({
@@ -64,6 +68,7 @@ export const accountRoutes = {
   'POST /auth/sign-up': {
     summary: 'Open an account and mail a confirmation link',
     access: 'public',
+    repeat: 'never',
     body: newcomer.extend({email, password: newPassword}),
     response: signedIn,
     status: 201,
@@ -71,14 +76,23 @@ export const accountRoutes = {
   'POST /auth/sign-in': {
     summary: 'Sign in with a password',
     access: 'public',
-    body: z.object({email, password: anyPassword}),
+    repeat: 'never',
+    body: z.object({
+      email: anyEmail.refine(isAscii, issue('emailLetters')),
+      password: anyPassword,
+    }),
     response: signedIn,
   },
-  'POST /auth/sign-out': {summary: 'End this sign-in', access: 'signedIn'},
+  'POST /auth/sign-out': {
+    summary: 'End this sign-in',
+    access: 'signedIn',
+    repeat: 'harmless',
+  },
   'POST /auth/magic-link': {
     summary:
       'Mail a link that signs in or signs up; the reply is the same for any address',
     access: 'public',
+    repeat: 'never',
     body: z.object({email, resetPassword: z.boolean().default(false)}),
     response: z.object({mailConfigured: z.boolean()}),
     status: 202,
@@ -87,6 +101,7 @@ export const accountRoutes = {
     summary:
       'Sign in with a link; a new address without `newcomer` gets `name_required` and keeps its link',
     access: 'public',
+    repeat: 'never',
     body: z.object({token: linkToken, newcomer: newcomer.optional()}),
     response: signedIn.extend({offerPassword: z.boolean()}),
   },
@@ -121,10 +136,12 @@ export const accountRoutes = {
   'POST /me/email-confirmation': {
     summary: 'Mail the confirmation link again',
     access: 'signedIn',
+    repeat: 'once',
   },
   'POST /me/email-confirmation/redeem': {
     summary: 'Confirm my address with the mailed token',
     access: 'signedIn',
+    repeat: 'harmless',
     body: z.object({token: linkToken}),
   },
 } as const satisfies RouteSpecs;

@@ -47,6 +47,8 @@ export const attendanceRoutes = {
   'POST /classes/:id/check-ins': {
     summary: 'Check in; the window is judged by `at`',
     access: {needs: 'member', orFormerMember: true},
+    table: 'classes',
+    repeat: 'ownId',
     body: z.object({id: id.optional(), at: madeAt}),
     response: z.object({id: z.string(), at: instant}),
     status: 201,
@@ -55,23 +57,29 @@ export const attendanceRoutes = {
     summary:
       'Take back the tap with this id, even one that has not arrived yet',
     access: {needs: 'member', orFormerMember: true},
+    table: 'classes',
+    repeat: 'ownId',
     body: z.object({id, at: madeAt}),
   },
   'PUT /classes/:id/reaction': {
     summary: 'Say how the class felt',
     access: {needs: 'member'},
+    table: 'classes',
     body: z.object({emoji: z.enum(REACTIONS)}),
   },
   'GET /classes/:id/attendance': {
     summary:
       'Who came, latest first, and who is still expected; always one page',
     access: {needs: 'attendance'},
+    table: 'classes',
     response: roll,
   },
   'POST /classes/:id/attendance-changes': {
     summary:
       'Add or remove a check-in by hand; a repeat of the id changes nothing',
     access: {needs: 'attendance', feature: 'manualAttendance'},
+    table: 'classes',
+    repeat: 'ownId',
     body: z.object({
       id: id.optional(),
       userId: id,
@@ -85,6 +93,7 @@ export const attendanceRoutes = {
   'GET /classes/:id/attendance-changes': {
     summary: 'Who changed the list by hand, when and why, latest first',
     access: {needs: 'attendance', feature: 'manualAttendance'},
+    table: 'classes',
     response: listOf(
       z.object({
         id: z.string(),
@@ -99,6 +108,8 @@ export const attendanceRoutes = {
   'POST /classes/:id/attendance-confirmations': {
     summary: 'Confirm a late walk-in, which opens the photos to them',
     access: {needs: 'attendance'},
+    table: 'classes',
+    repeat: 'harmless',
     body: z.object({userId: id}),
   },
 } as const satisfies RouteSpecs;

@@ -1,6 +1,7 @@
 import {z} from 'zod';
 import {STORES, SUBSCRIPTION_STATUSES} from '../billing';
 import {instant} from './fields';
+import {issue} from './issues';
 import type {RouteSpecs} from './route';
 
 const store = z.enum(STORES);
@@ -10,7 +11,7 @@ const receipt = z.object({
   receipt: z
     .string()
     .max(20_000)
-    .regex(/^\w[\w.:-]*$/, 'Must be a receipt from the store')
+    .regex(/^\w[\w.:-]*$/, issue('receipt'))
     .describe(
       "The App Store's signed transaction, or Google Play's purchase token",
     ),
@@ -39,12 +40,14 @@ export const billingRoutes = {
   'POST /me/receipts': {
     summary: 'Verify a purchase and apply it to my plan',
     access: 'signedIn',
+    repeat: 'harmless',
     body: receipt,
     response: subscription,
   },
   'POST /app-store/notifications': {
     summary: 'Where the App Store reports renewal, grace, expiry and refund',
     access: 'public',
+    repeat: 'harmless',
     body: z.object({signedPayload: z.string().max(60_000)}),
   },
 } as const satisfies RouteSpecs;

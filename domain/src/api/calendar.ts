@@ -12,6 +12,7 @@ export const calendarRoutes = {
   'POST /me/calendar': {
     summary: 'Make a new address; the one before it stops working',
     access: 'signedIn',
+    repeat: 'once',
     response: feed,
   },
   'DELETE /me/calendar': {summary: 'Turn the feed off', access: 'signedIn'},

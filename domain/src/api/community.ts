@@ -10,6 +10,7 @@ import {
   wallClock,
   wholeNumber,
 } from './fields';
+import {issue} from './issues';
 import {mix} from './mixes';
 import type {RouteSpecs} from './route';
 
@@ -33,7 +34,14 @@ const celebration = z.object({
   name: z.string().describe("The person's, or the tribe's on its anniversary"),
   detail: z
     .string()
-    .describe("Years, weeks, a trophy's title or a month, by kind"),
+    .describe("The facts as text: years, weeks, a trophy's title or a month"),
+  facts: z
+    .object({
+      count: z.int().describe("An anniversary's years, or a streak's weeks"),
+      trophy: z.string().describe("A trophy's code"),
+      month: z.string().describe('Of a student of the month'),
+    })
+    .partial(),
 });
 export type Celebration = z.output<typeof celebration>;
 
@@ -81,12 +89,15 @@ export const communityRoutes = {
   'GET /tribes/:id/polls': {
     summary: "A tribe's polls with their results, latest closing first",
     access: {needs: 'community', feature: 'polls'},
+    table: 'tribes',
     query: pageQuery,
     response: listOf(poll),
   },
   'POST /tribes/:id/polls': {
     summary: "Start a poll, which closes at a time on the tribe's clock",
     access: {needs: 'community', feature: 'polls'},
+    table: 'tribes',
+    repeat: 'once',
     body: z.object({
       question: line(question),
       options: z
@@ -96,21 +107,29 @@ export const communityRoutes = {
         .refine(
           all =>
             new Set(all.map(text => text.toLowerCase())).size === all.length,
-          'The options must all be different',
+          issue('optionsRepeat'),
         ),
       localClose: wallClock,
     }),
     response: z.object({id: z.string()}),
     status: 201,
   },
+  'GET /polls/:id': {
+    summary: 'One poll',
+    access: {needs: 'member'},
+    table: 'polls',
+    response: poll,
+  },
   'PUT /polls/:id/vote': {
     summary: 'Vote, or change my vote',
     access: {needs: 'member', feature: 'polls'},
+    table: 'polls',
     body: z.object({optionIndex: wholeNumber({min: 0, max: options.max - 1})}),
   },
   'DELETE /polls/:id': {
     summary: 'Delete a poll and its votes',
     access: {needs: 'community'},
+    table: 'polls',
   },
   'GET /me/messages': {
     summary: 'Requests, answers and messages from or to me, newest first',
@@ -121,36 +140,46 @@ export const communityRoutes = {
   'GET /tribes/:id/requests': {
     summary: "Members' requests, newest first",
     access: messaging,
+    table: 'tribes',
     query: pageQuery,
     response: listOf(message).extend({openCount: z.int()}),
   },
   'POST /tribes/:id/requests': {
     summary: 'Send a request to the staff',
     access: {needs: 'member', feature: 'messages'},
+    table: 'tribes',
+    repeat: 'once',
     ...sending,
   },
   'POST /messages/:id/answer': {
     summary: 'Answer a request',
     access: messaging,
+    table: 'messages',
+    repeat: 'once',
     ...sending,
   },
   'POST /memberships/:id/messages': {
     summary: 'Send a member a personal message',
     access: messaging,
+    table: 'memberships',
+    repeat: 'once',
     ...sending,
   },
   'PUT /memberships/:id/student-of-the-month': {
     summary: "Name this month's student, in place of any named before",
     access: {needs: 'community', feature: 'studentOfMonth'},
+    table: 'memberships',
   },
   'GET /tribes/:id/student-of-the-month': {
     summary: "This month's student",
     access: {needs: 'community', feature: 'studentOfMonth'},
+    table: 'tribes',
     response: z.object({name: z.string().nullable()}),
   },
   'GET /tribes/:id/referrals': {
     summary: 'How many came through the referral link',
     access: {needs: 'owner', feature: 'referrals'},
+    table: 'tribes',
     response: z.object({joined: z.int(), waiting: z.int()}),
   },
 } as const satisfies RouteSpecs;

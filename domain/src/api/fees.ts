@@ -1,15 +1,14 @@
 import {z} from 'zod';
 import {
-  AMOUNT_PROBLEMS,
   decimalsOf,
   FEE_NOTE,
   FEE_STATUSES,
   parseAmount,
   tidyCurrency,
-  UNKNOWN_CURRENCY,
 } from '../fees';
 import {limits} from '../limits';
 import {id, line, listOf, month, pageQuery} from './fields';
+import {issue} from './issues';
 import type {RouteSpecs} from './route';
 
 const status = z.enum(FEE_STATUSES);
@@ -28,11 +27,11 @@ const feeInput = z
       return z.NEVER;
     };
     const decimals = decimalsOf(details.currency);
-    if (decimals === undefined) return refuse('currency', UNKNOWN_CURRENCY);
+    if (decimals === undefined) return refuse('currency', issue('currency'));
     const amountMinor = parseAmount(amount, decimals);
     return typeof amountMinor === 'number'
       ? {...details, amountMinor}
-      : refuse('amount', AMOUNT_PROBLEMS[amountMinor]);
+      : refuse('amount', issue(amountMinor));
   });
 export type FeeInput = z.input<typeof feeInput>;
 export type FeeDetails = z.output<typeof feeInput>;
@@ -59,6 +58,8 @@ export const feesRoutes = {
   'POST /memberships/:id/fees': {
     summary: "Record a member's fee for a month",
     access,
+    table: 'memberships',
+    repeat: 'once',
     body: feeInput,
     response: fee,
     status: 201,
@@ -67,6 +68,8 @@ export const feesRoutes = {
     summary:
       'Record this fee for every active student who has none for its month',
     access,
+    table: 'tribes',
+    repeat: 'once',
     body: feeInput,
     response: z.object({recorded: z.int()}),
     status: 201,
@@ -74,6 +77,7 @@ export const feesRoutes = {
   'GET /tribes/:id/fees': {
     summary: 'Fees, latest month first and then by name',
     access,
+    table: 'tribes',
     query: pageQuery.extend({
       status: status.optional(),
       search: line(limits.search).default(''),
@@ -84,10 +88,15 @@ export const feesRoutes = {
   'PUT /fees/:id': {
     summary: 'Correct a fee, or mark it paid',
     access,
+    table: 'fees',
     body: feeInput,
     response: fee,
   },
-  'DELETE /fees/:id': {summary: 'Delete a fee', access: {needs: 'fees'}},
+  'DELETE /fees/:id': {
+    summary: 'Delete a fee',
+    access: {needs: 'fees'},
+    table: 'fees',
+  },
   'GET /me/fees': {
     summary: 'The fees recorded for me in my tribes, latest month first',
     access: 'signedIn',

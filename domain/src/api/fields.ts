@@ -2,22 +2,9 @@
 import {z} from 'zod';
 import {isDate} from '../dates';
 import {DEFAULT_PAGE_SIZE, limits, type Bounds} from '../limits';
-import {isAscii, tidyEmail, tidyLine} from '../text';
+import {emailProblem, tidyEmail, tidyLine} from '../text';
 import {findZone} from '../time';
-
-// For problems that a schema gives no words of its own.
-z.config({
-  customError(issue) {
-    if (issue.input === undefined) return 'Is required';
-    if (issue.code === 'too_small' && issue.origin === 'array')
-      return issue.minimum === 1
-        ? 'Must not be empty'
-        : `Must have at least ${issue.minimum} items`;
-    if (issue.code === 'too_big' && issue.origin === 'array')
-      return `Must have at most ${issue.maximum} items`;
-    return undefined;
-  },
-});
+import {issue} from './issues';
 
 // Control characters and halves of surrogate pairs are not text, and PostgreSQL refuses some.
 const isText = (text: string): boolean =>
@@ -30,12 +17,9 @@ function boundedText(
   return z
     .string()
     .overwrite(tidy)
-    .min(
-      min,
-      min === 1 ? 'Must not be empty' : `Must have at least ${min} characters`,
-    )
-    .max(max, `Must have at most ${max} characters`)
-    .refine(isText, 'Must not contain control characters');
+    .min(min)
+    .max(max)
+    .refine(isText, issue('controlCharacters'));
 }
 
 export const line = (bounds: Bounds): z.ZodString =>
@@ -49,18 +33,24 @@ export const paragraph = (bounds: Bounds): z.ZodString =>
   );
 
 export function wholeNumber({min, max}: Bounds): z.ZodInt {
-  const error = `Must be a whole number from ${min} to ${max}`;
+  const error = issue('wholeNumber', {min, max});
   return z.int(error).min(min, error).max(max, error);
 }
 
-export const id = z.guid('Must be a UUID').toLowerCase();
+export const id = z.guid(issue('uuid')).toLowerCase();
 
-export const email = z
-  .string()
-  .overwrite(tidyEmail)
-  .max(limits.email.max)
-  .refine(isAscii, 'Must have no accents, and no letters but a to z')
-  .regex(z.regexes.html5Email, 'Must be an email address');
+/** What a route that is declared `repeat: 'once'` takes in its body, beside its own fields. */
+export const onceFields = z.object({
+  id: id.optional().describe('A repeat with the same id does nothing twice'),
+});
+
+/** Enough to look an account up. */
+export const anyEmail = z.string().overwrite(tidyEmail).max(limits.email.max);
+
+export const email = anyEmail.check(({value, issues}) => {
+  const found = emailProblem(value);
+  if (found) issues.push({code: 'custom', message: issue(found), input: value});
+});
 
 const isPlausibleYear = (text: string): boolean =>
   text >= '1900' && text < '3000';
@@ -68,18 +58,12 @@ const isPlausibleYear = (text: string): boolean =>
 export const date = z
   .string()
   .trim()
-  .refine(
-    text => isDate(text) && isPlausibleYear(text),
-    'Must be a date such as 2027-03-23',
-  );
+  .refine(text => isDate(text) && isPlausibleYear(text), issue('date'));
 
 export const month = z
   .string()
   .trim()
-  .refine(
-    text => date.safeParse(`${text}-01`).success,
-    'Must be a month such as 2027-03',
-  );
+  .refine(text => date.safeParse(`${text}-01`).success, issue('month'));
 
 export const wallClock = z
   .string()
@@ -90,7 +74,7 @@ export const wallClock = z
     text =>
       date.safeParse(text.slice(0, 10)).success &&
       /^.{10}T([01]\d|2[0-3]):[0-5]\d$/.test(text),
-    'Must be a local time such as 2027-03-23T18:00',
+    issue('localTime'),
   );
 
 export const timezone = z
@@ -98,10 +82,7 @@ export const timezone = z
   .trim()
   .max(64)
   .overwrite(name => findZone(name) ?? name)
-  .refine(
-    name => findZone(name) !== undefined,
-    'Must be a time zone such as Europe/Madrid',
-  );
+  .refine(name => findZone(name) !== undefined, issue('timezone'));
 
 /** ISO 8601 lets seconds and parts of the offset be left out, and a query turns a bare + into a space. */
 const inFullForm = (text: string): string =>
@@ -120,7 +101,7 @@ export const instantInput = z
   .check(
     z.iso.datetime({
       offset: true,
-      error: 'Must be an instant such as 2027-03-23T17:00:00Z',
+      error: issue('instant'),
     }),
   )
   .transform(text => Date.parse(text));

@@ -20,19 +20,24 @@ export const leavingRoutes = {
   'PUT /tribes/:id/transfer': {
     summary: 'Offer the tribe to a member, in place of any earlier offer',
     access: {needs: 'owner'},
+    table: 'tribes',
     body: z.object({userId: id}),
   },
   'DELETE /tribes/:id/transfer': {
     summary: 'Withdraw my offer, or decline one made to me',
     access: {needs: 'member'},
+    table: 'tribes',
   },
   'POST /tribes/:id/transfer/accept': {
     summary: 'Become the owner of a tribe that was offered to me',
     access: {needs: 'member'},
+    table: 'tribes',
+    repeat: 'harmless',
   },
   'DELETE /tribes/:id': {
     summary: 'Delete a tribe. Its students keep their streaks and trophies',
     access: {needs: 'owner'},
+    table: 'tribes',
   },
   'GET /me/data': {
     summary: 'Everything that the server holds about me, as a JSON file',

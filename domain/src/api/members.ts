@@ -27,6 +27,7 @@ export const memberRoutes = {
     summary:
       'Members by name; `atRisk` is the active students who have stopped coming (Pro)',
     access: {needs: 'members'},
+    table: 'tribes',
     query: pageQuery.extend({
       status: z.enum(['active', 'pending', 'atRisk']).default('active'),
       search: line(limits.search).default(''),
@@ -40,21 +41,26 @@ export const memberRoutes = {
   'GET /tribes/:id/roster': {
     summary: 'The name of every active member, for staff to choose from',
     access: {needs: 'staff'},
+    table: 'tribes',
     response: listOf(person),
   },
   'POST /tribes/:id/approve-all': {
     summary: 'Approve those waiting, earliest first, while there is room',
     access: {needs: 'members'},
+    table: 'tribes',
+    repeat: 'once',
     response: z.object({approved: z.int(), stillPending: z.int()}),
   },
   'GET /memberships/:id': {
     summary: "A member's record in this tribe",
     access: {needs: 'members'},
+    table: 'memberships',
     response: member.extend({classesAttended: z.int(), noShows: z.int()}),
   },
   'GET /memberships/:id/attendance': {
     summary: 'The classes that a member attended in this tribe, latest first',
     access: {needs: 'members'},
+    table: 'memberships',
     query: pageQuery,
     response: listOf(
       z.object({
@@ -69,16 +75,21 @@ export const memberRoutes = {
   'POST /memberships/:id/approve': {
     summary: 'Let someone in',
     access: {needs: 'members'},
+    table: 'memberships',
+    repeat: 'harmless',
     response: membershipState,
   },
   'POST /memberships/:id/reject': {
     summary: 'Turn someone down',
     access: {needs: 'members'},
+    table: 'memberships',
+    repeat: 'harmless',
     response: membershipState,
   },
   'DELETE /memberships/:id': {
     summary:
       'Leave, withdraw an application, or remove a member; only the owner removes staff',
     access: {needs: 'members', orSelf: true},
+    table: 'memberships',
   },
 } as const satisfies RouteSpecs;

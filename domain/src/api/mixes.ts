@@ -1,15 +1,13 @@
 import {z} from 'zod';
 import {isPlaylistLink, mixLimits, withScheme} from '../mixes';
 import {instant, line, listOf, pageQuery, wholeNumber} from './fields';
+import {issue} from './issues';
 import type {RouteSpecs} from './route';
 
 const mixInput = z.object({
   title: line(mixLimits.title),
   playlistUrl: line(mixLimits.link)
-    .refine(
-      link => link === '' || isPlaylistLink(link),
-      'Must be a web address, such as https://example.com/list',
-    )
+    .refine(link => link === '' || isPlaylistLink(link), issue('link'))
     .transform(link => withScheme(link) || null)
     .nullable()
     .default(null),
@@ -42,23 +40,35 @@ export const mixesRoutes = {
   'GET /tribes/:id/mixes': {
     summary: "A tribe's mixes, newest first",
     access,
+    table: 'tribes',
     query: pageQuery,
     response: listOf(mix),
   },
   'POST /tribes/:id/mixes': {
     summary: 'Make a mix',
     access,
+    table: 'tribes',
+    repeat: 'once',
     body: mixInput,
     response: mix,
     status: 201,
   },
-  'GET /mixes/:id': {summary: 'One mix', access, response: mix},
+  'GET /mixes/:id': {summary: 'One mix', access, table: 'mixes', response: mix},
   'PUT /mixes/:id': {
     summary: "Replace a mix's title, link and tracks",
     access,
+    table: 'mixes',
     body: mixInput,
   },
-  'DELETE /mixes/:id': {summary: 'Delete a mix', access},
-  'PUT /mixes/:id/share': {summary: "Put a mix in the tribe's feed", access},
-  'DELETE /mixes/:id/share': {summary: 'Take a mix out of the feed', access},
+  'DELETE /mixes/:id': {summary: 'Delete a mix', access, table: 'mixes'},
+  'PUT /mixes/:id/share': {
+    summary: "Put a mix in the tribe's feed",
+    access,
+    table: 'mixes',
+  },
+  'DELETE /mixes/:id/share': {
+    summary: 'Take a mix out of the feed',
+    access,
+    table: 'mixes',
+  },
 } as const satisfies RouteSpecs;

@@ -3,16 +3,49 @@ import {NOTICE_KINDS} from '../messages/all';
 import {instant, listOf, pageQuery} from './fields';
 import type {RouteSpecs} from './route';
 
+const classFacts = z.object({
+  id: z.string(),
+  discipline: z.string(),
+  startsAt: instant,
+  durationMin: z.int(),
+  room: z.string(),
+});
+export type ClassFacts = z.output<typeof classFacts>;
+
+const facts = z
+  .object({
+    tribe: z.string().describe("The tribe's name"),
+    timezone: z.string().describe("The tribe's"),
+    name: z.string().describe('Of the person whom it is about'),
+    classes: z.array(classFacts),
+    before: z.array(classFacts).describe('The classes before a change'),
+    question: z.string(),
+    discipline: z.string(),
+    date: z.string(),
+    month: z.string(),
+    year: z.int(),
+    years: z.int(),
+    classCount: z.int(),
+    disciplineCount: z.int(),
+  })
+  .partial();
+export type NoticeFacts = z.output<typeof facts>;
+
 const notice = z.object({
   id: z.string(),
   kind: z.enum(NOTICE_KINDS),
   params: z
     .record(z.string(), z.string())
-    .describe("Fills the kind's title and body"),
+    .describe("The facts as English text, to fill the kind's title and body"),
+  facts: facts
+    .nullable()
+    .describe('Null for an old notice that has only its `params`'),
   subject: z
     .string()
     .nullable()
-    .describe("A class's id for its photos, or a month for its summary"),
+    .describe(
+      'What it is about: a month, or the id of a class, poll, photo, message or offered tribe',
+    ),
   tribeId: z.string().nullable(),
   createdAt: instant,
   read: z.boolean(),
@@ -30,10 +63,12 @@ export const noticeRoutes = {
     summary:
       'Take the notices that no device has shown yet, earliest first; each comes once',
     access: 'signedIn',
+    repeat: 'harmless',
     response: listOf(notice),
   },
   'POST /me/notices/read': {
     summary: 'Mark my inbox as read',
     access: 'signedIn',
+    repeat: 'harmless',
   },
 } as const satisfies RouteSpecs;

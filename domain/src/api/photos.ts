@@ -41,6 +41,8 @@ export const photosRoutes = {
   'POST /classes/:id/photos': {
     summary: 'Post a photo; a repeat of the id posts nothing',
     access: {needs: 'community', feature: 'photos'},
+    table: 'classes',
+    repeat: 'ownId',
     query: z.object({id: id.optional()}),
     upload: 'photo',
     response: photo,
@@ -50,6 +52,7 @@ export const photosRoutes = {
     summary:
       'Who will see a photo of this class, and who prefers not to be in it',
     access: {needs: 'community', feature: 'photos'},
+    table: 'classes',
     response: z.object({
       audience: z.int(),
       posted: z.int(),
@@ -73,26 +76,31 @@ export const photosRoutes = {
   'POST /photos/:id/report': {
     summary: 'Hide a photo that I can see, for everyone, until staff decide',
     access: 'signedIn',
+    repeat: 'harmless',
   },
   'GET /tribes/:id/photos': {
     summary:
       'The classes that have photos or can take some, latest first; always one page',
     access: {needs: 'community', feature: 'photos'},
+    table: 'tribes',
     response: listOf(staffAlbum),
   },
   'GET /tribes/:id/photos/:photoId': {
     summary:
       'A photo, even a reported one, for staff who checked in to its class',
     access: {needs: 'community', feature: 'photos'},
+    table: 'tribes',
     query: sizeQuery,
     produces: 'image/jpeg',
   },
   'DELETE /tribes/:id/photos/:photoId': {
     summary: 'Delete a photo',
     access: {needs: 'community'},
+    table: 'tribes',
   },
   'DELETE /tribes/:id/photos/:photoId/report': {
     summary: 'Show a reported photo again',
     access: {needs: 'community'},
+    table: 'tribes',
   },
 } as const satisfies RouteSpecs;

@@ -98,6 +98,7 @@ export const progressRoutes = {
   'POST /workouts': {
     summary: 'Log a workout; a repeat of the id changes nothing',
     access: 'signedIn',
+    repeat: 'ownId',
     body: workoutDetails.extend({id}),
     response: workout,
     status: 201,

@@ -42,11 +42,13 @@ export const publicProfileRoutes = {
   'POST /me/public-profile/link': {
     summary: 'Replace the link; the old one stops working',
     access: 'signedIn',
+    repeat: 'once',
     response: myPublicProfile,
   },
   'POST /me/public-profile/refresh': {
     summary: 'Bring the figures up to now, as sharing does',
     access: 'signedIn',
+    repeat: 'harmless',
   },
   'GET /me/public-profile/preview': {
     summary: 'What a stranger gets at my link; 404 when they get nothing',

@@ -27,11 +27,13 @@ export const reportsRoutes = {
   'GET /tribes/:id/attendance-report': {
     summary: "Students' attendance in the last 12 weeks, by week and by class",
     access: {needs: 'attendance'},
+    table: 'tribes',
     response: attendanceReport,
   },
   'GET /tribes/:id/attendance-export': {
     summary: "Students' check-ins and no-shows as CSV",
     access: {needs: 'attendance'},
+    table: 'tribes',
     query: z.object({
       from: date.optional().describe('Without it, from the first class'),
     }),

@@ -2,11 +2,7 @@ import type {z} from 'zod';
 import type {Authority} from '../permissions';
 import type {Feature} from '../plans';
 
-/**
- * Access to something inside a tribe. The path's first part names its table
- * and `:id` its row, as in `/classes/:id/booking`. Anyone who is not an active
- * member of that row's tribe gets 404.
- */
+/** Access to something inside a tribe. Anyone who is not an active member of that tribe gets 404. */
 export interface TribeAccess {
   needs: Authority;
   /** After the plan lapses GET still works. Removals name no feature, so they always do. */
@@ -19,9 +15,34 @@ export interface TribeAccess {
 
 export type Access = 'public' | 'signedIn' | TribeAccess;
 
-export interface RouteSpec {
+/** The tables whose rows belong to a tribe and can be named by a path's `:id`. */
+export type TribeTable =
+  | 'tribes'
+  | 'memberships'
+  | 'staffInvites'
+  | 'classes'
+  | 'fees'
+  | 'mixes'
+  | 'polls'
+  | 'messages';
+
+type Guarded =
+  | {access: Exclude<Access, TribeAccess>; table?: never}
+  | {access: TribeAccess; table: TribeTable};
+
+/** What a second, identical `POST` does. Every other method is safe to repeat by its nature. */
+type Repeatable =
+  /** The body takes an `id`, and the server does the work of each id once. */
+  | {repeat: 'once'}
+  /** For what a phone may send again weeks later: the row that it makes keeps the `id`. */
+  | {repeat: 'ownId'}
+  /** It creates nothing, and doing it again changes nothing. */
+  | {repeat: 'harmless'; status?: never}
+  /** Only under `/auth`, where nobody is signed in who could own an id. */
+  | {repeat: 'never'; access: 'public'};
+
+interface Exchange {
   summary: string;
-  access: Access;
   query?: z.ZodType;
   body?: z.ZodType;
   /** The name of the multipart field that holds a file. */
@@ -34,7 +55,10 @@ export interface RouteSpec {
   status?: 201 | 202;
 }
 
-export type RouteSpecs = Record<
-  `${'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE'} /${string}`,
-  RouteSpec
->;
+export type RouteSpec = Guarded & Exchange & {repeat?: Repeatable['repeat']};
+
+export type RouteSpecs = Record<`POST /${string}`, RouteSpec & Repeatable> &
+  Record<
+    `${'GET' | 'PUT' | 'PATCH' | 'DELETE'} /${string}`,
+    RouteSpec & {repeat?: never}
+  >;

@@ -52,6 +52,15 @@ type AllOf<Union> = (
 export type Routes = AllOf<(typeof routesByArea)[Area]>;
 export type Route = keyof Routes;
 export type ReadRoute = Extract<Route, `GET ${string}`>;
+export type WriteRoute = Exclude<Route, ReadRoute>;
+/** The reads that an open screen keeps fresh. The rest are files. */
+export type WatchedRoute = {
+  [R in ReadRoute]: Routes[R] extends {produces: string} ? never : R;
+}[ReadRoute];
+/** The routes that take an `id` in the body and do its work once. */
+export type OnceRoute = {
+  [R in Route]: Routes[R] extends {repeat: 'once'} ? R : never;
+}[Route];
 export type RouteOf<Name extends Area> = keyof (typeof routesByArea)[Name] &
   Route;
 

@@ -12,6 +12,7 @@ import {
   wallClock,
   wholeNumber,
 } from './fields';
+import {issue} from './issues';
 import type {RouteSpecs} from './route';
 
 const classCounts = z.object({
@@ -83,12 +84,15 @@ export const scheduleRoutes = {
   'GET /tribes/:id/classes': {
     summary: "A tribe's classes, earliest first",
     access: {needs: 'member'},
+    table: 'tribes',
     query: classQuery,
     response: listOf(classSession),
   },
   'POST /tribes/:id/classes': {
     summary: 'Add a class, once or weekly; answers with the first',
     access: {needs: 'schedule'},
+    table: 'tribes',
+    repeat: 'once',
     body: classDetails.extend({
       room: line(limits.room).default(''),
       repeatWeekly: z.boolean().default(false),
@@ -100,26 +104,32 @@ export const scheduleRoutes = {
     summary:
       'Cancel every class that has not started between two dates, both included',
     access: {needs: 'schedule'},
+    table: 'tribes',
+    repeat: 'once',
     body: z.object({from: date, to: date}).refine(({from, to}) => from <= to, {
       path: ['to'],
-      error: 'Must not be before the first day',
+      error: issue('beforeFirstDay'),
     }),
     response: z.object({cancelled: z.int()}),
   },
   'GET /classes/:id': {
     summary: 'One class',
     access: {needs: 'member'},
+    table: 'classes',
     response: classSession,
   },
   'PATCH /classes/:id': {
     summary: 'Edit this class, or this and all following',
     access: {needs: 'schedule'},
+    table: 'classes',
     body: classDetails.partial().extend({scope}),
     response: classSession,
   },
   'POST /classes/:id/cancel': {
     summary: 'Cancel this class, or this and all following',
     access: {needs: 'schedule'},
+    table: 'classes',
+    repeat: 'harmless',
     body: z.object({scope}),
     response: classSession,
   },

@@ -23,11 +23,14 @@ export const staffRoutes = {
   'GET /tribes/:id/staff': {
     summary: 'Co-instructors, and the invitations not yet used',
     access: {needs: 'owner'},
+    table: 'tribes',
     response: listOf(coinstructor).extend({invites: z.array(staffInvite)}),
   },
   'POST /tribes/:id/staff-invites': {
     summary: 'Make a single-use code that carries the flags',
     access: {needs: 'owner'},
+    table: 'tribes',
+    repeat: 'once',
     body: z.object({permissions}),
     response: staffInvite,
     status: 201,
@@ -35,14 +38,17 @@ export const staffRoutes = {
   'DELETE /staff-invites/:id': {
     summary: 'Withdraw an invitation',
     access: {needs: 'owner'},
+    table: 'staffInvites',
   },
   'PUT /memberships/:id/permissions': {
     summary: "Set a co-instructor's flags",
     access: {needs: 'owner'},
+    table: 'memberships',
     body: z.object({permissions}),
   },
   'DELETE /memberships/:id/permissions': {
     summary: 'Make a co-instructor a student',
     access: {needs: 'owner'},
+    table: 'memberships',
   },
 } as const satisfies RouteSpecs;

@@ -5,6 +5,7 @@ import {MEMBERSHIP_STATUSES, ROLES} from '../permissions';
 import {PLANS} from '../plans';
 import {disciplineKey} from '../text';
 import {instant, line, timezone} from './fields';
+import {issue} from './issues';
 import type {RouteSpecs} from './route';
 
 export const planState = z.object({
@@ -58,10 +59,10 @@ const tribeDetails = z.object({
   name: line(limits.tribeName),
   disciplines: z
     .array(line(limits.discipline))
-    .min(limits.disciplinesPerTribe.min, 'Choose at least one')
+    .min(limits.disciplinesPerTribe.min, issue('noneChosen'))
     .max(
       limits.disciplinesPerTribe.max,
-      `Choose at most ${limits.disciplinesPerTribe.max}`,
+      issue('tooManyChosen', {max: limits.disciplinesPerTribe.max}),
     )
     .transform(withoutRepeats),
 });
@@ -70,6 +71,7 @@ export const tribeRoutes = {
   'POST /tribes': {
     summary: 'Create a tribe; a second one needs Pro',
     access: 'signedIn',
+    repeat: 'once',
     body: tribeDetails.extend({timezone}),
     response: z.object({id: z.string(), inviteCode: z.string()}),
     status: 201,
@@ -77,18 +79,20 @@ export const tribeRoutes = {
   'PATCH /tribes/:id': {
     summary: 'Rename a tribe or change its disciplines',
     access: {needs: 'owner'},
+    table: 'tribes',
     body: tribeDetails.partial(),
   },
   'POST /tribes/join': {
     summary:
       "Join with a student's code (pending) or a co-instructor's (active at once)",
     access: 'signedIn',
+    repeat: 'once',
     body: z.object({
       code: z
         .string()
         .overwrite(tidyCode)
-        .min(1, 'Must not be empty')
-        .max(40, `Must be a code of ${CODE_LENGTH} characters`)
+        .min(1)
+        .max(40, issue('code', {length: CODE_LENGTH}))
         .describe('Or the invitation link'),
       referral: z
         .boolean()
@@ -101,6 +105,8 @@ export const tribeRoutes = {
   'POST /tribes/:id/invite-code': {
     summary: 'Replace the invitation code',
     access: {needs: 'members'},
+    table: 'tribes',
+    repeat: 'once',
     response: z.object({inviteCode: z.string()}),
   },
 } as const satisfies RouteSpecs;

@@ -1,3 +1,4 @@
+import {CONFIRMATION_LINK_DAYS, MAGIC_LINK_MINUTES} from '../limits';
 import type {Messages} from './message';
 
 export const accounts = {
@@ -30,3 +31,26 @@ export const accounts = {
   },
   notices: {},
 } as const satisfies Messages;
+
+/** These go to unconfirmed addresses, so they hold nothing that the sender typed. */
+export const LINK_MAILS = {
+  signIn: {
+    subject: 'Sign in to Group Fitness',
+    body: linkMail('sign in', `${MAGIC_LINK_MINUTES} minutes`),
+  },
+  resetPassword: {
+    subject: 'Reset your Group Fitness password',
+    body: linkMail(
+      'sign in and choose a new password',
+      `${MAGIC_LINK_MINUTES} minutes`,
+    ),
+  },
+  confirm: {
+    subject: 'Confirm your email for Group Fitness',
+    body: linkMail('confirm your address', `${CONFIRMATION_LINK_DAYS} days`),
+  },
+};
+
+function linkMail(action: string, lasts: string): string {
+  return `Open this link to ${action}:\n\n{{link}}\n\nIt works once, for ${lasts}. If you did not ask for it, ignore this mail.`;
+}

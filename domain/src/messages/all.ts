@@ -5,6 +5,7 @@ import {community} from './community';
 import {general} from './general';
 import {leaving} from './leaving';
 import {photos} from './photos';
+import type {Problem} from './problems';
 import {tribes} from './tribes';
 
 export const ERRORS = {
@@ -36,15 +37,9 @@ export interface ErrorBody {
   message: string;
   /** What is wrong with each field, for `invalid_input`. */
   fields?: Record<string, string>;
+  /** The same as codes, for a client that chooses its own words. */
+  problems?: Record<string, Problem>;
 }
 
 export type NoticeKind = keyof typeof NOTICES;
 export const NOTICE_KINDS = Object.keys(NOTICES) as NoticeKind[];
-
-type Blanks<Text> = Text extends `${string}{{${infer Name}}}${infer Rest}`
-  ? Name | Blanks<Rest>
-  : never;
-export type NoticeParams<Kind extends NoticeKind> = Record<
-  Blanks<(typeof NOTICES)[Kind]['title' | 'body']>,
-  string
->;

@@ -39,26 +39,36 @@ export const classes = {
     class_cancelled: {
       title: 'Class cancelled',
       body: '{{tribe}} cancelled {{classes}}.',
-      opens: 'today',
+      opens: 'class',
       mail: true,
     },
     class_changed: {
       title: 'Class changed',
       body: '{{tribe}} changed {{before}}. It is now {{after}}.',
-      opens: 'today',
+      opens: 'class',
       mail: true,
     },
     waitlist_promoted: {
       title: 'You have a place',
       body: 'A place came free in {{class}} at {{tribe}}, and it is yours. Cancel it if you cannot come.',
-      opens: 'today',
+      opens: 'class',
       mail: true,
     },
     place_free: {
       title: 'A place is free',
       body: 'A place came free in {{class}} at {{tribe}}. The first to book has it.',
-      opens: 'today',
+      opens: 'class',
       mail: true,
     },
   },
 } as const satisfies Messages;
+
+/** How notices write classes and dates. The last four are moment's tokens. */
+export const NOTICE_PHRASES = {
+  classIn: '{{discipline}} on {{start}}–{{end}} ({{room}})',
+  classWithoutRoom: '{{discipline}} on {{start}}–{{end}}',
+  start: 'ddd D MMM, HH:mm',
+  end: 'HH:mm',
+  day: 'D MMMM',
+  month: 'MMMM',
+} as const;

@@ -12,17 +12,17 @@ export const community = {
     poll_started: {
       title: 'New poll in {{tribe}}',
       body: '{{question}}',
-      opens: 'tribe',
+      opens: 'poll',
     },
     request_received: {
       title: '{{name}} sent a request',
       body: 'Open this to answer for {{tribe}}.',
-      opens: 'admin',
+      opens: 'request',
     },
     message_received: {
       title: '{{name}} wrote to you',
       body: 'Open this to read the message.',
-      opens: 'tribe',
+      opens: 'message',
     },
     student_of_month: {
       title: 'You are student of the month',
@@ -52,7 +52,7 @@ export const community = {
     monthly_summary: {
       title: 'Your {{month}} at {{tribe}}',
       body: 'Classes: {{classes}}. Disciplines: {{disciplines}}.',
-      opens: 'progress',
+      opens: 'month',
     },
   },
 } as const satisfies Messages;

@@ -30,3 +30,7 @@ export const general = {
   },
   notices: {},
 } as const satisfies Messages;
+
+/** Takes the place of the usual words for `unavailable`. */
+export const DISK_FULL =
+  'The server cannot save, because its disk is full or failing. Tell whoever runs it.';

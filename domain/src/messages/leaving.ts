@@ -7,8 +7,8 @@ export const leaving = {
   notices: {
     transfer_offered: {
       title: '{{name}} offers you {{tribe}}',
-      body: 'Accept in Profile to become its owner.',
-      opens: 'profile',
+      body: 'Accept it to become its owner.',
+      opens: 'offer',
     },
     transfer_accepted: {
       title: '{{name}} now owns {{tribe}}',

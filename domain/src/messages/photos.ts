@@ -29,12 +29,12 @@ export const photos = {
     photos_posted: {
       title: 'New class photos',
       body: `{{tribe}} posted photos from {{discipline}}. They go in ${PHOTO_HOURS} hours.`,
-      opens: 'tribe',
+      opens: 'album',
     },
     photo_reported: {
       title: 'A photo was reported',
-      body: 'A class photo at {{tribe}} is hidden until you delete it or show it again, under Community.',
-      opens: 'admin',
+      body: 'A class photo at {{tribe}} is hidden until you delete it or show it again.',
+      opens: 'reportedPhoto',
     },
   },
 } as const satisfies Messages;

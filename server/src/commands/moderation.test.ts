@@ -61,7 +61,11 @@ test('the operator lists reports, dismisses one and takes a request and a photo 
   ]);
   await reports(world, 'dismiss', ids[0]);
   await reports(world, 'take-down', ids[1]);
+  const socket = await ana.listen(tribe.id);
   await reports(world, 'take-down', photo.id);
+  await expect
+    .poll(() => socket.messages.flatMap(({routes = []}) => routes))
+    .toContain('GET /me/photos');
 
   expect(await reports(world, 'list')).toEqual([]);
   expect((await ana.get('/me/messages')).items).toMatchObject([

@@ -4,6 +4,7 @@ import {accountsFeature} from './accounts/feature';
 import {appLinksFeature} from './appLinks/feature';
 import {attendanceFeature} from './attendance/feature';
 import {billingFeature} from './billing/feature';
+import type {Stores} from './billing/store';
 import {bookingFeature} from './booking/feature';
 import {calendarFeature} from './calendar/feature';
 import {communityFeature} from './community/feature';
@@ -24,7 +25,7 @@ import {tribesFeature} from './tribes/feature';
 
 export function createFeatures(
   services: Services,
-  options: {testStore?: boolean},
+  stores?: Stores,
 ): ServerFeature[] {
   return [
     accountsFeature(services),
@@ -41,7 +42,7 @@ export function createFeatures(
     photosFeature(services),
     publicProfileFeature(services),
     leavingFeature(services),
-    billingFeature(services, options),
+    billingFeature(services, stores),
     feesFeature(services),
     mixesFeature(services),
     communityFeature(services),

@@ -1,14 +1,14 @@
 import {EventEmitter} from 'node:events';
 import type {LiveEvent} from '@group-fitness/domain/api/live';
-import type {Authority} from '@group-fitness/domain/permissions';
+import type {Topic} from '@group-fitness/domain/topics';
 
-/** A tribe's active members (all, or those with an authority), or particular people. */
-export type Audience =
-  {tribeId: string; needs?: Authority} | {userIds: string[]};
+/** A tribe's active members, or particular people. */
+export type Audience = {tribeId: string} | {userIds: string[]};
 
 /** What a committed transaction announces. */
 export type Signal =
   | {kind: 'event'; to: Audience; event: LiveEvent}
+  | {kind: 'changed'; to: Audience; topics: Topic[]}
   | {kind: 'access'; userIds: string[]}
   | {kind: 'mail'}
   /** Other servers' signals may have been lost. */

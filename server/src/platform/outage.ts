@@ -1,3 +1,4 @@
+import {DISK_FULL} from '@group-fitness/domain/messages/general';
 import {Refusal} from './refusal';
 
 /** A full disk, a quota or a size limit, as Node, SQLite and PostgreSQL each report it. */
@@ -16,11 +17,7 @@ export function outageOf({
   code = '',
   message,
 }: NodeJS.ErrnoException): Refusal | undefined {
-  if (CANNOT_STORE.test(code))
-    return new Refusal(
-      'unavailable',
-      'The server cannot save, because its disk is full or failing. Tell whoever runs it.',
-    );
+  if (CANNOT_STORE.test(code)) return new Refusal('unavailable', DISK_FULL);
   if (
     CANNOT_REACH.test(code) ||
     OVERTAKEN.test(code) ||

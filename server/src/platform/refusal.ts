@@ -3,6 +3,10 @@ import {
   type ErrorBody,
   type ErrorCode,
 } from '@group-fitness/domain/messages/all';
+import {
+  problemText,
+  type Problem,
+} from '@group-fitness/domain/messages/problems';
 
 /** An answer of "no" that the caller can act on. Throwing it rolls the transaction back. */
 export class Refusal extends Error {
@@ -11,22 +15,29 @@ export class Refusal extends Error {
   constructor(
     readonly code: ErrorCode,
     message: string = ERRORS[code].message,
-    readonly fields?: Record<string, string>,
+    readonly problems?: Record<string, Problem>,
   ) {
     super(message);
     this.status = ERRORS[code].status;
   }
 
   toBody(): ErrorBody {
-    return {code: this.code, message: this.message, fields: this.fields};
+    const {code, message, problems} = this;
+    return {code, message, fields: problems && inWords(problems), problems};
   }
 }
 
-export function invalidInput(fields: Record<string, string>): Refusal {
-  const problems = Object.entries(fields).map(
-    ([field, problem]) => `${field}: ${problem}`,
+function inWords(problems: Record<string, Problem>): Record<string, string> {
+  return Object.fromEntries(
+    Object.entries(problems).map(([field, each]) => [field, problemText(each)]),
   );
-  return new Refusal('invalid_input', problems.join('; '), fields);
+}
+
+export function invalidInput(problems: Record<string, Problem>): Refusal {
+  const message = Object.entries(inWords(problems))
+    .map(([field, words]) => `${field}: ${words}`)
+    .join('; ');
+  return new Refusal('invalid_input', message, problems);
 }
 
 export function orNotFound<Row>(row: Row | undefined): Row {

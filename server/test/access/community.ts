@@ -16,6 +16,7 @@ export default {
   'GET /me/feed': {allowed: SIGNED_IN},
   'GET /tribes/:id/polls': staff,
   'POST /tribes/:id/polls': staff,
+  'GET /polls/:id': {allowed: MEMBERS, create},
   'PUT /polls/:id/vote': {allowed: MEMBERS, plan: 'elite', create},
   'DELETE /polls/:id': {allowed: staff.allowed, create},
   'GET /me/messages': {allowed: SIGNED_IN},

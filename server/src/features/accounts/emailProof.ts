@@ -2,8 +2,10 @@
 import type {OutputOf} from '@group-fitness/domain/api/routes';
 import type {Caller} from '../../platform/access/caller';
 import {throttle} from '../../platform/access/throttle';
-import type {Transaction} from '../../platform/database/database';
-import {orNotFound, Refusal} from '../../platform/refusal';
+import type {Database} from '../../platform/database/database';
+import type {Reader} from '../../platform/database/queryRunner';
+import type {Transaction} from '../../platform/database/transaction';
+import {Refusal} from '../../platform/refusal';
 import type {Services} from '../../platform/services';
 import {mailLink, takeLink} from './mailedLinks';
 import {endSignIns, startSignIn, type SignedIn} from './signIns';
@@ -50,10 +52,9 @@ export async function redeemMagicLink(
   tx: Transaction,
   {token, newcomer}: OutputOf<'POST /auth/magic-link/redeem', 'body'>,
 ): Promise<SignedIn & {offerPassword: boolean}> {
-  const {email, purpose} = await takeLink(tx, token, [
-    'signIn',
-    'resetPassword',
-  ]);
+  const link = await takeLink(tx, token, ['signIn', 'resetPassword']);
+  if (!link) throw new Refusal('link_expired');
+  const {email, purpose} = link;
   const known = await tx.db
     .selectFrom('users')
     .select('id')
@@ -71,22 +72,35 @@ export async function redeemMagicLink(
   };
 }
 
-export async function resendConfirmation(
-  services: Services,
-  {id}: Caller,
+async function unconfirmedEmail(
+  {db}: Reader,
+  userId: string,
+): Promise<string | undefined> {
+  const user = await db
+    .selectFrom('users')
+    .select('email')
+    .where('id', '=', userId)
+    .where('emailConfirmed', '=', 0)
+    .executeTakeFirst();
+  return user?.email;
+}
+
+export async function throttleConfirmations(
+  database: Database,
+  userId: string,
 ): Promise<void> {
-  const {email, emailConfirmed} = orNotFound(
-    await services.read.db
-      .selectFrom('users')
-      .select(['email', 'emailConfirmed'])
-      .where('id', '=', id)
-      .executeTakeFirst(),
-  );
-  if (emailConfirmed) return;
-  await throttle(services, [[`confirmation ${email}`, LINKS_PER_EMAIL]]);
-  await services.write(tx =>
-    mailLink(tx, services.publicUrl(), {email, userId: id, purpose: 'confirm'}),
-  );
+  const email = await unconfirmedEmail(database.read, userId);
+  if (email)
+    await throttle(database, [[`confirmation ${email}`, LINKS_PER_EMAIL]]);
+}
+
+export async function resendConfirmation(
+  tx: Transaction,
+  publicUrl: string,
+  userId: string,
+): Promise<void> {
+  const email = await unconfirmedEmail(tx, userId);
+  if (email) await mailLink(tx, publicUrl, {email, userId, purpose: 'confirm'});
 }
 
 /** Needs the account's own sign-in, or the address's real owner could confirm an impostor. */
@@ -95,14 +109,19 @@ export async function confirmEmail(
   caller: Caller,
   token: string,
 ): Promise<void> {
-  const {email} = await takeLink(tx, token, ['confirm']);
+  const link = await takeLink(tx, token, ['confirm']);
+  if (!link) {
+    if (await unconfirmedEmail(tx, caller.id))
+      throw new Refusal('link_expired');
+    return;
+  }
   const confirmed = await tx.db
     .updateTable('users')
     .set({emailConfirmed: 1})
     .where('id', '=', caller.id)
-    .where('email', '=', email)
+    .where('email', '=', link.email)
     .returning('id')
     .executeTakeFirst();
   if (!confirmed) throw new Refusal('wrong_account');
-  tx.markStale({userIds: [caller.id]}, 'GET /me');
+  tx.changed('account', {userIds: [caller.id]});
 }

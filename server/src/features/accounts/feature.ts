@@ -7,6 +7,7 @@ import {
   redeemMagicLink,
   requestMagicLink,
   resendConfirmation,
+  throttleConfirmations,
 } from './emailProof';
 import {readMe} from './me';
 import {setPassword, signIn, signUp} from './passwords';
@@ -45,8 +46,12 @@ export function accountsFeature(services: Services): ServerFeature {
       return readMe(read, caller.id, now);
     },
     'PUT /me/password': ({caller, body}) => setPassword(services, caller, body),
-    'POST /me/email-confirmation': ({caller}) =>
-      resendConfirmation(services, caller),
+    'POST /me/email-confirmation': {
+      before: ({caller}) => throttleConfirmations(services, caller.id),
+      first: (tx, {caller}) =>
+        resendConfirmation(tx, services.publicUrl(), caller.id),
+      again: 'sameAnswer',
+    },
     'POST /me/email-confirmation/redeem': ({caller, body}) =>
       write(tx => confirmEmail(tx, caller, body.token)),
   };

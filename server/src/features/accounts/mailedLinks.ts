@@ -3,11 +3,12 @@ import {
   MAGIC_LINK_MINUTES,
 } from '@group-fitness/domain/limits';
 import {appLink} from '@group-fitness/domain/links';
+import {LINK_MAILS} from '@group-fitness/domain/messages/accounts';
+import {fill} from '@group-fitness/domain/messages/message';
 import {DAY, MINUTE} from '@group-fitness/domain/time';
-import type {Transaction} from '../../platform/database/database';
 import type {Tables} from '../../platform/database/tables/all';
+import type {Transaction} from '../../platform/database/transaction';
 import {queueMail} from '../../platform/mail/queue';
-import {Refusal} from '../../platform/refusal';
 import {digest, newToken} from '../../platform/tokens';
 
 type MailedLink = Tables['mailedLinks'];
@@ -16,24 +17,12 @@ type Purpose = MailedLink['purpose'];
 const magic = {
   screen: 'magicLink',
   lifetime: MAGIC_LINK_MINUTES * MINUTE,
-  lasts: `${MAGIC_LINK_MINUTES} minutes`,
 } as const;
 
-// These go to unconfirmed addresses, so they hold nothing that the sender typed.
 const LINKS = {
-  signIn: {...magic, subject: 'Sign in to Group Fitness', action: 'sign in'},
-  resetPassword: {
-    ...magic,
-    subject: 'Reset your Group Fitness password',
-    action: 'sign in and choose a new password',
-  },
-  confirm: {
-    screen: 'confirmEmail',
-    lifetime: CONFIRMATION_LINK_DAYS * DAY,
-    lasts: `${CONFIRMATION_LINK_DAYS} days`,
-    subject: 'Confirm your email for Group Fitness',
-    action: 'confirm your address',
-  },
+  signIn: magic,
+  resetPassword: magic,
+  confirm: {screen: 'confirmEmail', lifetime: CONFIRMATION_LINK_DAYS * DAY},
 } as const;
 
 export async function mailLink(
@@ -45,34 +34,29 @@ export async function mailLink(
     purpose,
   }: {email: string; userId: string | null; purpose: Purpose},
 ): Promise<void> {
-  const {screen, lifetime, lasts, subject, action} = LINKS[purpose];
+  const {screen, lifetime} = LINKS[purpose];
   const token = newToken();
   const expiresAt = tx.now + lifetime;
   await tx.db
     .insertInto('mailedLinks')
     .values({tokenHash: digest(token), email, purpose, expiresAt})
     .execute();
-  const body = [
-    `Open this link to ${action}:`,
-    appLink(publicUrl, screen, token),
-    `It works once, for ${lasts}. If you did not ask for it, ignore this mail.`,
-  ].join('\n\n');
+  const {subject, body: words} = LINK_MAILS[purpose];
+  const body = fill(words, {link: appLink(publicUrl, screen, token)});
   await queueMail(tx, [{recipient: email, userId, subject, body, expiresAt}]);
 }
 
 /** Uses a link up. A refusal later in the transaction gives it back. */
-export async function takeLink(
+export function takeLink(
   tx: Transaction,
   token: string,
   purposes: Purpose[],
-): Promise<MailedLink> {
-  const link = await tx.db
+): Promise<MailedLink | undefined> {
+  return tx.db
     .deleteFrom('mailedLinks')
     .where('tokenHash', '=', digest(token))
     .where('purpose', 'in', purposes)
     .where('expiresAt', '>', tx.now)
     .returningAll()
     .executeTakeFirst();
-  if (!link) throw new Refusal('link_expired');
-  return link;
 }

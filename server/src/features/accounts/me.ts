@@ -2,12 +2,12 @@ import type {Me} from '@group-fitness/domain/api/accounts';
 import {planStateAt} from '@group-fitness/domain/plans';
 import {toIso} from '@group-fitness/domain/time';
 import {homeZoneOf} from '../../platform/access/caller';
-import type {Reader} from '../../platform/database/reader';
-import {statement} from '../../platform/database/statement';
+import type {Reader} from '../../platform/database/queryRunner';
+import {statement, type Slots} from '../../platform/database/statement';
 import {orNotFound} from '../../platform/refusal';
 import {readMyTribes} from '../tribes/myTribes';
 
-const findUser = statement((db, {userId}: {userId: string}) =>
+const findUser = statement((db, {userId}: Slots<{userId: string}>) =>
   db
     .selectFrom('users')
     .selectAll()

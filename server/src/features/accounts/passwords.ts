@@ -1,4 +1,5 @@
 import type {OutputOf} from '@group-fitness/domain/api/routes';
+import {problem} from '@group-fitness/domain/messages/problems';
 import {hash, verify} from '@node-rs/argon2';
 import type {Caller} from '../../platform/access/caller';
 import {throttle, throttleGuess} from '../../platform/access/throttle';
@@ -94,17 +95,21 @@ export async function setPassword(
     .where('tokenHash', '=', caller.tokenHash)
     .executeTakeFirst();
   if (current?.passwordHash && services.clock() >= current.mayResetUntil) {
-    if (currentPassword === undefined)
-      throw invalidInput({currentPassword: 'Enter your current password'});
-    const right = await throttleGuess(
+    const proof = await throttleGuess(
       services,
       [[`password ${caller.id}`, WRONG_PER_ACCOUNT_AND_ADDRESS]],
-      async () =>
-        (await matches(current.passwordHash, currentPassword))
-          ? true
-          : undefined,
+      async () => {
+        const {passwordHash} = current;
+        if (currentPassword && (await matches(passwordHash, currentPassword)))
+          return 'current';
+        return (await matches(passwordHash, password)) ? 'repeat' : undefined;
+      },
     );
-    if (!right) throw new Refusal('wrong_password');
+    if (proof === 'repeat') return;
+    if (!proof)
+      throw currentPassword === undefined
+        ? invalidInput({currentPassword: problem('currentPassword')})
+        : new Refusal('wrong_password');
   }
   const passwordHash = await hash(password);
   await services.write(async tx => {

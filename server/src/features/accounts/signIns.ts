@@ -1,7 +1,7 @@
 import {MAGIC_LINK_MINUTES} from '@group-fitness/domain/limits';
 import {MINUTE} from '@group-fitness/domain/time';
 import type {Caller} from '../../platform/access/caller';
-import type {Transaction} from '../../platform/database/database';
+import type {Transaction} from '../../platform/database/transaction';
 import {digest, newToken} from '../../platform/tokens';
 
 export interface SignedIn {

@@ -1,13 +1,15 @@
 import {randomUUID} from 'node:crypto';
 import type {Newcomer} from '@group-fitness/domain/api/accounts';
 import type {OutputOf} from '@group-fitness/domain/api/routes';
+import {problem} from '@group-fitness/domain/messages/problems';
 import {searchKey} from '@group-fitness/domain/text';
 import {localDate} from '@group-fitness/domain/time';
 import type {Caller} from '../../platform/access/caller';
-import type {Transaction} from '../../platform/database/database';
+import type {Transaction} from '../../platform/database/transaction';
 import {toFlag} from '../../platform/database/values';
 import {invalidInput, Refusal} from '../../platform/refusal';
 import {changeGoal, startGoal} from '../progress/goals';
+import {announceName, tribesKnowing} from '../roster/names';
 
 function refuseFutureBirthday(
   birthday: string | null | undefined,
@@ -15,7 +17,7 @@ function refuseFutureBirthday(
   zone: string,
 ): void {
   if (birthday && birthday > localDate(now, zone))
-    throw invalidInput({birthday: 'Must not be in the future'});
+    throw invalidInput({birthday: problem('inFuture')});
 }
 
 export async function createUser(
@@ -68,5 +70,11 @@ export async function updateUser(
     .where('id', '=', caller.id)
     .execute();
   if (weeklyGoal !== undefined) await changeGoal(tx, caller, weeklyGoal);
-  tx.markStale({userIds: [caller.id]}, 'GET /me');
+  tx.changed('account', {userIds: [caller.id]});
+  if (name !== undefined) await announceName(tx, caller.id);
+  if (prefersNoPhotos === undefined && celebrated === undefined) return;
+  for (const tribeId of await tribesKnowing(tx, caller.id)) {
+    if (prefersNoPhotos !== undefined) tx.changed('photoWishes', {tribeId});
+    if (celebrated !== undefined) tx.changed('feed', {tribeId});
+  }
 }

@@ -2,11 +2,11 @@
 import type {InputOf} from '@group-fitness/domain/api/routes';
 import {TAP_MAX_AHEAD} from '@group-fitness/domain/checkIn';
 import {toIso} from '@group-fitness/domain/time';
-import type {Transaction} from '../../platform/database/database';
 import type {ClassRow} from '../../platform/database/locks';
 import {wholeList} from '../../platform/database/paging';
-import type {Reader} from '../../platform/database/reader';
+import type {Reader} from '../../platform/database/queryRunner';
 import type {Tables} from '../../platform/database/tables/all';
+import type {Transaction} from '../../platform/database/transaction';
 
 type Change = Tables['attendanceChanges'];
 

@@ -6,22 +6,15 @@ import {
   isBelievableTime,
   tapRefusal,
 } from '@group-fitness/domain/checkIn';
+import {takesPlace} from '@group-fitness/domain/schedule';
 import type {TribeCaller} from '../../platform/access/guard';
-import type {Transaction} from '../../platform/database/database';
 import {lockClass} from '../../platform/database/locks';
+import type {Transaction} from '../../platform/database/transaction';
 import {orNotFound, Refusal} from '../../platform/refusal';
-import {photoAccessChanged} from '../photos/hooks';
+import {announcePhotos} from '../photos/audience';
 import {changesOf, lastByStaff, recordChange} from './changes';
 import {wasMemberAt} from './membershipAt';
 import {addCheckIn, countArrival, removeCheckIn} from './rows';
-
-function announceRoll(tx: Transaction, tribeId: string): void {
-  tx.markStale(
-    {tribeId, needs: 'attendance'},
-    'GET /classes/:id/attendance',
-    'GET /classes/:id/attendance-changes',
-  );
-}
 
 /** Staff may correct a class at any time after its start. */
 export async function changeAttendance(
@@ -61,7 +54,7 @@ export async function changeAttendance(
     return {id, isRepeat: true};
   if (at < row.startsAt || !isBelievableTime(at, tx.now))
     throw new Refusal('outside_window');
-  announceRoll(tx, tribe.id);
+  tx.changed('roll', {tribeId: tribe.id});
 
   // A change that waited offline does not overrule a later one; it is only recorded.
   if (previous && previous.at > at) return {id, isRepeat: false};
@@ -78,7 +71,7 @@ export async function changeAttendance(
     !(await wasMemberAt(tx, person, row.startsAt))
   )
     throw new Refusal('not_a_member_then');
-  const isStaff = person.role !== 'student';
+  const isStaff = !takesPlace(person.role);
   const counted = await countArrival(tx, classId, isStaff);
   await addCheckIn(tx, counted, tribe.timezone, {
     id: randomUUID(),
@@ -105,6 +98,6 @@ export async function confirmWalkIn(
       .returning('id')
       .executeTakeFirst(),
   );
-  announceRoll(tx, tribeId);
-  photoAccessChanged(tx, userId);
+  tx.changed('roll', {tribeId});
+  await announcePhotos(tx, {tribeId, classId});
 }

@@ -1,4 +1,4 @@
-import type {Reader} from '../../platform/database/reader';
+import type {Reader} from '../../platform/database/queryRunner';
 
 /** Whether the membership was active at that instant, now or in an earlier spell. */
 export async function wasMemberAt(

@@ -1,7 +1,7 @@
 import {WINDOW_AFTER_END} from '@group-fitness/domain/checkIn';
 import {MINUTE} from '@group-fitness/domain/time';
 import {expressionBuilder, sql, type Expression, type SqlBool} from 'kysely';
-import type {Reader} from '../../platform/database/reader';
+import type {Reader} from '../../platform/database/queryRunner';
 import type {Tables} from '../../platform/database/tables/all';
 
 const eb = expressionBuilder<Tables, 'bookings' | 'classes'>();

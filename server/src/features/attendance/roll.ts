@@ -4,8 +4,8 @@ import {REACTIONS} from '@group-fitness/domain/checkIn';
 import {localDate, toIso} from '@group-fitness/domain/time';
 import {expressionBuilder} from 'kysely';
 import {wholeList} from '../../platform/database/paging';
-import type {Reader} from '../../platform/database/reader';
-import {statement} from '../../platform/database/statement';
+import type {Reader} from '../../platform/database/queryRunner';
+import {statement, type Slots} from '../../platform/database/statement';
 import type {Tables} from '../../platform/database/tables/all';
 import {toIsoOrNull, type Flag} from '../../platform/database/values';
 import {readClass, type Viewer} from '../classes/views';
@@ -27,7 +27,7 @@ const PERSON = [
     .as('lastAttendedAt'),
 ] as const;
 
-const findAttendees = statement((db, {classId}: {classId: string}) =>
+const findAttendees = statement((db, {classId}: Slots<{classId: string}>) =>
   db
     .selectFrom('checkIns')
     .innerJoin('classes', 'classes.id', 'checkIns.classId')
@@ -50,7 +50,7 @@ const findAttendees = statement((db, {classId}: {classId: string}) =>
     .orderBy('at', 'desc'),
 );
 
-const findExpected = statement((db, {classId}: {classId: string}) =>
+const findExpected = statement((db, {classId}: Slots<{classId: string}>) =>
   db
     .selectFrom('bookings')
     .innerJoin('classes', 'classes.id', 'bookings.classId')

@@ -1,17 +1,18 @@
-// The only code that writes check-in rows, so that counts, streaks and photo access always follow.
+// Adds and removes check-ins, and keeps the class's count, the streak and the photos' audience in step.
 import {checkInWindow} from '@group-fitness/domain/checkIn';
 import {weekOf} from '@group-fitness/domain/dates';
 import {localDate} from '@group-fitness/domain/time';
 import {sql, type Insertable} from 'kysely';
-import type {Transaction} from '../../platform/database/database';
 import type {ClassRow} from '../../platform/database/locks';
-import {pick, statement} from '../../platform/database/statement';
+import {pick, statement, type Slots} from '../../platform/database/statement';
 import type {Tables} from '../../platform/database/tables/all';
+import type {Transaction} from '../../platform/database/transaction';
 import {toFlag, type Flag} from '../../platform/database/values';
 import {orNotFound, Refusal} from '../../platform/refusal';
-import {announceClass, announceSchedule} from '../classes/announce';
-import {photoAccessChanged, photoAccessEnded} from '../photos/hooks';
-import {countEntry, recountFrom} from '../progress/recount';
+import {announceClass} from '../classes/announce';
+import {withdrawNotices} from '../notices/notify';
+import {announcePhotos, hasPhotos} from '../photos/audience';
+import {addEntry, recountFrom} from '../progress/recount';
 
 export interface Arrival {
   id: string;
@@ -41,7 +42,7 @@ const COPIED = [
   'isStaff',
 ] as const;
 
-const insertCheckIn = statement((db, values: NewCheckIn) => {
+const insertCheckIn = statement((db, values: Slots<NewCheckIn>) => {
   const booking = db
     .selectFrom('bookings')
     .select('status')
@@ -57,11 +58,31 @@ const insertCheckIn = statement((db, values: NewCheckIn) => {
       unconfirmed: sql<Flag>`${values.late} * ${walkIn}`,
     })
     .onConflict(conflict => conflict.doNothing())
-    .returning('id');
+    .returning(eb =>
+      eb
+        .exists(
+          db
+            .selectFrom('photos')
+            .select('id')
+            .where('classId', '=', values.classId),
+        )
+        .as('hasPhotos'),
+    );
 });
 
+function announce(
+  tx: Transaction,
+  type: 'checkin.added' | 'checkin.removed',
+  row: ClassRow,
+  userId: string,
+): void {
+  announceClass(tx, type, row);
+  tx.changed('myClasses', {userIds: [userId]});
+  tx.changed('checkIns', {tribeId: row.tribeId});
+}
+
 const adjustCount = statement(
-  (db, {classId, by}: {classId: string; by: number}) =>
+  (db, {classId, by}: Slots<{classId: string; by: number}>) =>
     db
       .updateTable('classes')
       .set(eb => ({
@@ -92,29 +113,25 @@ export async function addCheckIn(
   const date = localDate(startsAt, zone);
   const week = weekOf(date);
   const {id, userId, at, source} = arrival;
-  // Sent together. If nothing is inserted, the refusal undoes the count.
-  const [inserted] = await Promise.all([
-    insertCheckIn(tx, {
-      id,
-      userId,
-      at,
-      source,
-      classId,
-      tribeId,
-      startsAt,
-      week,
-      date,
-      discipline,
-      receivedAt: tx.now,
-      isStaff: toFlag(arrival.isStaff),
-      late: toFlag(source === 'self' && tx.now > checkInWindow(row).closesAt),
-    }),
-    countEntry(tx, userId, week),
-  ]);
-  if (inserted.length === 0) throw new Refusal('already_checked_in');
-  announceClass(tx, 'checkin.added', row);
-  announceSchedule(tx, {userIds: [userId]});
-  photoAccessChanged(tx, userId);
+  const insert = insertCheckIn.step({
+    id,
+    userId,
+    at,
+    source,
+    classId,
+    tribeId,
+    startsAt,
+    week,
+    date,
+    discipline,
+    receivedAt: tx.now,
+    isStaff: toFlag(arrival.isStaff),
+    late: toFlag(source === 'self' && tx.now > checkInWindow(row).closesAt),
+  });
+  const inserted = await addEntry(tx, userId, week, insert);
+  if (!inserted) throw new Refusal('already_checked_in');
+  announce(tx, 'checkin.added', row, userId);
+  if (inserted.hasPhotos) await announcePhotos(tx, {tribeId, classId});
 }
 
 /** Call with the class locked. */
@@ -134,9 +151,13 @@ export async function removeCheckIn(
     (await adjustCount(tx, {classId, by: removed.isStaff ? 0 : -1}))[0],
   );
   await recountFrom(tx, userId, removed.week);
-  announceClass(tx, 'checkin.removed', row);
-  announceSchedule(tx, {userIds: [userId]});
-  await photoAccessEnded(tx, userId, classId);
+  announce(tx, 'checkin.removed', row, userId);
+  // No hint of that class's photos stays with them.
+  await withdrawNotices(tx, {kind: 'photos_posted', subject: classId, userId});
+  const {tribeId} = row;
+  tx.changed('photos', {tribeId, userIds: [userId]});
+  if (await hasPhotos(tx, classId, tx.now))
+    await announcePhotos(tx, {tribeId, classId});
 }
 
 /** Carries a corrected discipline to those who came. Call with the class locked. */
@@ -151,4 +172,24 @@ export async function renameCheckIns(
     .returning(['userId', 'week'])
     .execute();
   for (const {userId, week} of renamed) await recountFrom(tx, userId, week);
+}
+
+/** Before an account is deleted: takes it out of its classes' counts. Its rows then go by cascade. */
+export async function uncountCheckIns(
+  {db}: Transaction,
+  userId: string,
+): Promise<void> {
+  const attended = db
+    .selectFrom('checkIns')
+    .select('classId')
+    .where('userId', '=', userId)
+    .where('isStaff', '=', 0);
+  await db
+    .updateTable('classes')
+    .set(eb => ({
+      checkedIn: eb('checkedIn', '-', 1),
+      revision: eb('revision', '+', 1),
+    }))
+    .where('id', 'in', attended)
+    .execute();
 }

@@ -1,23 +1,24 @@
 // What a person does about their own attendance.
 import {randomUUID} from 'node:crypto';
 import {
-  isBelievableTime,
+  canUndo,
+  isUndoable,
   tapRefusal,
-  windowState,
   type Reaction,
 } from '@group-fitness/domain/checkIn';
+import {takesPlace} from '@group-fitness/domain/schedule';
 import {toIso} from '@group-fitness/domain/time';
 import type {TribeCaller} from '../../platform/access/guard';
-import type {Transaction} from '../../platform/database/database';
 import {lockClass} from '../../platform/database/locks';
-import {statement} from '../../platform/database/statement';
+import {statement, type Slots} from '../../platform/database/statement';
+import type {Transaction} from '../../platform/database/transaction';
 import {Refusal} from '../../platform/refusal';
 import {changesOf, lastByStaff, recordChange} from './changes';
 import {wasMemberAt} from './membershipAt';
 import {addCheckIn, countArrival, removeCheckIn} from './rows';
 
 const findCheckIn = statement(
-  (db, {classId, userId}: {classId: string; userId: string}) =>
+  (db, {classId, userId}: Slots<{classId: string; userId: string}>) =>
     db
       .selectFrom('checkIns')
       .select(['id', 'source', 'photosSeen'])
@@ -43,7 +44,7 @@ export async function checkIn(
   {id = randomUUID(), at = tx.now}: {id?: string; at?: number},
 ): Promise<{id: string; at: string}> {
   const {userId, role} = call.member;
-  const isStaff = role !== 'student';
+  const isStaff = !takesPlace(role);
   const wasMember = await checkMembership(tx, call, at);
   const row = await countArrival(tx, classId, isStaff);
   try {
@@ -95,9 +96,7 @@ export async function undoTap(
     return;
   const [current] = await findCheckIn(tx, {classId, userId});
   if (current?.id !== id) return;
-  const inTime =
-    windowState(row, at) === 'open' && isBelievableTime(at, tx.now);
-  if (!inTime || current.source !== 'self' || current.photosSeen)
+  if (!canUndo({undoable: isUndoable(current)}, row, at, tx.now))
     throw new Refusal('cannot_undo');
   await removeCheckIn(tx, classId, userId);
 }
@@ -116,8 +115,6 @@ export async function react(
     .returning('id')
     .executeTakeFirst();
   if (!attended) throw new Refusal('not_checked_in');
-  tx.markStale(
-    {tribeId: tribe.id, needs: 'attendance'},
-    'GET /classes/:id/attendance',
-  );
+  tx.changed('roll', {tribeId: tribe.id});
+  tx.changed('myClasses', {userIds: [caller.id]});
 }

@@ -17,7 +17,7 @@ async function scratchFolder() {
 }
 
 async function start(env) {
-  const world = await startWorld({env, testStore: false});
+  const world = await startWorld({env, stores: {}});
   onTestFinished(() => world.close());
   return {world, ana: await world.signUp(), ben: await world.signUp()};
 }

@@ -7,8 +7,8 @@ import {createAppStore} from './appStore';
 import {createGooglePlay} from './googlePlay';
 import {recheckDue} from './recheck';
 import {readStoreSettings} from './settings';
+import type {Stores} from './store';
 import {applyPurchase, holderOf, listSubscriptions} from './subscriptions';
-import {testStore} from './testStore';
 
 function setUp<Store>(store: Store | undefined): Store {
   if (!store) throw new Refusal('store_not_set_up');
@@ -17,16 +17,12 @@ function setUp<Store>(store: Store | undefined): Store {
 
 export function billingFeature(
   services: Services,
-  options: {testStore?: boolean},
+  injected: Stores = {},
 ): ServerFeature {
   const {apple, google} = readStoreSettings(services.env);
   const appStore = apple && createAppStore(apple);
   const googlePlay = google && createGooglePlay(google, services.log);
-  const stores = {
-    appStore,
-    googlePlay,
-    test: options.testStore ? testStore : undefined,
-  };
+  const stores: Stores = {appStore, googlePlay, ...injected};
 
   const handlers: HandlersOf<'billing'> = {
     'GET /me/billing': async ({caller, now}) => ({

@@ -1,6 +1,7 @@
-import {planAt, type PaidPlan} from '@group-fitness/domain/plans';
-import type {Transaction} from '../../platform/database/database';
+import type {PaidPlan} from '@group-fitness/domain/plans';
 import {lockUser, type UserRow} from '../../platform/database/locks';
+import type {Transaction} from '../../platform/database/transaction';
+import {announceQuotas} from '../roster/quota';
 
 /** Rewrites the cached ends of a locked person's plans from their grants and subscriptions. */
 export async function recomputePlan(
@@ -36,14 +37,8 @@ export async function recomputePlan(
   const ends = {proUntil: endOf('pro'), eliteUntil: endOf('elite')};
   await db.updateTable('users').set(ends).where('id', '=', user.id).execute();
 
-  tx.markStale({userIds: [user.id]}, 'GET /me', 'GET /me/billing');
-  if (planAt(ends, tx.now) === planAt(user, tx.now)) return;
-  const owned = await db
-    .selectFrom('tribes')
-    .select('id')
-    .where('ownerId', '=', user.id)
-    .execute();
-  for (const {id} of owned) tx.markStale({tribeId: id}, 'GET /me');
+  tx.changed('billing', {userIds: [user.id]});
+  await announceQuotas(tx, user.id);
 }
 
 /** Replaces any earlier grant of that plan. */

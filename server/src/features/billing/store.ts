@@ -1,3 +1,4 @@
+import type {StoreName} from '@group-fitness/domain/billing';
 import type {Tables} from '../../platform/database/tables/all';
 
 /** What a store has vouched for. */
@@ -19,3 +20,5 @@ export interface Store {
   /** Refuses with `receipt_invalid`, or `unavailable` when the store cannot be asked. */
   verify: (receipt: string, now: number) => Promise<Purchase>;
 }
+
+export type Stores = Partial<Record<StoreName, Store>>;

@@ -1,98 +1,27 @@
-import type {Role} from '@group-fitness/domain/permissions';
-import {bookingRefusal, placesLeft} from '@group-fitness/domain/schedule';
-import {sql, type Kysely} from 'kysely';
-import type {MemberScope, TribeCaller} from '../../platform/access/guard';
-import type {Transaction} from '../../platform/database/database';
+import {
+  bookingRefusal,
+  mustWait,
+  placesLeft,
+  takesPlace,
+} from '@group-fitness/domain/schedule';
+import type {Kysely} from 'kysely';
+import type {MemberScope} from '../../platform/access/guard';
 import {lockClass, type ClassRow} from '../../platform/database/locks';
-import {statement} from '../../platform/database/statement';
+import {statement, type Slots} from '../../platform/database/statement';
 import type {Tables} from '../../platform/database/tables/all';
-import {toFlag, type Flag} from '../../platform/database/values';
+import type {Transaction} from '../../platform/database/transaction';
 import {orNotFound, Refusal} from '../../platform/refusal';
-import {announceClass, announceSchedule} from '../classes/announce';
-import {settleBookings} from './waitlist';
-
-type Status = 'booked' | 'waitlisted';
+import {addBooking, booking, takePlace, updateBookings} from './rows';
+import {announceBookings, settleBookings} from './waitlist';
 
 function requireBookingOpen(row: ClassRow, now: number): void {
   const refusal = bookingRefusal(row, now);
   if (refusal) throw new Refusal(refusal);
 }
 
-const takePlace = statement((db, {classId}: {classId: string}) =>
-  db
-    .updateTable('classes')
-    .set(eb => ({
-      booked: eb('booked', '+', 1),
-      revision: eb('revision', '+', 1),
-    }))
-    .where('id', '=', classId)
-    .whereRef('booked', '<', 'capacity')
-    .returningAll(),
-);
-
-interface NewBooking {
-  classId: string;
-  startsAt: number;
-  membershipId: string;
-  role: Role;
-  status: Status;
-  isStaff: Flag;
-  turn: number;
-  createdAt: number;
-}
-
-const GIVEN = [
-  'classId',
-  'startsAt',
-  'status',
-  'isStaff',
-  'turn',
-  'createdAt',
-] as const;
-
-/** Reads the membership again under the class's lock, since it may have changed after the guard. */
-const insertBooking = statement((db, booking: NewBooking) =>
-  db
-    .insertInto('bookings')
-    .columns(['userId', ...GIVEN])
-    .expression(
-      db
-        .selectFrom('memberships')
-        .select([
-          'userId',
-          ...GIVEN.map(name => sql.val(booking[name]).as(name)),
-        ])
-        .where('id', '=', booking.membershipId)
-        .where('role', '=', booking.role)
-        .where('memberships.status', '=', 'active'),
-    )
-    .onConflict(conflict => conflict.doNothing())
-    .returning('status'),
-);
-
-/** False if they hold one already, or their membership has changed. */
-async function addBooking(
-  tx: Transaction,
-  member: MemberScope,
-  row: ClassRow,
-  status: Status,
-): Promise<boolean> {
-  const inserted = await insertBooking(tx, {
-    classId: row.id,
-    startsAt: row.startsAt,
-    membershipId: member.id,
-    role: member.role,
-    status,
-    isStaff: toFlag(member.role !== 'student'),
-    turn: row.revision,
-    createdAt: tx.now,
-  });
-  return inserted.length > 0;
-}
-
 const bookingOf = (
   db: Kysely<Tables>,
-  {classId, userId}: {classId: string; userId: string},
+  {classId, userId}: Slots<{classId: string; userId: string}>,
 ) =>
   db
     .selectFrom('bookings')
@@ -102,7 +31,7 @@ const bookingOf = (
 
 const findBooking = statement(bookingOf);
 
-const findRole = statement((db, {id}: {id: string}) =>
+const findRole = statement((db, {id}: Slots<{id: string}>) =>
   db
     .selectFrom('memberships')
     .select('role')
@@ -111,7 +40,7 @@ const findRole = statement((db, {id}: {id: string}) =>
 );
 
 const findFull = statement(
-  (db, {classId, userId}: {classId: string; userId: string}) =>
+  (db, {classId, userId}: Slots<{classId: string; userId: string}>) =>
     db
       .selectFrom('classes')
       .selectAll()
@@ -145,18 +74,18 @@ export interface Outcome {
 /** Every case but a student's first booking of a free place. */
 async function decide(
   tx: Transaction,
-  {tribe, member}: TribeCaller,
+  member: MemberScope,
   row: ClassRow,
   whenFull: 'refuse' | 'wait',
 ): Promise<Outcome> {
   const key = {classId: row.id, userId: member.userId};
   const {role} = orNotFound((await findRole(tx, {id: member.id}))[0]);
-  const isStaff = role !== 'student';
+
   const [held] = await findBooking(tx, key);
-  const status: Status =
-    isStaff || held?.status === 'booked' || placesLeft(row) > 0
-      ? 'booked'
-      : 'waitlisted';
+  const status =
+    held?.status !== 'booked' && mustWait(role, placesLeft(row))
+      ? 'waitlisted'
+      : 'booked';
   if (held?.status !== 'booked') requireBookingOpen(row, tx.now);
   if (status === 'waitlisted' && whenFull === 'refuse')
     throw new Refusal('class_full');
@@ -165,39 +94,30 @@ async function decide(
     if (!(await addBooking(tx, {...member, role}, row, status)))
       throw new Refusal('not_found');
   } else if (held.status !== status) {
-    await tx.db
-      .updateTable('bookings')
-      .set({status, isStaff: toFlag(isStaff)})
-      .where('classId', '=', row.id)
-      .where('userId', '=', member.userId)
-      .execute();
+    await updateBookings(tx, booking.and(key), {status, role});
   }
-  await settleBookings(tx, tribe, row);
-  announceSchedule(tx, {userIds: [member.userId]});
+  await settleBookings(tx, row);
   return {changed: held?.status !== status};
 }
 
-/** Staff may book, for the reminder, and take no place. */
 export async function book(
   tx: Transaction,
-  call: TribeCaller,
+  member: MemberScope,
   classId: string,
   whenFull: 'refuse' | 'wait',
 ): Promise<Outcome> {
-  const {member} = call;
-  const isStudent = member.role === 'student';
-  const [row] = isStudent ? await takePlace(tx, {classId}) : [];
-  if (!row && isStudent && whenFull === 'refuse')
+  const needsPlace = takesPlace(member.role);
+  const [row] = needsPlace ? await takePlace(tx, {classId}) : [];
+  if (!row && needsPlace && whenFull === 'refuse')
     await refuseIfFull(tx, classId, member.userId);
-  if (!row) return decide(tx, call, await lockClass(tx, classId), whenFull);
+  if (!row) return decide(tx, member, await lockClass(tx, classId), whenFull);
 
   const isFirst =
     !bookingRefusal(row, tx.now) &&
     (await addBooking(tx, member, row, 'booked'));
   // The place just taken is given back by the recount.
   if (!isFirst)
-    return decide(tx, call, {...row, booked: row.booked - 1}, whenFull);
-  announceClass(tx, 'booking.changed', row);
-  announceSchedule(tx, {userIds: [member.userId]});
+    return decide(tx, member, {...row, booked: row.booked - 1}, whenFull);
+  await announceBookings(tx, row);
   return {changed: true, justBooked: row};
 }

@@ -192,7 +192,7 @@ test.for([
     const member = {id: ana.membershipId, userId: ana.id, role: 'student'};
     await tribe.addStaff({}, ana);
 
-    await world.services.write(tx => book(tx, {tribe, member}, id, 'wait'));
+    await world.services.write(tx => book(tx, member, id, 'wait'));
 
     expect(await ana.get(`/classes/${id}`)).toMatchObject({
       myBooking: 'booked',

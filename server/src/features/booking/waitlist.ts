@@ -3,73 +3,56 @@ import {
   placesLeft,
   waitlistPromotes,
 } from '@group-fitness/domain/schedule';
-import type {Transaction} from '../../platform/database/database';
 import type {ClassRow} from '../../platform/database/locks';
-import {statement} from '../../platform/database/statement';
-import {orNotFound} from '../../platform/refusal';
-import {
-  announceClass,
-  announceSchedule,
-  describeClass,
-  type TribeLabel,
-} from '../classes/announce';
-import {notify} from '../notices/notify';
+import type {Reader} from '../../platform/database/queryRunner';
+import type {Transaction} from '../../platform/database/transaction';
+import {announceClass, classFacts} from '../classes/announce';
+import {notify, withdrawNotices} from '../notices/notify';
+import {booking, recount, updateBookings} from './rows';
 
-const recountRows = statement((db, {classId}: {classId: string}) => {
-  const count = (status: 'booked' | 'waitlisted') =>
-    db
-      .selectFrom('bookings')
-      .select(eb => eb.fn.countAll<number>().as('count'))
-      .where('classId', '=', classId)
-      .where('status', '=', status)
-      .where('isStaff', '=', 0);
-  return db
-    .updateTable('classes')
-    .set({booked: count('booked'), waiting: count('waitlisted')})
-    .where('id', '=', classId)
-    .returningAll();
-});
-
-async function recount(tx: Transaction, classId: string): Promise<ClassRow> {
-  return orNotFound((await recountRows(tx, {classId}))[0]);
+/** The people waiting for a class, first in line first. */
+async function lineOf({db}: Reader, classId: string): Promise<string[]> {
+  const rows = await db
+    .selectFrom('bookings')
+    .select('userId')
+    .where(booking.and({classId, status: 'waitlisted'}))
+    .orderBy('turn')
+    .execute();
+  return rows.map(({userId}) => userId);
 }
 
 async function offerPlaces(
   tx: Transaction,
-  tribe: TribeLabel,
   row: ClassRow,
   wasFull: boolean,
 ): Promise<ClassRow> {
   const promotes = waitlistPromotes(row.startsAt, tx.now);
   if (!promotes && !wasFull) return row;
-  const inLine = await tx.db
-    .selectFrom('bookings')
-    .select('userId')
-    .where('classId', '=', row.id)
-    .where('status', '=', 'waitlisted')
-    .orderBy('turn')
-    .execute();
-  const userIds = inLine
-    .slice(0, promotes ? placesLeft(row) : undefined)
-    .map(waiter => waiter.userId);
+  const line = await lineOf(tx, row.id);
+  const userIds = promotes ? line.slice(0, placesLeft(row)) : line;
   await notify(
     tx,
-    {userIds, tribeId: tribe.id},
+    {userIds, tribeId: row.tribeId, subject: row.id},
     promotes ? 'waitlist_promoted' : 'place_free',
-    {
-      tribe: tribe.name,
-      class: describeClass(row, tribe.timezone),
-    },
+    {classes: [classFacts(row)]},
   );
   if (!promotes) return row;
-  await tx.db
-    .updateTable('bookings')
-    .set({status: 'booked'})
-    .where('classId', '=', row.id)
-    .where('userId', 'in', userIds)
-    .execute();
-  announceSchedule(tx, {userIds});
+  await updateBookings(
+    tx,
+    booking('classId', '=', row.id).and('userId', 'in', userIds),
+    {status: 'booked'},
+  );
   return recount(tx, row.id);
+}
+
+/** Tells the tribe a class's new counts. Once it is full, no notice says that a place is free. */
+export async function announceBookings(
+  tx: Transaction,
+  row: ClassRow,
+): Promise<void> {
+  if (row.waiting > 0 && placesLeft(row) === 0)
+    await withdrawNotices(tx, {kind: 'place_free', subject: row.id});
+  announceClass(tx, 'booking.changed', row);
 }
 
 /**
@@ -78,13 +61,12 @@ async function offerPlaces(
  */
 export async function settleBookings(
   tx: Transaction,
-  tribe: TribeLabel,
   before: ClassRow,
-): Promise<ClassRow> {
+): Promise<void> {
   let row = await recount(tx, before.id);
-  if (row.waiting > 0 && placesLeft(row) > 0 && !bookingRefusal(row, tx.now)) {
-    row = await offerPlaces(tx, tribe, row, placesLeft(before) === 0);
-  }
-  announceClass(tx, 'booking.changed', row);
-  return row;
+  if (row.waiting > 0 && placesLeft(row) > 0 && !bookingRefusal(row, tx.now))
+    row = await offerPlaces(tx, row, placesLeft(before) === 0);
+  if (row.waiting > 0 && row.waiting < before.waiting)
+    tx.changed('myClasses', {userIds: await lineOf(tx, row.id)});
+  await announceBookings(tx, row);
 }

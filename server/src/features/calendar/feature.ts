@@ -1,3 +1,4 @@
+import type {Caller} from '../../platform/access/caller';
 import {
   privateLinkOf,
   privateLinkOwner,
@@ -20,13 +21,22 @@ export function calendarFeature({
   const feedAt = (token?: string): {url: string | null} => ({
     url: token ? `${publicUrl()}/calendar/${token}.ics` : null,
   });
+  const readFeed = async ({caller}: {caller: Caller}) =>
+    feedAt(await privateLinkOf(read, caller.id, 'calendar'));
   const handlers: HandlersOf<'calendar'> = {
-    'GET /me/calendar': async ({caller}) =>
-      feedAt(await privateLinkOf(read, caller.id, 'calendar')),
-    'POST /me/calendar': async ({caller}) =>
-      feedAt(await write(tx => replacePrivateLink(tx, caller.id, 'calendar'))),
+    'GET /me/calendar': readFeed,
+    'POST /me/calendar': {
+      async first(tx, {caller}) {
+        tx.changed('calendar', {userIds: [caller.id]});
+        return feedAt(await replacePrivateLink(tx, caller.id, 'calendar'));
+      },
+      again: readFeed,
+    },
     'DELETE /me/calendar': ({caller}) =>
-      write(tx => removePrivateLink(tx, caller.id, 'calendar')),
+      write(tx => {
+        tx.changed('calendar', {userIds: [caller.id]});
+        return removePrivateLink(tx, caller.id, 'calendar');
+      }),
   };
   return {
     handlers,

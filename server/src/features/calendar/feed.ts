@@ -1,7 +1,7 @@
 import {endOf} from '@group-fitness/domain/schedule';
 import {DAY} from '@group-fitness/domain/time';
 import ical, {ICalEventStatus} from 'ical-generator';
-import type {Reader} from '../../platform/database/reader';
+import type {Reader} from '../../platform/database/queryRunner';
 
 const KEPT_FOR = 30 * DAY;
 const REFRESH_SECONDS = 3600;

@@ -1,16 +1,10 @@
 import type {ClassEvent} from '@group-fitness/domain/api/live';
+import type {ClassFacts} from '@group-fitness/domain/api/notices';
 import type {ClassCounts} from '@group-fitness/domain/api/schedule';
-import {endOf, placesLeft} from '@group-fitness/domain/schedule';
-import {formatInZone} from '@group-fitness/domain/time';
-import type {Transaction} from '../../platform/database/database';
+import {placesLeft} from '@group-fitness/domain/schedule';
+import {toIso} from '@group-fitness/domain/time';
 import type {ClassRow} from '../../platform/database/locks';
-
-/** What announcements need to know of a tribe. */
-export interface TribeLabel {
-  id: string;
-  name: string;
-  timezone: string;
-}
+import type {Transaction} from '../../platform/database/transaction';
 
 export function countsOf(
   row: Pick<
@@ -38,23 +32,8 @@ export function announceClass(
   );
 }
 
-export function announceSchedule(
-  tx: Transaction,
-  to: {tribeId: string} | {userIds: string[]},
-): void {
-  tx.markStale(
-    to,
-    'GET /me/classes',
-    'GET /tribes/:id/classes',
-    'GET /classes/:id',
-  );
-}
-
-/** Such as "Yoga on Tue 23 Mar, 18:00–19:00 (Studio 2)". */
-export function describeClass(
-  row: Pick<ClassRow, 'discipline' | 'startsAt' | 'durationMin' | 'room'>,
-  zone: string,
-): string {
-  const times = `${formatInZone(row.startsAt, zone, 'ddd D MMM, HH:mm')}–${formatInZone(endOf(row), zone, 'HH:mm')}`;
-  return `${row.discipline} on ${times}${row.room && ` (${row.room})`}`;
+/** What a notice keeps of a class. */
+export function classFacts(row: ClassRow): ClassFacts {
+  const {id, discipline, durationMin, room} = row;
+  return {id, discipline, startsAt: toIso(row.startsAt), durationMin, room};
 }

@@ -8,6 +8,7 @@ import {
 } from 'kysely';
 import {listsStatement, type AsList} from '../../platform/database/lists';
 import {past} from '../../platform/database/paging';
+import type {Slots} from '../../platform/database/statement';
 import type {Tables} from '../../platform/database/tables/all';
 
 const SHOWN = [
@@ -28,7 +29,7 @@ const SHOWN = [
 
 const classes = (db: Kysely<Tables>) => db.selectFrom('classes').select(SHOWN);
 
-const bookingsOf = (db: Kysely<Tables>, userId: string) =>
+const bookingsOf = (db: Kysely<Tables>, userId: Expression<string>) =>
   db
     .selectFrom('bookings')
     .select(eb => [
@@ -51,7 +52,7 @@ const bookingsOf = (db: Kysely<Tables>, userId: string) =>
     ])
     .where('userId', '=', userId);
 
-const checkInsOf = (db: Kysely<Tables>, userId: string) =>
+const checkInsOf = (db: Kysely<Tables>, userId: Expression<string>) =>
   db
     .selectFrom('checkIns')
     .select(['classId', 'id', 'at', 'source', 'photosSeen', 'reaction'])
@@ -71,7 +72,7 @@ export interface Range {
 
 function inRange(
   db: Kysely<Tables>,
-  {userId, afterStart, afterId, to, rows}: Range,
+  {userId, afterStart, afterId, to, rows}: Slots<Range>,
   inTribes: Expression<SqlBool>,
   asList: AsList,
 ) {
@@ -82,10 +83,10 @@ function inRange(
       .where('startsAt', '<=', to)
       .orderBy('startsAt')
       .orderBy('id')
-      // With a bare parameter as its limit, both databases plan the query anew on each run.
+      // The subquery hides the limit from the planners, which would otherwise plan the statement again for each value.
       .limit(sql<number>`(select cast(${rows} as integer))`),
   );
-  // One search by time, where looking under each class is a search for each.
+  // The person's rows are found by the page's span of time: one index search, not one for each class.
   const duringPage = sql<boolean>`"startsAt" between ${afterStart} and (select max("startsAt") from page)`;
   return withPage.selectNoFrom([
     asList(withPage.selectFrom('page').select(SHOWN)).as('classes'),
@@ -97,28 +98,30 @@ function inRange(
 }
 
 export const findInTribe = listsStatement(
-  (db, range: Range & {tribeId: string}, asList) =>
+  (db, range: Slots<Range & {tribeId: string}>, asList) =>
     inRange(db, range, sql`"tribeId" = ${range.tribeId}`, asList),
 );
 
-export const findInMyTribes = listsStatement((db, range: Range, asList) => {
-  const mine = db
-    .selectFrom('memberships')
-    .select('tribeId')
-    .where('userId', '=', range.userId)
-    .where('status', '=', 'active');
-  return inRange(db, range, sql`"tribeId" in ${mine}`, asList).select(
-    asList(
-      db
-        .selectFrom('tribes')
-        .select(['id', 'timezone'])
-        .where('id', 'in', mine),
-    ).as('tribes'),
-  );
-});
+export const findInMyTribes = listsStatement(
+  (db, range: Slots<Range>, asList) => {
+    const mine = db
+      .selectFrom('memberships')
+      .select('tribeId')
+      .where('userId', '=', range.userId)
+      .where('status', '=', 'active');
+    return inRange(db, range, sql`"tribeId" in ${mine}`, asList).select(
+      asList(
+        db
+          .selectFrom('tribes')
+          .select(['id', 'timezone'])
+          .where('id', 'in', mine),
+      ).as('tribes'),
+    );
+  },
+);
 
 export const findOne = listsStatement(
-  (db, {userId, classId}: {userId: string; classId: string}, asList) =>
+  (db, {userId, classId}: Slots<{userId: string; classId: string}>, asList) =>
     db.selectNoFrom([
       asList(classes(db).where('id', '=', classId)).as('classes'),
       asList(bookingsOf(db, userId).where('classId', '=', classId)).as(

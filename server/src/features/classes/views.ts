@@ -3,7 +3,7 @@ import type {
   ClassQuery,
   ClassSession,
 } from '@group-fitness/domain/api/schedule';
-import {WINDOW_AFTER_END} from '@group-fitness/domain/checkIn';
+import {isUndoable, WINDOW_AFTER_END} from '@group-fitness/domain/checkIn';
 import {limits} from '@group-fitness/domain/limits';
 import {FOREVER} from '@group-fitness/domain/plans';
 import {classStatus} from '@group-fitness/domain/schedule';
@@ -14,7 +14,7 @@ import {
   type Page,
   type Position,
 } from '../../platform/database/paging';
-import type {Reader} from '../../platform/database/reader';
+import type {Reader} from '../../platform/database/queryRunner';
 import {toIsoOrNull} from '../../platform/database/values';
 import {orNotFound} from '../../platform/refusal';
 import {countsOf} from './announce';
@@ -55,7 +55,7 @@ export function toClassSession(
       ? {
           id: checkIn.id,
           at: toIso(checkIn.at),
-          undoable: checkIn.source === 'self' && !checkIn.photosSeen,
+          undoable: isUndoable(checkIn),
           reaction: checkIn.reaction,
         }
       : null,

@@ -11,7 +11,7 @@ const POLL = {
 };
 const code = async reply => (await reply).body.code;
 
-test('an achievement is posted once, and others see it at once, without its hour', async ({
+test("an achievement is posted once, and shows with the next morning's", async ({
   world,
 }) => {
   const tribe = await world.createTribe({plan: 'elite'});
@@ -26,12 +26,20 @@ test('an achievement is posted once, and others see it at once, without its hour
     );
   await celebrate();
   await celebrate();
+  world.setTime('2027-03-10T07:59');
+  expect(await feedOf(ben)).toEqual([]);
+  world.setTime('2027-03-10T08:00');
 
   expect(await feedOf(ana)).toHaveLength(1);
   expect(await feedOf(ben)).toMatchObject([
     {
-      shownAt: '2027-03-08T23:00:00.000Z',
-      celebration: {kind: 'streak', name: 'Ana', detail: '8'},
+      shownAt: '2027-03-10T07:00:00.000Z',
+      celebration: {
+        kind: 'streak',
+        name: 'Ana',
+        detail: '8',
+        facts: {count: 8},
+      },
     },
   ]);
 
@@ -47,7 +55,7 @@ test('an achievement is posted once, and others see it at once, without its hour
   ).toBe('not_celebrated');
 });
 
-test('a trophy does not tell the socket who has just checked in', async ({
+test('a trophy tells neither the socket nor the feed who has just checked in', async ({
   world,
 }) => {
   const tribe = await world.createTribe();
@@ -60,8 +68,16 @@ test('a trophy does not tell the socket who has just checked in', async ({
     'joined',
     'checkin.added',
   ]);
+  expect(await feedOf(ben)).toEqual([]);
+  world.setTime('2027-03-10T08:00');
   expect(await feedOf(ben)).toMatchObject([
-    {celebration: {kind: 'trophy', detail: 'First class'}},
+    {
+      celebration: {
+        kind: 'trophy',
+        detail: 'First class',
+        facts: {trophy: 'first_class'},
+      },
+    },
   ]);
 });
 
@@ -204,7 +220,7 @@ test('only its recipient reads or reports a message, and a block silences its se
     (await ana.get('/me/notices')).items.filter(
       ({kind}) => kind === 'message_received',
     ),
-  ).toHaveLength(1);
+  ).toEqual([]);
 
   expect((await ana.get('/me/blocks')).items).toEqual([
     {userId: owner.id, name: owner.name},

@@ -1,12 +1,13 @@
 import type {ServerFeature} from '../../platform/feature';
 import type {HandlersOf} from '../../platform/http/handler';
+import {orNotFound} from '../../platform/refusal';
 import type {Services} from '../../platform/services';
 import {runMornings} from './automations/job';
 import {readFeed} from './feed';
 import {countOpenRequests, listMessages} from './messages/lists';
 import {answerRequest, send, sendToMember} from './messages/send';
 import {deletePoll, startPoll, vote} from './polls/polls';
-import {listPolls} from './polls/views';
+import {findPolls, listPolls, withResults} from './polls/views';
 import {countReferrals} from './referrals';
 import {findStudentOfMonth, nameStudentOfMonth} from './studentOfMonth';
 
@@ -16,8 +17,16 @@ export function communityFeature({read, write}: Services): ServerFeature {
       readFeed(read, caller.id, query, now),
     'GET /tribes/:id/polls': ({tribe, caller, query}) =>
       listPolls(read, tribe.id, caller.id, query),
-    'POST /tribes/:id/polls': call =>
-      write(tx => startPoll(tx, call, call.body)),
+    'POST /tribes/:id/polls': {
+      first: (tx, call) => startPoll(tx, call, call.id, call.body),
+      again: 'sameAnswer',
+    },
+    'GET /polls/:id': async ({params, member, now}) =>
+      withResults(
+        orNotFound((await findPolls(read, [params.id], member.userId))[0]),
+        member,
+        now,
+      ),
     'PUT /polls/:id/vote': ({params, caller, body}) =>
       write(tx => vote(tx, params.id, caller.id, body.optionIndex)),
     'DELETE /polls/:id': ({tribe, params}) =>
@@ -28,11 +37,18 @@ export function communityFeature({read, write}: Services): ServerFeature {
       ...(await listMessages(read, caller.id, query, tribe.id)),
       openCount: await countOpenRequests(read, caller.id, tribe.id),
     }),
-    'POST /tribes/:id/requests': call => write(tx => send(tx, call, call.body)),
-    'POST /messages/:id/answer': call =>
-      write(tx => answerRequest(tx, call, call.params.id, call.body.body)),
-    'POST /memberships/:id/messages': call =>
-      write(tx => sendToMember(tx, call, call.params.id, call.body.body)),
+    'POST /tribes/:id/requests': {
+      first: (tx, call) => send(tx, call),
+      again: 'sameAnswer',
+    },
+    'POST /messages/:id/answer': {
+      first: (tx, call) => answerRequest(tx, call, call.params.id),
+      again: 'sameAnswer',
+    },
+    'POST /memberships/:id/messages': {
+      first: (tx, call) => sendToMember(tx, call, call.params.id),
+      again: 'sameAnswer',
+    },
     'PUT /memberships/:id/student-of-the-month': ({tribe, params}) =>
       write(tx => nameStudentOfMonth(tx, tribe, params.id)),
     'GET /tribes/:id/student-of-the-month': async ({tribe, now}) => ({

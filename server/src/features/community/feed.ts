@@ -1,13 +1,28 @@
-import type {Post} from '@group-fitness/domain/api/community';
+import type {Celebration, Post} from '@group-fitness/domain/api/community';
 import type {OutputOf} from '@group-fitness/domain/api/routes';
-import {hasAuthority} from '@group-fitness/domain/permissions';
+import type {CelebrationKind} from '@group-fitness/domain/community';
 import {toIso} from '@group-fitness/domain/time';
+import {TROPHIES} from '@group-fitness/domain/trophies';
 import {inPage} from '../../platform/database/inPage';
 import {numberCursor, pageOf, type Page} from '../../platform/database/paging';
-import type {Reader} from '../../platform/database/reader';
+import type {Reader} from '../../platform/database/queryRunner';
 import {unpackPermissions} from '../../platform/database/values';
 import {findMixes} from '../mixes/views';
 import {findPolls, withResults} from './polls/views';
+
+function toCelebration(
+  kind: CelebrationKind,
+  name: string,
+  fact: string | null,
+): Celebration {
+  if (fact === null) return {kind, name, detail: '', facts: {}};
+  if (kind === 'studentOfMonth')
+    return {kind, name, detail: fact, facts: {month: fact}};
+  if (kind !== 'trophy')
+    return {kind, name, detail: fact, facts: {count: Number(fact)}};
+  const title = TROPHIES.find(({code}) => code === fact)?.title;
+  return {kind, name, detail: title ?? fact, facts: {trophy: fact}};
+}
 
 export async function readFeed(
   read: Reader,
@@ -39,6 +54,7 @@ export async function readFeed(
         'mine.tribeId': tribeId,
       }),
     )
+    .where('shownAt', '<=', now)
     // Leaving, or switching celebrations off, hides the earlier ones too.
     .where(eb =>
       eb.or([
@@ -66,22 +82,18 @@ export async function readFeed(
     row => [row.shownAt, row.id],
     row => {
       const poll = polls.find(({id}) => id === row.pollId);
-      const runsPolls = hasAuthority(
-        {role: row.role, permissions: unpackPermissions(row.permissions)},
-        'community',
-      );
+      const rights = {
+        role: row.role,
+        permissions: unpackPermissions(row.permissions),
+      };
       return {
         id: row.id,
         tribeId: row.tribeId,
         shownAt: toIso(row.shownAt),
         celebration: row.celebration
-          ? {
-              kind: row.celebration,
-              name: row.name ?? row.tribeName,
-              detail: row.detail ?? '',
-            }
+          ? toCelebration(row.celebration, row.name ?? row.tribeName, row.fact)
           : undefined,
-        poll: poll && withResults(poll, runsPolls, now),
+        poll: poll && withResults(poll, rights, now),
         mix: mixes.find(({id}) => id === row.mixId),
       };
     },

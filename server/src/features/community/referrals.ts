@@ -1,4 +1,4 @@
-import type {Reader} from '../../platform/database/reader';
+import type {Reader} from '../../platform/database/queryRunner';
 
 export function countReferrals(
   {db}: Reader,

@@ -1,12 +1,12 @@
 import {monthOf} from '@group-fitness/domain/dates';
 import {localDate} from '@group-fitness/domain/time';
 import type {TribeScope} from '../../platform/access/guard';
-import type {Transaction} from '../../platform/database/database';
 import {lockTribe} from '../../platform/database/locks';
-import type {Reader} from '../../platform/database/reader';
+import type {Reader} from '../../platform/database/queryRunner';
+import type {Transaction} from '../../platform/database/transaction';
 import {Refusal} from '../../platform/refusal';
 import {addPosts} from '../feed/posts';
-import {notify} from '../notices/notify';
+import {notify, withdrawNotices} from '../notices/notify';
 import {activeMember} from '../roster/active';
 
 function thisMonth(
@@ -58,15 +58,11 @@ export async function nameStudentOfMonth(
       occasion,
       shownAt: tx.now,
       celebration: 'studentOfMonth',
-      detail: month,
+      fact: month,
     },
   ]);
-  await notify(tx, {userIds: [userId], tribeId}, 'student_of_month', {
-    tribe: tribe.name,
-  });
-  tx.markStale(
-    {tribeId},
-    'GET /me/feed',
-    'GET /tribes/:id/student-of-the-month',
-  );
+  const kind = 'student_of_month';
+  await withdrawNotices(tx, {kind, tribeId, subject: month});
+  await notify(tx, {userIds: [userId], tribeId, subject: month}, kind);
+  tx.changed('feed', {tribeId});
 }

@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import type {Insertable} from 'kysely';
-import type {Transaction} from '../../platform/database/database';
 import type {Tables} from '../../platform/database/tables/all';
+import type {Transaction} from '../../platform/database/transaction';
 import {inBatches} from '../../platform/database/values';
 
 export type NewPost = Omit<Insertable<Tables['posts']>, 'id'>;

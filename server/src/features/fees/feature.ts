@@ -2,14 +2,18 @@ import type {ServerFeature} from '../../platform/feature';
 import type {HandlersOf} from '../../platform/http/handler';
 import type {Services} from '../../platform/services';
 import {changeFee, deleteFee, recordFee, recordForAll} from './fees';
-import {listMyFees, listTribeFees} from './lists';
+import {findFee, listMyFees, listTribeFees} from './lists';
 
 export function feesFeature({read, write}: Services): ServerFeature {
   const handlers: HandlersOf<'fees'> = {
-    'POST /memberships/:id/fees': ({params, body}) =>
-      write(tx => recordFee(tx, params.id, body)),
-    'POST /tribes/:id/fees': ({tribe, body}) =>
-      write(tx => recordForAll(tx, tribe.id, body)),
+    'POST /memberships/:id/fees': {
+      first: (tx, {params, id, body}) => recordFee(tx, params.id, id, body),
+      again: ({id, now}) => findFee(read, id, now),
+    },
+    'POST /tribes/:id/fees': {
+      first: (tx, {tribe, body}) => recordForAll(tx, tribe.id, body),
+      again: 'sameAnswer',
+    },
     'GET /tribes/:id/fees': ({tribe, query, now}) =>
       listTribeFees(read, tribe, query, now),
     'PUT /fees/:id': ({params, body}) =>

@@ -1,30 +1,26 @@
 import {randomUUID} from 'node:crypto';
 import type {Fee, FeeDetails} from '@group-fitness/domain/api/fees';
-import type {Transaction} from '../../platform/database/database';
 import {lockTribe} from '../../platform/database/locks';
+import type {Transaction} from '../../platform/database/transaction';
 import {inBatches} from '../../platform/database/values';
 import {orNotFound} from '../../platform/refusal';
 import {activeMember} from '../roster/active';
 import {findFee} from './lists';
 
-function announce(tx: Transaction, tribeId: string, userIds: string[]): void {
-  tx.markStale({tribeId, needs: 'fees'}, 'GET /tribes/:id/fees');
-  tx.markStale({userIds}, 'GET /me/fees');
-}
-
 export async function recordFee(
   tx: Transaction,
   membershipId: string,
+  id: string,
   details: FeeDetails,
 ): Promise<Fee> {
   const {tribeId, userId} = await activeMember(tx, membershipId);
-  const id = randomUUID();
+
   await tx.db
     .insertInto('fees')
     .values({...details, tribeId, userId, id, membershipId})
     .execute();
-  announce(tx, tribeId, [userId]);
-  return findFee(tx, id);
+  tx.changed('fees', {tribeId, userIds: [userId]});
+  return findFee(tx, id, tx.now);
 }
 
 /** The tribe's lock keeps two calls at once from recording a fee twice. */
@@ -62,11 +58,7 @@ export async function recordForAll(
         })),
       )
       .execute();
-    announce(
-      tx,
-      tribeId,
-      batch.map(({userId}) => userId),
-    );
+    tx.changed('fees', {tribeId, userIds: batch.map(({userId}) => userId)});
   }
   return {recorded: students.length};
 }
@@ -83,8 +75,8 @@ export async function changeFee(
     .returningAll()
     .executeTakeFirst();
   const {tribeId, userId} = orNotFound(changed);
-  announce(tx, tribeId, [userId]);
-  return findFee(tx, id);
+  tx.changed('fees', {tribeId, userIds: [userId]});
+  return findFee(tx, id, tx.now);
 }
 
 export async function deleteFee(tx: Transaction, id: string): Promise<void> {
@@ -94,5 +86,5 @@ export async function deleteFee(tx: Transaction, id: string): Promise<void> {
     .returningAll()
     .executeTakeFirst();
   const {tribeId, userId} = orNotFound(deleted);
-  announce(tx, tribeId, [userId]);
+  tx.changed('fees', {tribeId, userIds: [userId]});
 }

@@ -5,14 +5,13 @@ import {feeStatusIn, type FeeStatus} from '@group-fitness/domain/fees';
 import {localDate} from '@group-fitness/domain/time';
 import {expressionBuilder, type Expression, type SqlBool} from 'kysely';
 import type {TribeScope} from '../../platform/access/guard';
-import type {Transaction} from '../../platform/database/database';
 import {
-  past,
   pageOf,
+  past,
   textCursor,
   type Page,
 } from '../../platform/database/paging';
-import type {Reader} from '../../platform/database/reader';
+import type {Reader} from '../../platform/database/queryRunner';
 import type {Tables} from '../../platform/database/tables/all';
 import {orNotFound} from '../../platform/refusal';
 import {nameHas} from '../roster/search';
@@ -118,12 +117,16 @@ export function listMyFees(
   );
 }
 
-export async function findFee(tx: Transaction, id: string): Promise<Fee> {
+export async function findFee(
+  read: Reader,
+  id: string,
+  now: number,
+): Promise<Fee> {
   const {items} = await findFees(
-    tx,
+    read,
     [eb('fees.id', '=', id)],
     {limit: 1},
-    tx.now,
+    now,
   );
   return orNotFound(items[0]);
 }

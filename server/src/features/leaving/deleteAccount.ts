@@ -1,37 +1,14 @@
-import type {Transaction} from '../../platform/database/database';
 import {emptySqliteLog} from '../../platform/database/emptySqliteLog';
 import {lockUser, type UserRow} from '../../platform/database/locks';
+import type {Transaction} from '../../platform/database/transaction';
 import {removeOutboxMail} from '../../platform/mail/removeOutboxMail';
 import {Refusal} from '../../platform/refusal';
 import type {Services} from '../../platform/services';
-import {announceSchedule} from '../classes/announce';
+import {uncountCheckIns} from '../attendance/rows';
+import {uncountBookings} from '../booking/rows';
 import {endMembership} from '../members/departure';
 import {removeAvatarFile} from '../publicProfile/avatars';
-
-/** Takes the person out of past classes' cached counts; their rows go by cascade. */
-async function uncount({db}: Transaction, userId: string): Promise<void> {
-  const bookings = db
-    .selectFrom('bookings')
-    .select('classId')
-    .where('userId', '=', userId)
-    .where('isStaff', '=', 0);
-  const classesBy = {
-    booked: bookings.where('status', '=', 'booked'),
-    waiting: bookings.where('status', '=', 'waitlisted'),
-    checkedIn: db
-      .selectFrom('checkIns')
-      .select('classId')
-      .where('userId', '=', userId)
-      .where('isStaff', '=', 0),
-  };
-  for (const count of ['booked', 'waiting', 'checkedIn'] as const)
-    await db
-      .updateTable('classes')
-      .set(count, eb => eb(count, '-', 1))
-      .set('revision', eb => eb('revision', '+', 1))
-      .where('id', 'in', classesBy[count])
-      .execute();
-}
+import {announceName} from '../roster/names';
 
 async function deleteRows(tx: Transaction, userId: string): Promise<UserRow> {
   const memberships = await tx.db
@@ -42,7 +19,9 @@ async function deleteRows(tx: Transaction, userId: string): Promise<UserRow> {
     .execute();
   for (const {id, tribeId, role} of memberships) {
     await endMembership(tx, tribeId, id, {userId, role});
-    announceSchedule(tx, {tribeId});
+    // Their counts and votes go, and others' notices about them.
+    for (const topic of ['schedule', 'polls', 'tribe'] as const)
+      tx.changed(topic, {tribeId});
   }
   const user = await lockUser(tx, userId);
   // A tribe may have been created before the lock was taken.
@@ -53,7 +32,9 @@ async function deleteRows(tx: Transaction, userId: string): Promise<UserRow> {
     .executeTakeFirst();
   if (owned) throw new Refusal('owns_tribes');
 
-  await uncount(tx, userId);
+  await uncountBookings(tx, userId);
+  await uncountCheckIns(tx, userId);
+  await announceName(tx, userId);
   await tx.db
     .deleteFrom('mailedLinks')
     .where('email', '=', user.email)

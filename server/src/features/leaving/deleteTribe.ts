@@ -1,7 +1,6 @@
-import type {Transaction} from '../../platform/database/database';
-import {inBatches} from '../../platform/database/values';
-import {announceSchedule} from '../classes/announce';
+import type {Transaction} from '../../platform/database/transaction';
 import {notify} from '../notices/notify';
+import {announceQuotas} from '../roster/quota';
 import {lockOwnTribe} from '../tribes/tribes';
 
 /** Its rows go by cascade. Check-ins outlive it, so streaks and trophies stay whole. */
@@ -15,7 +14,7 @@ export async function deleteTribe(
     .selectFrom('memberships')
     .select(['userId', 'status'])
     .where('tribeId', '=', tribeId)
-    .where('status', '!=', 'left')
+
     .execute();
   await tx.db.deleteFrom('tribes').where('id', '=', tribeId).execute();
 
@@ -23,9 +22,6 @@ export async function deleteTribe(
     .filter(({userId, status}) => status === 'active' && userId !== ownerId)
     .map(({userId}) => userId);
   await notify(tx, {userIds: members}, 'tribe_deleted', {tribe: name});
-  for (const batch of inBatches(people.map(({userId}) => userId))) {
-    tx.accessChanged(...batch);
-    tx.markStale({userIds: batch}, 'GET /me', 'GET /me/transfers');
-    announceSchedule(tx, {userIds: batch});
-  }
+  tx.accessChanged(...people.map(({userId}) => userId));
+  await announceQuotas(tx, ownerId);
 }

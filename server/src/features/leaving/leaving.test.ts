@@ -4,6 +4,7 @@ import {readdir} from 'node:fs/promises';
 import {join} from 'node:path';
 import {HOUR} from '@group-fitness/domain/time';
 import {expect} from 'vitest';
+import {columnsByTable} from '../../../test/database';
 import {many} from '../../../test/people';
 import {
   attendedClass,
@@ -13,7 +14,7 @@ import {
   storedPhotos,
 } from '../../../test/photos';
 import {test} from '../../../test/worldTest';
-import {columnsByTable} from './myData';
+import {PERSONAL_TABLES} from './personalTables';
 
 /** Every table and file that holds one of the words. */
 async function placesHolding(world, words) {
@@ -108,7 +109,7 @@ async function takePartInEverything(world, {tribe, student, past}) {
   await owner.put(`${membership}/student-of-the-month`);
   await student.post(`/photos/${(await postPicture(owner, past)).id}/report`);
   await owner.put(`/me/blocks/${student.id}`);
-  await student.post('/me/calendar');
+  await student.post('/me/calendar', {id: randomUUID()});
   await world.grantPlan(student, 'pro');
   await student.post('/me/receipts', {
     store: 'test',
@@ -302,4 +303,26 @@ test("after a transfer the former owner's booking takes a place, and the new own
 
   expect((await waiting.get(`/classes/${full.id}`)).myBooking).toBe('booked');
   expect((await waiting.get(`/classes/${open.id}`)).placesLeft).toBe(4);
+});
+
+test('the download decides on every table and column that the database has', async ({
+  world,
+}) => {
+  const stored = await columnsByTable(world.services.read);
+  expect(Object.keys(PERSONAL_TABLES).sort()).toEqual(
+    [...stored.keys()].sort(),
+  );
+  for (const [table, decided] of Object.entries(PERSONAL_TABLES)) {
+    const columns = stored.get(table);
+    if (decided === 'leftOut') {
+      if (table !== 'mails')
+        expect(columns.join(), table).not.toMatch(/userId/i);
+      continue;
+    }
+    const {shown, instants = [], withheld = []} = decided;
+    expect([...shown, ...instants, ...withheld].sort(), table).toEqual(
+      columns.sort(),
+    );
+    expect(shown.join(), table).not.toMatch(/hash|token/i);
+  }
 });

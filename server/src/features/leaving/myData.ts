@@ -1,52 +1,40 @@
-// Tables are found by their columns, so that a new one is covered without being named here.
 import {toIso} from '@group-fitness/domain/time';
-import {sql} from 'kysely';
-import type {Reader} from '../../platform/database/reader';
+import {sql, type SqlBool} from 'kysely';
+import type {Reader} from '../../platform/database/queryRunner';
+import {orNotFound} from '../../platform/refusal';
 import type {Services} from '../../platform/services';
 import {readAvatar} from '../publicProfile/avatars';
+import {PERSONAL_TABLES} from './personalTables';
 
 type Row = Record<string, string | number | null>;
 
-/** Columns that make a row the person's own, or addressed to them. */
-const OWNING = ['userId', 'ownerId', 'postedBy', 'fromUserId', 'toUserId'];
-/** Unsent mail holds sign-in links. */
-const SECRET_TABLES = ['mails'];
-/** What would open something, and who reported the person. */
-const SECRET_COLUMN = /hash|token|reference|inviteCode|storagePath|reportedBy/i;
-const INSTANT_COLUMN = /^at$|At$|Until$/;
+const membershipsOf = ({db}: Reader, userId: string) =>
+  db.selectFrom('memberships').where('memberships.userId', '=', userId);
 
-const COLUMNS = {
-  sqlite: sql<{table: string; column: string}>`
-    select t.name as "table", c.name as "column"
-    from sqlite_master t, pragma_table_info(t.name) c where t.type = 'table'`,
-  postgres: sql<{table: string; column: string}>`
-    select table_name as "table", column_name as "column"
-    from information_schema.columns where table_schema = current_schema()`,
-};
-
-export async function columnsByTable({
-  db,
-  engine,
-}: Reader): Promise<Map<string, string[]>> {
-  const tables = new Map<string, string[]>();
-  for (const {table, column} of (await COLUMNS[engine].execute(db)).rows)
-    tables.set(table, [...(tables.get(table) ?? []), column]);
-  return tables;
-}
-
-function readable(row: Row): Row {
-  return Object.fromEntries(
-    Object.entries(row)
-      .filter(([column]) => !SECRET_COLUMN.test(column))
-      .map(([column, value]) => [
-        column,
-        INSTANT_COLUMN.test(column) && typeof value === 'number'
-          ? value === 0
-            ? null
-            : toIso(value)
-          : value,
-      ]),
+async function rowsOf(
+  read: Reader,
+  userId: string,
+  table: string,
+  {
+    whose,
+    shown,
+    instants = [],
+  }: {whose: string[]; shown: string[]; instants?: string[]},
+): Promise<Row[]> {
+  const isTheirs = whose.map(column =>
+    column === 'membershipId'
+      ? sql`"membershipId" in ${membershipsOf(read, userId).select('id')}`
+      : sql`${sql.ref(column)} = ${userId}`,
   );
+  const rows = (await read.db
+    .selectFrom(sql.table(table).as('theirs'))
+    .select([...shown, ...instants].map(column => sql.ref(column).as(column)))
+    .where(sql<SqlBool>`${sql.join(isTheirs, sql` or `)}`)
+    .execute()) as Row[];
+  for (const row of rows)
+    for (const column of instants)
+      row[column] = row[column] ? toIso(Number(row[column])) : null;
+  return rows;
 }
 
 export async function exportMyData(
@@ -54,35 +42,19 @@ export async function exportMyData(
   userId: string,
   now: number,
 ): Promise<Buffer> {
-  const {db} = read;
-  const user = await db
-    .selectFrom('users')
-    .selectAll()
-    .where('id', '=', userId)
-    .executeTakeFirstOrThrow();
-  const memberships = db
-    .selectFrom('memberships')
-    .where('memberships.userId', '=', userId);
-  const records: Record<string, Row[]> = {};
-  for (const [table, columns] of await columnsByTable(read)) {
-    const tests = columns
-      .filter(column => OWNING.includes(column))
-      .map(column => sql`${sql.ref(column)} = ${userId}`);
-    if (tests.length === 0 && columns.includes('membershipId'))
-      tests.push(sql`"membershipId" in ${memberships.select('id')}`);
-    if (tests.length === 0 || SECRET_TABLES.includes(table)) continue;
-    const {rows} =
-      await sql<Row>`select * from ${sql.table(table)} where ${sql.join(tests, sql` or `)}`.execute(
-        db,
-      );
-    records[table] = rows.map(readable);
-  }
-  const avatar = user.avatarId && (await readAvatar(settings, user.avatarId));
+  const found: Record<string, Row[]> = {};
+  for (const [table, columns] of Object.entries(PERSONAL_TABLES))
+    if (columns !== 'leftOut')
+      found[table] = await rowsOf(read, userId, table, columns);
+  const {users, ...records} = found;
+  const account = orNotFound(users?.[0]);
+  const avatar =
+    account.avatarId && (await readAvatar(settings, String(account.avatarId)));
   const data = {
     exportedAt: toIso(now),
-    account: readable(user),
+    account,
     avatar: avatar && `data:image/jpeg;base64,${avatar.toString('base64')}`,
-    tribeNames: await memberships
+    tribeNames: await membershipsOf(read, userId)
       .innerJoin('tribes', 'tribes.id', 'memberships.tribeId')
       .select(['tribes.id', 'tribes.name'])
       .execute(),

@@ -1,17 +1,17 @@
 import type {Transfer} from '@group-fitness/domain/api/leaving';
+import {problem} from '@group-fitness/domain/messages/problems';
 import {MEMBER_LIMITS, planAt} from '@group-fitness/domain/plans';
-import type {Transaction} from '../../platform/database/database';
 import {
   lockTribe,
   lockUser,
   type TribeRow,
 } from '../../platform/database/locks';
-import type {Reader} from '../../platform/database/reader';
+import type {Reader} from '../../platform/database/queryRunner';
+import type {Transaction} from '../../platform/database/transaction';
 import {invalidInput, Refusal} from '../../platform/refusal';
-import {recountFutureBookings} from '../booking/release';
-import {notify} from '../notices/notify';
-import {quotaOf} from '../roster/quota';
-import {announceMembers} from '../tribes/admission';
+import {recountFutureBookings} from '../booking/follow';
+import {notify, withdrawNotices} from '../notices/notify';
+import {announceQuotas, quotaOf} from '../roster/quota';
 import {lockOwnTribe, requireTribeQuota} from '../tribes/tribes';
 
 const openOffers = ({db}: Reader) =>
@@ -59,10 +59,10 @@ async function closeOffer(
     .where('tribeId', '=', id)
     .returning('userId')
     .execute();
-  tx.markStale(
-    {userIds: [ownerId, ...closed.map(offer => offer.userId)]},
-    'GET /me/transfers',
-  );
+  await withdrawNotices(tx, {kind: 'transfer_offered', tribeId: id});
+  tx.changed('offers', {
+    userIds: [ownerId, ...closed.map(offer => offer.userId)],
+  });
 }
 
 export async function offerTribe(
@@ -80,7 +80,7 @@ export async function offerTribe(
       .where('userId', '=', userId)
       .executeTakeFirst()) ?? {};
   if (joinedAt === null || userId === ownerId)
-    throw invalidInput({userId: 'Must be another active member of the tribe'});
+    throw invalidInput({userId: problem('otherMember')});
   if ((await offerOf(tx, tribeId))?.userId === userId) return;
 
   await closeOffer(tx, tribe);
@@ -88,27 +88,24 @@ export async function offerTribe(
     .insertInto('transfers')
     .values({tribeId, userId, joinedAt})
     .execute();
-  const {name} = await lockUser(tx, ownerId);
   await notify(
     tx,
-    {userIds: [userId], tribeId, aboutUserId: ownerId},
+    {userIds: [userId], tribeId, aboutUserId: ownerId, subject: tribeId},
     'transfer_offered',
-    {name, tribe: tribe.name},
   );
-  tx.markStale({userIds: [userId]}, 'GET /me/transfers');
+  tx.changed('offers', {userIds: [userId]});
 }
 
 function tellOwner(
   tx: Transaction,
   tribe: TribeRow,
-  offer: {userId: string; recipientName: string},
+  offer: {userId: string},
   kind: 'transfer_accepted' | 'transfer_declined',
 ): Promise<void> {
   return notify(
     tx,
     {userIds: [tribe.ownerId], tribeId: tribe.id, aboutUserId: offer.userId},
     kind,
-    {name: offer.recipientName, tribe: tribe.name},
   );
 }
 
@@ -132,6 +129,7 @@ export async function acceptTribe(
   myId: string,
 ): Promise<void> {
   const tribe = await lockTribe(tx, tribeId);
+  if (tribe.ownerId === myId) return;
   const offer = await offerOf(tx, tribeId);
   if (offer?.userId !== myId) throw new Refusal('no_transfer');
   const roles = [
@@ -140,7 +138,7 @@ export async function acceptTribe(
   ] as const;
   // Classes are locked before people; a refusal below rolls this back.
   for (const [userId, role] of roles)
-    await recountFutureBookings(tx, tribe, userId, role);
+    await recountFutureBookings(tx, tribeId, userId, role);
   await requireTribeQuota(tx, myId);
   const {activeCount} = await quotaOf(tx, tribeId, tx.now);
   if (activeCount > MEMBER_LIMITS[planAt(await lockUser(tx, myId), tx.now)])
@@ -166,7 +164,6 @@ export async function acceptTribe(
     .execute();
   await tellOwner(tx, tribe, offer, 'transfer_accepted');
   tx.accessChanged(tribe.ownerId, myId);
-  // The tribe's plan is now the new owner's.
-  tx.markStale({tribeId}, 'GET /me');
-  announceMembers(tx, tribeId);
+  tx.changed('roster', {tribeId});
+  for (const [userId] of roles) await announceQuotas(tx, userId);
 }

@@ -1,10 +1,10 @@
 import type {MembershipState} from '@group-fitness/domain/api/tribes';
-import type {Transaction} from '../../platform/database/database';
 import {lockTribe, type TribeRow} from '../../platform/database/locks';
+import type {Transaction} from '../../platform/database/transaction';
 import {orNotFound, Refusal} from '../../platform/refusal';
 import {notify} from '../notices/notify';
 import {quotaOf, type Quota} from '../roster/quota';
-import {admit, announceMembers} from '../tribes/admission';
+import {admit} from '../tribes/admission';
 
 async function quotaToApprove(
   tx: Transaction,
@@ -23,9 +23,7 @@ async function welcome(
 ): Promise<void> {
   if (membershipIds.length === 0) return;
   const userIds = await admit(tx, tribe, membershipIds);
-  await notify(tx, {userIds, tribeId: tribe.id}, 'member_approved', {
-    tribe: tribe.name,
-  });
+  await notify(tx, {userIds, tribeId: tribe.id}, 'member_approved');
 }
 
 export async function approve(
@@ -88,7 +86,7 @@ export async function reject(
     .returning('userId')
     .executeTakeFirst();
   if (!rejected) throw new Refusal('not_pending');
-  tx.markStale({userIds: [rejected.userId]}, 'GET /me');
-  announceMembers(tx, tribeId);
+  tx.changed('account', {userIds: [rejected.userId]});
+  tx.changed('applications', {tribeId});
   return {id, tribeId, status: 'rejected'};
 }

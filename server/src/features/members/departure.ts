@@ -1,10 +1,9 @@
 import type {MemberScope} from '../../platform/access/guard';
-import type {Transaction} from '../../platform/database/database';
 import {lockTribe} from '../../platform/database/locks';
+import type {Transaction} from '../../platform/database/transaction';
 import {orNotFound, Refusal} from '../../platform/refusal';
-import {freeFutureBookings} from '../booking/release';
-import {notify} from '../notices/notify';
-import {announceMembers} from '../tribes/admission';
+import {freeFutureBookings} from '../booking/follow';
+import {notify, withdrawNotices} from '../notices/notify';
 
 /** Leaving or removal: ends all access at once and frees future bookings. */
 export async function endMembership(
@@ -27,16 +26,12 @@ export async function endMembership(
   if (role === 'owner') throw new Refusal('owns_tribes');
 
   if (joinedAt !== null) {
-    await freeFutureBookings(tx, tribe, userId);
+    await freeFutureBookings(tx, tribeId, userId);
     await tx.db
       .insertInto('pastMemberships')
       .values({membershipId: id, joinedAt, leftAt: tx.now})
       .execute();
-    await tx.db
-      .deleteFrom('notices')
-      .where('userId', '=', userId)
-      .where('tribeId', '=', tribeId)
-      .execute();
+    await withdrawNotices(tx, {userId, tribeId});
     if (!isLeaving)
       await notify(tx, {userIds: [userId], tribeId}, 'member_removed', {
         tribe: tribe.name,
@@ -48,5 +43,5 @@ export async function endMembership(
     .where('id', '=', id)
     .execute();
   tx.accessChanged(userId);
-  announceMembers(tx, tribeId);
+  tx.changed(joinedAt === null ? 'applications' : 'roster', {tribeId});
 }

@@ -12,8 +12,10 @@ export function membersFeature({read, write}: Services): ServerFeature {
       listMembers(read, tribe, query, now),
     'GET /tribes/:id/roster': async ({tribe}) =>
       wholeList(await listRoster(read, tribe.id)),
-    'POST /tribes/:id/approve-all': ({tribe}) =>
-      write(tx => approveAll(tx, tribe.id)),
+    'POST /tribes/:id/approve-all': {
+      first: (tx, {tribe}) => approveAll(tx, tribe.id),
+      again: 'sameAnswer',
+    },
     'GET /memberships/:id': ({tribe, params, now}) =>
       readRecord(read, tribe, params.id, now),
     'GET /memberships/:id/attendance': ({params, query}) =>

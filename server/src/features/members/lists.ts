@@ -12,7 +12,7 @@ import {
   past,
   textCursor,
 } from '../../platform/database/paging';
-import type {Reader} from '../../platform/database/reader';
+import type {Reader} from '../../platform/database/queryRunner';
 import {toIsoOrNull} from '../../platform/database/values';
 import {orNotFound} from '../../platform/refusal';
 import {noShowCount} from '../attendance/noShows';

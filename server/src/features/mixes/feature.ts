@@ -1,3 +1,4 @@
+import type {Mix} from '@group-fitness/domain/api/mixes';
 import type {ServerFeature} from '../../platform/feature';
 import type {HandlersOf} from '../../platform/http/handler';
 import {orNotFound} from '../../platform/refusal';
@@ -6,13 +7,17 @@ import {createMix, deleteMix, replaceMix, shareMix, unshareMix} from './mixes';
 import {findMixes, listMixes} from './views';
 
 export function mixesFeature({read, write}: Services): ServerFeature {
+  const readMix = async (id: string): Promise<Mix> =>
+    orNotFound((await findMixes(read, [id]))[0]);
   const handlers: HandlersOf<'mixes'> = {
     'GET /tribes/:id/mixes': ({tribe, query}) =>
       listMixes(read, tribe.id, query),
-    'POST /tribes/:id/mixes': ({tribe, body}) =>
-      write(tx => createMix(tx, tribe.id, body)),
-    'GET /mixes/:id': async ({params}) =>
-      orNotFound((await findMixes(read, [params.id]))[0]),
+    'POST /tribes/:id/mixes': {
+      first: (tx, {id, tribe, body}) =>
+        createMix(tx, {id, tribeId: tribe.id}, body),
+      again: ({id}) => readMix(id),
+    },
+    'GET /mixes/:id': ({params}) => readMix(params.id),
     'PUT /mixes/:id': ({params: {id}, tribe, body}) =>
       write(tx => replaceMix(tx, {id, tribeId: tribe.id}, body)),
     'DELETE /mixes/:id': ({params: {id}, tribe}) =>

@@ -1,6 +1,5 @@
-import {randomUUID} from 'node:crypto';
 import type {Mix, MixInput} from '@group-fitness/domain/api/mixes';
-import type {Transaction} from '../../platform/database/database';
+import type {Transaction} from '../../platform/database/transaction';
 import {addPosts} from '../feed/posts';
 
 interface MixKey {
@@ -9,15 +8,15 @@ interface MixKey {
 }
 
 function announce(tx: Transaction, tribeId: string): void {
-  tx.markStale({tribeId}, 'GET /me/feed', 'GET /tribes/:id/mixes');
+  tx.changed('mixes', {tribeId});
+  tx.changed('feed', {tribeId});
 }
 
 export async function createMix(
   tx: Transaction,
-  tribeId: string,
+  {id, tribeId}: MixKey,
   mix: MixInput,
 ): Promise<Mix> {
-  const id = randomUUID();
   await tx.db
     .insertInto('mixes')
     .values({
@@ -28,7 +27,7 @@ export async function createMix(
       createdAt: tx.now,
     })
     .execute();
-  tx.markStale({tribeId, needs: 'schedule'}, 'GET /tribes/:id/mixes');
+  tx.changed('mixes', {tribeId});
   return {...mix, id, sharedAt: null};
 }
 

@@ -2,7 +2,7 @@ import type {Mix} from '@group-fitness/domain/api/mixes';
 import type {OutputOf} from '@group-fitness/domain/api/routes';
 import {inPage} from '../../platform/database/inPage';
 import {numberCursor, pageOf, type Page} from '../../platform/database/paging';
-import type {Reader} from '../../platform/database/reader';
+import type {Reader} from '../../platform/database/queryRunner';
 import type {Tables} from '../../platform/database/tables/all';
 import {toIsoOrNull} from '../../platform/database/values';
 

@@ -1,8 +1,10 @@
-import type {Kysely, SelectQueryBuilder} from 'kysely';
-import type {Transaction} from '../../platform/database/database';
-import type {Reader} from '../../platform/database/reader';
+import type {SelectQueryBuilder} from 'kysely';
+import type {Reader, Selects} from '../../platform/database/queryRunner';
+import type {OrSlot} from '../../platform/database/statement';
 import type {Tables} from '../../platform/database/tables/all';
+import type {Transaction} from '../../platform/database/transaction';
 import {orNotFound} from '../../platform/refusal';
+import {withdrawNotices} from '../notices/notify';
 
 export function listBlocks(
   {db}: Reader,
@@ -39,6 +41,12 @@ export async function block(
     .values({userId, blockedUserId})
     .onConflict(conflict => conflict.doNothing())
     .execute();
+  await withdrawNotices(tx, {
+    kind: ['message_received', 'request_received', 'photos_posted'],
+    userId,
+    aboutUserId: blockedUserId,
+  });
+  tx.changed('blocks', {userIds: [userId]});
 }
 
 export async function unblock(
@@ -50,12 +58,13 @@ export async function unblock(
     .deleteFrom('blocks')
     .where(eb => eb.and({userId, blockedUserId}))
     .execute();
+  tx.changed('blocks', {userIds: [userId]});
 }
 
 /** The ids of those whom a person has blocked, as a subquery. */
 export function blockedBy(
-  db: Kysely<Tables>,
-  userId: string,
+  db: Selects,
+  userId: OrSlot<string>,
 ): SelectQueryBuilder<Tables, 'blocks', {blockedUserId: string}> {
   return db
     .selectFrom('blocks')

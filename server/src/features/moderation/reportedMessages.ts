@@ -1,6 +1,7 @@
-import type {Transaction} from '../../platform/database/database';
-import type {Reader} from '../../platform/database/reader';
+import type {Reader} from '../../platform/database/queryRunner';
+import type {Transaction} from '../../platform/database/transaction';
 import {orNotFound, Refusal} from '../../platform/refusal';
+import {withdrawNotices} from '../notices/notify';
 import {membersWith} from '../roster/active';
 
 interface ReportedMessage {
@@ -59,12 +60,22 @@ export async function takeDownMessage(
   tx: Transaction,
   id: string,
 ): Promise<boolean> {
-  const deleted = await tx.db
-    .deleteFrom('messages')
-    .where('id', '=', id)
-    .returning('id')
+  // An answer quotes its request.
+  const thread = await tx.db
+    .selectFrom('messages')
+    .select(['tribeId', 'fromUserId', 'toUserId'])
+    .where(eb => eb.or({id, requestId: id}))
     .execute();
-  return deleted.length > 0;
+  await tx.db.deleteFrom('messages').where('id', '=', id).execute();
+  await withdrawNotices(tx, {
+    kind: ['message_received', 'request_received'],
+    subject: id,
+  });
+  for (const {tribeId, fromUserId, toUserId} of thread) {
+    tx.changed('messages', {userIds: [fromUserId, toUserId ?? []].flat()});
+    tx.changed('requests', {tribeId});
+  }
+  return thread.length > 0;
 }
 
 /** False if the message has no report. */

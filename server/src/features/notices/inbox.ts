@@ -1,46 +1,31 @@
 import type {Notice} from '@group-fitness/domain/api/notices';
 import type {OutputOf} from '@group-fitness/domain/api/routes';
-import {DAY, toIso} from '@group-fitness/domain/time';
-import type {Selectable} from 'kysely';
-import type {Transaction} from '../../platform/database/database';
+import {DAY} from '@group-fitness/domain/time';
 import {inPage} from '../../platform/database/inPage';
 import {numberCursor, pageOf, type Page} from '../../platform/database/paging';
-import type {Reader} from '../../platform/database/reader';
-import type {Tables} from '../../platform/database/tables/all';
+import type {Reader} from '../../platform/database/queryRunner';
+import type {Transaction} from '../../platform/database/transaction';
+import {inBatches} from '../../platform/database/values';
 import type {Job} from '../../platform/feature';
+import {noticesWithNames, toNotice} from './views';
 
 const KEPT_FOR = 90 * DAY;
 
-function toNotice({
-  id,
-  kind,
-  params,
-  subject,
-  tribeId,
-  createdAt,
-  read,
-}: Selectable<Tables['notices']>): Notice {
-  return {
-    id,
-    kind,
-    params: JSON.parse(params) as Notice['params'],
-    subject,
-    tribeId,
-    createdAt: toIso(createdAt),
-    read: read === 1,
-  };
-}
-
 export async function listNotices(
-  {db}: Reader,
+  read: Reader,
   userId: string,
   {cursor, limit}: OutputOf<'GET /me/notices', 'query'>,
 ): Promise<Page<Notice>> {
-  const rows = await db
-    .selectFrom('notices')
-    .selectAll()
+  const rows = await noticesWithNames(read)
     .where('userId', '=', userId)
-    .$call(inPage(numberCursor(cursor), limit, ['createdAt', 'id'], 'desc'))
+    .$call(
+      inPage(
+        numberCursor(cursor),
+        limit,
+        ['notices.createdAt', 'notices.id'],
+        'desc',
+      ),
+    )
     .execute();
   return pageOf(rows, limit, row => [row.createdAt, row.id], toNotice);
 }
@@ -49,14 +34,23 @@ export async function takeUndelivered(
   tx: Transaction,
   userId: string,
 ): Promise<Notice[]> {
-  const rows = await tx.db
+  const taken = await tx.db
     .updateTable('notices')
     .set({delivered: 1})
     .where('userId', '=', userId)
     .where('delivered', '=', 0)
-    .returningAll()
+    .returning('id')
     .execute();
-  return rows.sort((a, b) => a.createdAt - b.createdAt).map(toNotice);
+  const notices: Notice[] = [];
+  for (const ids of inBatches(taken.map(({id}) => id))) {
+    const rows = await noticesWithNames(tx)
+      .where('notices.id', 'in', ids)
+      .execute();
+    notices.push(...rows.map(toNotice));
+  }
+  return notices.sort(
+    (a, b) => Date.parse(a.createdAt) - Date.parse(b.createdAt),
+  );
 }
 
 export async function markRead(tx: Transaction, userId: string): Promise<void> {
@@ -66,7 +60,7 @@ export async function markRead(tx: Transaction, userId: string): Promise<void> {
     .where('userId', '=', userId)
     .where('read', '=', 0)
     .execute();
-  tx.markStale({userIds: [userId]}, 'GET /me');
+  tx.changed('inbox', {userIds: [userId]});
 }
 
 export const forgetOldNotices: Job = ({write}) =>

@@ -1,26 +1,35 @@
 import {randomUUID} from 'node:crypto';
-import {
-  NOTICES,
-  type NoticeKind,
-  type NoticeParams,
-} from '@group-fitness/domain/messages/all';
-import type {NoticeSpec} from '@group-fitness/domain/messages/message';
-import type {Transaction} from '../../platform/database/database';
+import {NOTICES, type NoticeKind} from '@group-fitness/domain/messages/all';
+import {fill, type NoticeSpec} from '@group-fitness/domain/messages/message';
+import type {StoredFacts} from '@group-fitness/domain/notices';
+import type {Transaction} from '../../platform/database/transaction';
 import {inBatches} from '../../platform/database/values';
 import {queueMail} from '../../platform/mail/queue';
+import {noticesWithNames, toNotice} from './views';
 
 interface Recipients {
   userIds: string[];
   tribeId?: string;
-  /** Whose name or words the notice holds, so that it is deleted with their account. */
+  /** Whom it names, or whose doing it tells of. It goes with their account. */
   aboutUserId?: string;
+  /** What it opens, and what it is withdrawn by. */
   subject?: string;
 }
 
-function fill(text: string, params: Record<string, string>): string {
-  return text.replace(
-    /{{(\w+)}}/g,
-    (_blank, name: string) => params[name] ?? '',
+async function mailNotice(tx: Transaction, ids: string[]): Promise<void> {
+  const rows = await noticesWithNames(tx)
+    .innerJoin('users as readers', 'readers.id', 'notices.userId')
+    .select('readers.email')
+    .where('notices.id', 'in', ids)
+    .where('readers.emailConfirmed', '=', 1)
+    .execute();
+  if (!rows[0]) return;
+  const {kind, params} = toNotice(rows[0]);
+  const subject = fill(NOTICES[kind].title, params);
+  const body = fill(NOTICES[kind].body, params);
+  await queueMail(
+    tx,
+    rows.map(({userId, email}) => ({userId, recipient: email, subject, body})),
   );
 }
 
@@ -29,49 +38,56 @@ export async function notify<Kind extends NoticeKind>(
   tx: Transaction,
   {userIds, tribeId, aboutUserId, subject}: Recipients,
   kind: Kind,
-  params: NoticeParams<Kind>,
+  ...[facts]: unknown extends StoredFacts<Kind> ? [] : [StoredFacts<Kind>]
 ): Promise<void> {
-  const {title, body, mail}: NoticeSpec = NOTICES[kind];
+  const {mail}: NoticeSpec = NOTICES[kind];
   const notice = {
     tribeId,
     aboutUserId,
     subject,
     kind,
-    params: JSON.stringify(params),
+    facts: JSON.stringify(facts ?? {}),
     createdAt: tx.now,
   };
   for (const batch of inBatches(userIds)) {
-    await tx.db
-      .insertInto('notices')
-      .values(batch.map(userId => ({id: randomUUID(), userId, ...notice})))
-      .execute();
+    const rows = batch.map(userId => ({id: randomUUID(), userId, ...notice}));
+    await tx.db.insertInto('notices').values(rows).execute();
     tx.publish({userIds: batch}, {type: 'notice'});
-    if (!mail) continue;
-    const confirmed = await tx.db
-      .selectFrom('users')
-      .select(['id as userId', 'email as recipient'])
-      .where('id', 'in', batch)
-      .where('emailConfirmed', '=', 1)
-      .execute();
-    await queueMail(
-      tx,
-      confirmed.map(person => ({
-        ...person,
-        subject: fill(title, params),
-        body: fill(body, params),
-      })),
-    );
+    if (mail)
+      await mailNotice(
+        tx,
+        rows.map(({id}) => id),
+      );
   }
 }
 
-/** Takes a notice back, whether or not it has been delivered. */
-export async function withdrawNotice(
+type OneOrAny<Value> = Value | Value[];
+
+interface Withdrawn {
+  kind?: OneOrAny<NoticeKind>;
+  userId?: OneOrAny<string>;
+  subject?: OneOrAny<string>;
+  tribeId?: string;
+  aboutUserId?: string;
+}
+
+/** Takes back the notices that have stopped being true, whether or not they were delivered. */
+export async function withdrawNotices(
   tx: Transaction,
-  notice: {userId: string; kind: NoticeKind; subject: string},
+  which: Withdrawn,
 ): Promise<void> {
-  await tx.db
+  const withdrawn = await tx.db
     .deleteFrom('notices')
-    .where(eb => eb.and(notice))
+    .where(eb =>
+      eb.and(
+        Object.entries(which).map(([column, values]) =>
+          eb(column as keyof Withdrawn, 'in', [values as string].flat()),
+        ),
+      ),
+    )
+    .returning('userId')
     .execute();
-  tx.markStale({userIds: [notice.userId]}, 'GET /me', 'GET /me/notices');
+  tx.changed('inbox', {
+    userIds: [...new Set(withdrawn.map(({userId}) => userId))],
+  });
 }

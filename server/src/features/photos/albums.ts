@@ -5,8 +5,8 @@ import type {ClassTimes} from '@group-fitness/domain/schedule';
 import {HOUR, MINUTE, toIso} from '@group-fitness/domain/time';
 import {sql} from 'kysely';
 import {wholeList, type Page} from '../../platform/database/paging';
-import type {Reader} from '../../platform/database/reader';
-import {statement} from '../../platform/database/statement';
+import type {Reader} from '../../platform/database/queryRunner';
+import {statement, type Slots} from '../../platform/database/statement';
 import type {Tables} from '../../platform/database/tables/all';
 import {livePhotos, photosOpenTo, viewers} from './audience';
 
@@ -58,7 +58,7 @@ async function albumHeads(
 
 // Every open app asks for this after its check-in.
 const findMyPhotos = statement(
-  (db, {userId, now}: {userId: string; now: number}) =>
+  (db, {userId, now}: Slots<{userId: string; now: number}>) =>
     photosOpenTo(db, userId, now)
       .selectAll('photos')
       .where('photos.reportedAt', 'is', null)

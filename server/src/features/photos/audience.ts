@@ -1,9 +1,10 @@
 // Who may see what. Every read, list and notice starts from these queries.
 import type {InputOf} from '@group-fitness/domain/api/routes';
-import type {Kysely, SelectQueryBuilder} from 'kysely';
-import type {Transaction} from '../../platform/database/database';
-import type {Reader} from '../../platform/database/reader';
+import type {SelectQueryBuilder} from 'kysely';
+import type {Reader, Selects} from '../../platform/database/queryRunner';
+import type {OrSlot} from '../../platform/database/statement';
 import type {Tables} from '../../platform/database/tables/all';
+import type {Transaction} from '../../platform/database/transaction';
 import {blockedBy} from '../moderation/blocks';
 
 type From<Table extends keyof Tables> = SelectQueryBuilder<
@@ -13,7 +14,7 @@ type From<Table extends keyof Tables> = SelectQueryBuilder<
 >;
 
 /** The check-ins that open a class's photos: those of active members, less late walk-ins not yet confirmed. */
-export function viewers(db: Kysely<Tables>): From<'checkIns' | 'memberships'> {
+export function viewers(db: Selects): From<'checkIns' | 'memberships'> {
   return db
     .selectFrom('checkIns')
     .innerJoin('memberships', join =>
@@ -26,7 +27,7 @@ export function viewers(db: Kysely<Tables>): From<'checkIns' | 'memberships'> {
 }
 
 /** Posted and not expired, whether or not the clean-up has run. */
-export function livePhotos(db: Kysely<Tables>, now: number): From<'photos'> {
+export function livePhotos(db: Selects, now: OrSlot<number>): From<'photos'> {
   return db
     .selectFrom('photos')
     .where('photos.postedAt', 'is not', null)
@@ -35,9 +36,9 @@ export function livePhotos(db: Kysely<Tables>, now: number): From<'photos'> {
 
 /** The live photos of the classes that a person attended, reported ones included. */
 export function photosOpenTo(
-  db: Kysely<Tables>,
-  userId: string,
-  now: number,
+  db: Selects,
+  userId: OrSlot<string>,
+  now: OrSlot<number>,
 ): From<'checkIns' | 'memberships' | 'photos'> {
   return viewers(db)
     .innerJoin(livePhotos(db, now).selectAll().as('photos'), join =>
@@ -47,6 +48,20 @@ export function photosOpenTo(
     )
     .where('memberships.userId', '=', userId)
     .where('photos.postedBy', 'not in', blockedBy(db, userId));
+}
+
+/** Whether a class has a photo that its audience can see. */
+export async function hasPhotos(
+  {db}: Reader,
+  classId: string,
+  now: number,
+): Promise<boolean> {
+  const photo = await livePhotos(db, now)
+    .select('id')
+    .where('classId', '=', classId)
+    .where('reportedAt', 'is', null)
+    .executeTakeFirst();
+  return photo !== undefined;
 }
 
 async function audienceOf({db}: Reader, classId: string): Promise<string[]> {
@@ -63,12 +78,7 @@ export async function announcePhotos(
   {tribeId, classId}: {tribeId: string; classId: string},
 ): Promise<string[]> {
   const userIds = await audienceOf(tx, classId);
-  tx.markStale({userIds}, 'GET /me/photos');
-  tx.markStale(
-    {tribeId, needs: 'community'},
-    'GET /tribes/:id/photos',
-    'GET /classes/:id/photo-audience',
-  );
+  tx.changed('photos', {tribeId, userIds});
   return userIds;
 }
 

@@ -5,6 +5,7 @@ import type {PhotoSize} from '@group-fitness/domain/photos';
 import type {Job} from '../../platform/feature';
 import {Refusal} from '../../platform/refusal';
 import type {Settings} from '../../platform/settings';
+import {settlePhoto} from './settle';
 
 const SIZES: PhotoSize[] = ['full', 'small'];
 
@@ -56,9 +57,14 @@ export async function removePhotoFiles(
 
 /** Also clears up after a crash, and after a tribe or an account took its rows with it. */
 export const removeExpiredPhotos: Job = async ({read, write, settings}) => {
-  await write(({db, now}) =>
-    db.deleteFrom('photos').where('expiresAt', '<=', now).execute(),
-  );
+  await write(async tx => {
+    const expired = await tx.db
+      .deleteFrom('photos')
+      .where('expiresAt', '<=', tx.now)
+      .returningAll()
+      .execute();
+    for (const photo of expired) await settlePhoto(tx, photo);
+  });
   // Files are listed before rows, or those of an upload in between would pass for rubbish.
   const folder = await openFolder(settings);
   const names = (await readdir(folder)).filter(name => name.endsWith('.jpg'));

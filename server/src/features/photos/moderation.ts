@@ -1,11 +1,11 @@
-import type {Transaction} from '../../platform/database/database';
-import type {Reader} from '../../platform/database/reader';
+import type {Reader} from '../../platform/database/queryRunner';
+import type {Transaction} from '../../platform/database/transaction';
 import {orNotFound} from '../../platform/refusal';
 import type {Services} from '../../platform/services';
 import {notify} from '../notices/notify';
 import {membersWith} from '../roster/active';
-import {announcePhotos} from './audience';
 import {removePhotoFiles} from './files';
+import {settlePhoto} from './settle';
 import {findOpenPhoto} from './view';
 
 interface ReportedPhoto {
@@ -15,16 +15,6 @@ interface ReportedPhoto {
   reportedByEmail: string | null;
   reportedAt: number;
   expiresAt: number;
-}
-
-async function tellStaff(tx: Transaction, tribeId: string): Promise<void> {
-  const {name} = await tx.db
-    .selectFrom('tribes')
-    .select('name')
-    .where('id', '=', tribeId)
-    .executeTakeFirstOrThrow();
-  const userIds = await membersWith(tx, tribeId, 'community');
-  await notify(tx, {userIds, tribeId}, 'photo_reported', {tribe: name});
 }
 
 /** Reporting a photo that is hidden already changes nothing. */
@@ -44,8 +34,14 @@ export async function reportPhoto(
     .returning('id')
     .executeTakeFirst();
   if (!hidden) return;
-  await announcePhotos(tx, photo);
-  await tellStaff(tx, photo.tribeId);
+  await settlePhoto(tx, photo);
+  const {tribeId, postedBy} = photo;
+  const userIds = await membersWith(tx, tribeId, 'community');
+  await notify(
+    tx,
+    {userIds, tribeId, aboutUserId: postedBy, subject: photoId},
+    'photo_reported',
+  );
 }
 
 export async function showPhotoAgain(
@@ -58,9 +54,9 @@ export async function showPhotoAgain(
     .set({reportedAt: null, reportedBy: null})
     .where('id', '=', photoId)
     .where('tribeId', '=', tribeId)
-    .returning(['tribeId', 'classId'])
+    .returningAll()
     .executeTakeFirst();
-  await announcePhotos(tx, orNotFound(photo));
+  await settlePhoto(tx, orNotFound(photo));
 }
 
 /** False if there is no such photo. Only the operator leaves `tribeId` out. */
@@ -75,7 +71,7 @@ export async function deletePhoto(
       .where(eb => eb.and({id: photoId, tribeId}))
       .returningAll()
       .executeTakeFirst();
-    if (deleted) await announcePhotos(tx, deleted);
+    if (deleted) await settlePhoto(tx, deleted);
     return deleted;
   });
   if (photo) await removePhotoFiles(settings, photo.storagePath);

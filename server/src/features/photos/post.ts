@@ -1,5 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import type {Photo} from '@group-fitness/domain/api/photos';
+import {problem} from '@group-fitness/domain/messages/problems';
 import {
   PHOTO_EDGES,
   photoExpiry,
@@ -7,10 +8,10 @@ import {
 } from '@group-fitness/domain/photos';
 import {MINUTE} from '@group-fitness/domain/time';
 import pLimit from 'p-limit';
-import type {Transaction} from '../../platform/database/database';
 import {lockClass} from '../../platform/database/locks';
-import type {Reader} from '../../platform/database/reader';
+import type {Reader} from '../../platform/database/queryRunner';
 import type {Tables} from '../../platform/database/tables/all';
+import type {Transaction} from '../../platform/database/transaction';
 import {
   cleanImage,
   type CleanImage,
@@ -37,7 +38,7 @@ type PhotoRow = Tables['photos'];
 interface Posting {
   id: string;
   classId: string;
-  tribe: {id: string; name: string};
+  tribe: {id: string};
   postedBy: string;
 }
 
@@ -101,7 +102,7 @@ async function holdPlace(
     )
     .returningAll()
     .executeTakeFirst();
-  if (!row) throw invalidInput({id: 'Belongs to another photo'});
+  if (!row) throw invalidInput({id: problem('idTaken')});
   return row;
 }
 
@@ -135,10 +136,11 @@ async function publish(
           audience.filter(userId => userId !== postedBy),
         ),
         tribeId: tribe.id,
+        aboutUserId: postedBy,
         subject: classId,
       },
       'photos_posted',
-      {tribe: tribe.name, discipline},
+      {discipline},
     );
   return row;
 }

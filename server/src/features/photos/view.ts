@@ -1,10 +1,9 @@
 import type {PhotoSize} from '@group-fitness/domain/photos';
-import type {Transaction} from '../../platform/database/database';
 import {lockClass} from '../../platform/database/locks';
-import {statement} from '../../platform/database/statement';
+import {statement, type Slots} from '../../platform/database/statement';
+import type {Transaction} from '../../platform/database/transaction';
 import {orNotFound, Refusal} from '../../platform/refusal';
 import type {Services} from '../../platform/services';
-import {announceSchedule} from '../classes/announce';
 import {photosOpenTo} from './audience';
 import {readPhotoFile} from './files';
 
@@ -14,11 +13,12 @@ interface Viewing {
   now: number;
 }
 
-export const findOpenPhoto = statement((db, {photoId, userId, now}: Viewing) =>
-  photosOpenTo(db, userId, now)
-    .selectAll('photos')
-    .select(['checkIns.id as checkInId', 'checkIns.photosSeen'])
-    .where('photos.id', '=', photoId),
+export const findOpenPhoto = statement(
+  (db, {photoId, userId, now}: Slots<Viewing>) =>
+    photosOpenTo(db, userId, now)
+      .selectAll('photos')
+      .select(['checkIns.id as checkInId', 'checkIns.photosSeen'])
+      .where('photos.id', '=', photoId),
 );
 
 /** An undo takes the same lock, so either it is refused or the photo is. */
@@ -38,7 +38,7 @@ async function markSeen(
       .returning('id')
       .executeTakeFirst(),
   );
-  announceSchedule(tx, {userIds: [userId]});
+  tx.changed('myClasses', {userIds: [userId]});
 }
 
 /** Staff of `moderatedTribeId` must have attended like anyone, but can look at a reported photo to decide on it. */

@@ -15,7 +15,7 @@ import {
 import {localDate, toIso} from '@group-fitness/domain/time';
 import {TROPHIES, type Trophy} from '@group-fitness/domain/trophies';
 import {homeZoneOf, type Caller} from '../../platform/access/caller';
-import type {Reader} from '../../platform/database/reader';
+import type {Reader} from '../../platform/database/queryRunner';
 import {orNotFound} from '../../platform/refusal';
 import {findTotalsBefore, readHistory} from './history';
 

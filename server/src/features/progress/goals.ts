@@ -1,7 +1,7 @@
 import {addWeeks} from '@group-fitness/domain/dates';
 import {FIRST_WEEK, weekAt} from '@group-fitness/domain/streak';
 import type {Caller} from '../../platform/access/caller';
-import type {Transaction} from '../../platform/database/database';
+import type {Transaction} from '../../platform/database/transaction';
 import {recountFrom} from './recount';
 
 /** The goal chosen at sign-up, which applies at once. */

@@ -4,8 +4,12 @@ import type {History} from '@group-fitness/domain/streak';
 import type {TrophyCode} from '@group-fitness/domain/trophies';
 import {sql, type Kysely} from 'kysely';
 import {listsStatement} from '../../platform/database/lists';
-import type {Reader} from '../../platform/database/reader';
-import {statement} from '../../platform/database/statement';
+import {
+  runnable,
+  statement,
+  type Slots,
+  type Step,
+} from '../../platform/database/statement';
 import type {Tables} from '../../platform/database/tables/all';
 
 interface Span {
@@ -19,7 +23,7 @@ interface Span {
   cutoff: number;
 }
 
-function entries(db: Kysely<Tables>, {userId, from, to, cutoff}: Span) {
+function entries(db: Kysely<Tables>, {userId, from, to, cutoff}: Slots<Span>) {
   const within = (table: 'checkIns' | 'workouts') =>
     db
       .selectFrom(table)
@@ -42,7 +46,7 @@ function entries(db: Kysely<Tables>, {userId, from, to, cutoff}: Span) {
     .orderBy('id');
 }
 
-function goals(db: Kysely<Tables>, {userId, week}: Span) {
+function goals(db: Kysely<Tables>, {userId, week}: Slots<Span>) {
   const mine = db.selectFrom('weeklyGoals').where('userId', '=', userId);
   const inForce = mine
     .select('fromWeek')
@@ -57,7 +61,7 @@ function goals(db: Kysely<Tables>, {userId, week}: Span) {
 
 const totalsBefore = (
   db: Kysely<Tables>,
-  {userId, week, cutoff}: Omit<Span, 'from' | 'to'>,
+  {userId, week, cutoff}: Slots<Omit<Span, 'from' | 'to'>>,
 ) =>
   db
     .selectFrom('weekTotals')
@@ -70,7 +74,7 @@ const totalsBefore = (
 
 export const findTotalsBefore = statement(totalsBefore);
 
-const trophies = (db: Kysely<Tables>, {userId, cutoff}: Span) =>
+const trophies = (db: Kysely<Tables>, {userId, cutoff}: Slots<Span>) =>
   db
     .selectFrom('userTrophies')
     .select(['code', 'unlockedAt'])
@@ -78,7 +82,7 @@ const trophies = (db: Kysely<Tables>, {userId, cutoff}: Span) =>
     .where('unlockedAt', '<=', cutoff)
     .orderBy('unlockedAt');
 
-const findHistory = listsStatement((db, span: Span, asList) =>
+const findHistory = listsStatement((db, span: Slots<Span>, asList) =>
   db.selectNoFrom([
     asList(entries(db, span)).as('entries'),
     asList(goals(db, span)).as('goals'),
@@ -87,18 +91,25 @@ const findHistory = listsStatement((db, span: Span, asList) =>
   ]),
 );
 
-interface StoredHistory extends History<Entry> {
+export interface StoredHistory extends History<Entry> {
   trophies: {code: TrophyCode; unlockedAt: number}[];
 }
 
-export async function readHistory(
-  read: Reader,
-  span: Pick<Span, 'userId' | 'week' | 'from'> & Partial<Span>,
-): Promise<StoredHistory> {
-  const found = await findHistory(read, {
-    to: '9999',
-    cutoff: Number.MAX_SAFE_INTEGER,
-    ...span,
-  });
-  return {...found, before: found.before[0] ?? null};
-}
+export const readHistory = runnable(
+  (
+    span: Pick<Span, 'userId' | 'week' | 'from'> & Partial<Span>,
+  ): Step<StoredHistory> => {
+    const {query, result} = findHistory.step({
+      to: '9999',
+      cutoff: Number.MAX_SAFE_INTEGER,
+      ...span,
+    });
+    return {
+      query,
+      result(rows) {
+        const found = result(rows);
+        return {...found, before: found.before[0] ?? null};
+      },
+    };
+  },
+);

@@ -8,14 +8,19 @@ import {
   type Totals,
 } from '@group-fitness/domain/streak';
 import {trophiesReached, type Trophy} from '@group-fitness/domain/trophies';
-import type {Transaction} from '../../platform/database/database';
 import {holdUser} from '../../platform/database/locks';
-import {pick, statement} from '../../platform/database/statement';
+import {
+  pick,
+  statement,
+  type Slots,
+  type Step,
+} from '../../platform/database/statement';
+import type {Transaction} from '../../platform/database/transaction';
 import {celebrateAchievement} from '../feed/achievements';
-import {readHistory} from './history';
+import {readHistory, type StoredHistory} from './history';
 
 const saveTotals = statement(
-  (db, row: Totals & {userId: string; countedAt: number}) => {
+  (db, row: Slots<Totals & {userId: string; countedAt: number}>) => {
     const figures = pick(row, ['run', 'best', 'classes', 'countedAt']);
     return db
       .insertInto('weekTotals')
@@ -29,25 +34,28 @@ const saveTotals = statement(
 async function award(
   tx: Transaction,
   userId: string,
-  {code, title}: Trophy,
+  {code}: Trophy,
 ): Promise<void> {
   await tx.db
     .insertInto('userTrophies')
     .values({userId, code, unlockedAt: tx.now})
     .execute();
-  await celebrateAchievement(tx, userId, {kind: 'trophy', code, title});
+  await celebrateAchievement(tx, userId, {kind: 'trophy', code});
 }
+
+/** The challenge needs the whole of the month in which the week begins. */
+const spanFrom = (userId: string, week: string) => ({
+  userId,
+  week,
+  from: `${monthOf(mondayOf(week))}-01`,
+});
 
 async function countFrom(
   tx: Transaction,
   userId: string,
   week: string,
+  {before, trophies, goals, entries: ofMonths}: StoredHistory,
 ): Promise<{history: History; totals: Totals[]; won: Trophy[]}> {
-  const [, {before, trophies, goals, entries: ofMonths}] = await Promise.all([
-    holdUser(tx, userId),
-    // The challenge needs the whole of the month in which the week begins.
-    readHistory(tx, {userId, week, from: `${monthOf(mondayOf(week))}-01`}),
-  ]);
   const history = {
     before,
     goals,
@@ -55,29 +63,42 @@ async function countFrom(
   };
 
   const totals = runningTotals(history);
-  for (const row of totals)
-    tx.commitWith(saveTotals(tx, {userId, countedAt: tx.now, ...row}));
+  await tx.inOrder(
+    ...totals.map(row => saveTotals.step({userId, countedAt: tx.now, ...row})),
+  );
 
   const latest = totals.at(-1);
   const won = (latest ? trophiesReached(latest, ofMonths) : []).filter(
     ({code}) => !trophies.some(held => held.code === code),
   );
   for (const trophy of won) await award(tx, userId, trophy);
-  tx.markStale(
-    {userIds: [userId]},
-    'GET /me/progress',
-    'GET /me/progress/month',
-  );
+  tx.changed('progress', {userIds: [userId]});
   return {history, totals, won};
 }
 
-/** After one more entry in `week`. */
-export async function countEntry(
+/** Runs the insert of an entry in `week`, and counts it. Gives the inserted row, if there is one. */
+export async function addEntry<Row>(
   tx: Transaction,
   userId: string,
   week: string,
+  insert: Step<Row[]>,
+): Promise<Row | undefined> {
+  const [[inserted], , stored] = await tx.inOrder(
+    insert,
+    holdUser.step({id: userId}),
+    readHistory.step(spanFrom(userId, week)),
+  );
+  if (inserted) await countEntry(tx, userId, week, stored);
+  return inserted;
+}
+
+async function countEntry(
+  tx: Transaction,
+  userId: string,
+  week: string,
+  stored: StoredHistory,
 ): Promise<void> {
-  const {history, totals, won} = await countFrom(tx, userId, week);
+  const {history, totals, won} = await countFrom(tx, userId, week, stored);
   const {count, goal} = weekIn(history, week);
   // A streak's own trophy is celebration enough.
   if (count !== goal || won.some(({kind}) => kind === 'consistency')) return;
@@ -96,11 +117,16 @@ export async function recountFrom(
   userId: string,
   week: string,
 ): Promise<void> {
-  await holdUser(tx, userId);
+  await holdUser(tx, {id: userId});
   await tx.db
     .deleteFrom('weekTotals')
     .where('userId', '=', userId)
     .where('week', '>=', week)
     .execute();
-  await countFrom(tx, userId, week);
+  await countFrom(
+    tx,
+    userId,
+    week,
+    await readHistory(tx, spanFrom(userId, week)),
+  );
 }

@@ -2,13 +2,16 @@ import type {Workout} from '@group-fitness/domain/api/progress';
 import type {OutputOf} from '@group-fitness/domain/api/routes';
 import {isBelievableTime, TAP_MAX_AGE} from '@group-fitness/domain/checkIn';
 import {weekOf} from '@group-fitness/domain/dates';
+import {problem} from '@group-fitness/domain/messages/problems';
 import {DAY} from '@group-fitness/domain/time';
 import {WORKOUT_DAYS_BACK, workoutDates} from '@group-fitness/domain/workouts';
 import type {Caller} from '../../platform/access/caller';
-import type {Transaction} from '../../platform/database/database';
 import {lockUser} from '../../platform/database/locks';
+import {pick, statement, type Slots} from '../../platform/database/statement';
+import type {Tables} from '../../platform/database/tables/all';
+import type {Transaction} from '../../platform/database/transaction';
 import {invalidInput, orNotFound} from '../../platform/refusal';
-import {countEntry, recountFrom} from './recount';
+import {addEntry, recountFrom} from './recount';
 
 type Details = OutputOf<'PUT /workouts/:id', 'body'>;
 
@@ -19,11 +22,11 @@ function checkDate(
 ): void {
   if (!isBelievableTime(loggedAt ?? now, now))
     throw invalidInput({
-      loggedAt: `Must be within the last ${TAP_MAX_AGE / DAY} days`,
+      loggedAt: problem('withinLastDays', {days: TAP_MAX_AGE / DAY}),
     });
   if (!workoutDates(loggedAt ?? now, homeZone).includes(date))
     throw invalidInput({
-      date: `Must be today or up to ${WORKOUT_DAYS_BACK} days back`,
+      date: problem('workoutDate', {days: WORKOUT_DAYS_BACK}),
     });
 }
 
@@ -40,6 +43,24 @@ async function lockAndFind(
     .where('userId', '=', userId)
     .executeTakeFirst();
 }
+
+const insertWorkout = statement((db, row: Slots<Tables['workouts']>) =>
+  db
+    .insertInto('workouts')
+    .values(
+      pick(row, [
+        'id',
+        'userId',
+        'date',
+        'week',
+        'discipline',
+        'durationMin',
+        'receivedAt',
+      ]),
+    )
+    .onConflict(conflict => conflict.doNothing())
+    .returning('id'),
+);
 
 export async function logWorkout(
   tx: Transaction,
@@ -59,14 +80,9 @@ export async function logWorkout(
   if (deleted) return {workout, isNew: false};
   checkDate(details, caller, tx.now);
   const week = weekOf(date);
-  const inserted = await tx.db
-    .insertInto('workouts')
-    .values({...workout, week, userId: caller.id, receivedAt: tx.now})
-    .onConflict(conflict => conflict.doNothing())
-    .returning('id')
-    .executeTakeFirst();
-  if (!inserted) throw invalidInput({id: 'Belongs to another workout'});
-  await countEntry(tx, caller.id, week);
+  const row = {...workout, week, userId: caller.id, receivedAt: tx.now};
+  if (!(await addEntry(tx, caller.id, week, insertWorkout.step(row))))
+    throw invalidInput({id: problem('idTaken')});
   return {workout, isNew: true};
 }
 

@@ -52,11 +52,7 @@ export async function setAvatarId(
       .set({avatarId})
       .where('id', '=', userId)
       .execute();
-    tx.markStale(
-      {userIds: [userId]},
-      'GET /me',
-      'GET /me/public-profile/preview',
-    );
+    tx.changed('account', {userIds: [userId]});
     return user.avatarId;
   });
   await removeAvatarFile(settings, before);

@@ -38,8 +38,11 @@ export function publicProfileFeature(services: Services): ServerFeature {
       readProfile(read, caller.id, now).then(describe),
     'PUT /me/public-profile': ({caller, body}) =>
       write(tx => saveSwitches(tx, caller.id, body)).then(describe),
-    'POST /me/public-profile/link': ({caller}) =>
-      write(tx => replaceLink(tx, caller.id)).then(describe),
+    'POST /me/public-profile/link': {
+      first: (tx, {caller}) => replaceLink(tx, caller.id).then(describe),
+      again: ({caller, now}) =>
+        readProfile(read, caller.id, now).then(describe),
+    },
     'POST /me/public-profile/refresh': ({caller}) =>
       write(tx => refreshFigures(tx, caller.id)),
     'GET /me/public-profile/preview': async ({caller, now}) =>

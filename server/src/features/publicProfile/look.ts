@@ -1,16 +1,16 @@
 // What the page and the picture share.
-import {formatDate} from '@group-fitness/domain/time';
+import {LIGHT} from '@group-fitness/domain/palette';
 import type {PublicView} from '@group-fitness/domain/publicProfile';
+import {formatDate} from '@group-fitness/domain/time';
 import type {TrophyCode} from '@group-fitness/domain/trophies';
 import {EMBLEMS} from '@group-fitness/domain/trophyEmblems';
 import {mdiFire} from '@mdi/js';
-import {COLORS} from '../site/brand';
 
 /** These drawings are 24 across. */
-export const FLAME = `<path d="${mdiFire}" fill="${COLORS.amber}"/>`;
+export const FLAME = `<path d="${mdiFire}" fill="${LIGHT.reward}"/>`;
 
 export const medal = (code: TrophyCode): string =>
-  `<circle cx="12" cy="12" r="11.2" fill="${COLORS.amber}" stroke="${COLORS.amberRim}" stroke-width="1.6"/><path transform="scale(.375)" fill-rule="evenodd" d="${EMBLEMS[code]}" fill="#fff"/>`;
+  `<circle cx="12" cy="12" r="11.2" fill="${LIGHT.reward}" stroke="${LIGHT.rewardRim}" stroke-width="1.6"/><path transform="scale(.375)" fill-rule="evenodd" d="${EMBLEMS[code]}" fill="${LIGHT.inverse}"/>`;
 
 export const plural = (count: number, one: string, many = `${one}s`): string =>
   count === 1 ? one : many;

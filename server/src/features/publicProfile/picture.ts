@@ -1,3 +1,4 @@
+import {LIGHT} from '@group-fitness/domain/palette';
 import {
   PICTURE_SIZE,
   type PublicView,
@@ -6,7 +7,7 @@ import {initials} from '@group-fitness/domain/text';
 import pLimit from 'p-limit';
 import sharp from 'sharp';
 import type {Settings} from '../../platform/settings';
-import {BRAND, BRAND_MARK, COLORS} from '../site/brand';
+import {BRAND, BRAND_MARK} from '../site/brand';
 import {readAvatar} from './avatars';
 import {drawable, lettering} from './lettering';
 import {headlines, medal} from './look';
@@ -31,11 +32,11 @@ function portrait(name: string, avatar: Buffer | null): string {
           y: 25,
           size: 70,
           maxWidth: 140,
-          fill: COLORS.action,
+          fill: LIGHT.action,
           centered: true,
         })
       : placed(BRAND_MARK, -90, -90, 180);
-  return `<circle r="94" fill="${COLORS.actionSoft}" stroke="#fff" stroke-width="10"/>${face}`;
+  return `<circle r="94" fill="${LIGHT.actionSoft}" stroke="${LIGHT.card}" stroke-width="10"/>${face}`;
 }
 
 function figures(view: PublicView): string {
@@ -53,15 +54,15 @@ function figures(view: PublicView): string {
         ...setting,
         y: 466,
         size: 104,
-        fill: COLORS.action,
+        fill: LIGHT.action,
       }) +
-      lettering(label, {...setting, y: 526, size: 32, fill: COLORS.text}) +
+      lettering(label, {...setting, y: 526, size: 32, fill: LIGHT.text}) +
       (index > 0
-        ? `<path d="M${MARGIN + column * index} 380v150" stroke="${COLORS.page}" stroke-width="3"/>`
+        ? `<path d="M${MARGIN + column * index} 380v150" stroke="${LIGHT.page}" stroke-width="3"/>`
         : '')
     );
   });
-  return `<rect x="${MARGIN}" y="340" width="${CARD_WIDTH}" height="235" rx="50" fill="#fff"/>${columns.join('')}`;
+  return `<rect x="${MARGIN}" y="340" width="${CARD_WIDTH}" height="235" rx="50" fill="${LIGHT.card}"/>${columns.join('')}`;
 }
 
 function pictureSvg(view: PublicView, avatar: Buffer | null): string {
@@ -71,13 +72,13 @@ function pictureSvg(view: PublicView, avatar: Buffer | null): string {
     placed(medal(code), 290 + index * (MEDAL + 8), 250, MEDAL),
   );
   return `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}">
-    <linearGradient id="sky" x2="0" y2="1"><stop offset=".1" stop-color="${COLORS.indigo}"/><stop offset=".6" stop-color="${COLORS.action}"/><stop offset="1" stop-color="${COLORS.paleSky}"/></linearGradient>
+    <linearGradient id="sky" x2="0" y2="1"><stop offset=".1" stop-color="${LIGHT.backdropTop}"/><stop offset=".6" stop-color="${LIGHT.action}"/><stop offset="1" stop-color="${LIGHT.backdropHaze}"/></linearGradient>
     <rect width="${width}" height="${height}" fill="url(#sky)"/>
-    <rect y="-50" width="${width}" height="140" rx="40" fill="${COLORS.text}"/>
-    ${placed(BRAND_MARK, MARGIN, 23, 44)}${lettering(BRAND, {x: 120, y: 56, size: 32, fill: '#fff'})}
+    <rect y="-50" width="${width}" height="140" rx="40" fill="${LIGHT.text}"/>
+    ${placed(BRAND_MARK, MARGIN, 23, 44)}${lettering(BRAND, {x: 120, y: 56, size: 32, fill: LIGHT.inverse})}
     <g transform="translate(0 ${card ? 0 : 120})">
       <g transform="translate(160 215)">${portrait(name, avatar)}</g>
-      ${lettering(name || 'My progress', {x: 290, y: medals.length > 0 ? 214 : 240, size: 72, fill: '#fff', maxWidth: 850})}
+      ${lettering(name || 'My progress', {x: 290, y: medals.length > 0 ? 214 : 240, size: 72, fill: LIGHT.inverse, maxWidth: 850})}
       ${medals.join('')}
     </g>${card}</svg>`;
 }

@@ -8,15 +8,15 @@ import {
 } from '@group-fitness/domain/publicProfile';
 import {homeZoneOf} from '../../platform/access/caller';
 import {replacePrivateLink} from '../../platform/access/privateLinks';
-import type {Transaction} from '../../platform/database/database';
 import {lockUser} from '../../platform/database/locks';
-import type {Reader} from '../../platform/database/reader';
-import {statement} from '../../platform/database/statement';
+import type {Reader} from '../../platform/database/queryRunner';
+import {statement, type Slots} from '../../platform/database/statement';
+import type {Transaction} from '../../platform/database/transaction';
 import {toFlag} from '../../platform/database/values';
 import {orNotFound, Refusal} from '../../platform/refusal';
 import {figuresAsOf} from '../progress/figures';
 
-const findProfile = statement((db, {userId}: {userId: string}) =>
+const findProfile = statement((db, {userId}: Slots<{userId: string}>) =>
   db
     .selectFrom('users')
     .leftJoin('publicProfiles', 'publicProfiles.userId', 'users.id')
@@ -43,7 +43,7 @@ const findProfile = statement((db, {userId}: {userId: string}) =>
     .where('users.id', '=', userId),
 );
 
-const findOwnersPlans = statement((db, {userId}: {userId: string}) =>
+const findOwnersPlans = statement((db, {userId}: Slots<{userId: string}>) =>
   db
     .selectFrom('memberships')
     .innerJoin('tribes', 'tribes.id', 'memberships.tribeId')
@@ -109,14 +109,6 @@ export async function readPublicView(
   );
 }
 
-function announce(tx: Transaction, userId: string): void {
-  tx.markStale(
-    {userIds: [userId]},
-    'GET /me/public-profile',
-    'GET /me/public-profile/preview',
-  );
-}
-
 export async function saveSwitches(
   tx: Transaction,
   userId: string,
@@ -141,7 +133,7 @@ export async function saveSwitches(
     .execute();
   if (switches.enabled && !before.hasLink)
     await replacePrivateLink(tx, userId, 'publicProfile');
-  announce(tx, userId);
+  tx.changed('publicProfile', {userIds: [userId]});
   return readProfile(tx, userId, tx.now);
 }
 
@@ -153,7 +145,7 @@ export async function replaceLink(
   // A first link would switch on a profile that reads as off.
   if ((await readProfile(tx, userId, tx.now)).hasLink)
     await replacePrivateLink(tx, userId, 'publicProfile');
-  announce(tx, userId);
+  tx.changed('publicProfile', {userIds: [userId]});
   return readProfile(tx, userId, tx.now);
 }
 
@@ -166,5 +158,5 @@ export async function refreshFigures(
     .set({sharedAt: tx.now})
     .where('userId', '=', userId)
     .execute();
-  announce(tx, userId);
+  tx.changed('publicProfile', {userIds: [userId]});
 }

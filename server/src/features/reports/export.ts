@@ -3,7 +3,7 @@ import {instantOf, localDateTime} from '@group-fitness/domain/time';
 import {stringify} from 'csv-stringify/sync';
 import type {TribeScope} from '../../platform/access/guard';
 import {past, type Position} from '../../platform/database/paging';
-import type {Reader} from '../../platform/database/reader';
+import type {Reader} from '../../platform/database/queryRunner';
 import {isNoShow} from '../attendance/noShows';
 
 const COLUMNS = [

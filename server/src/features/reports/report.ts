@@ -13,7 +13,7 @@ import {
 import {disciplineKey} from '@group-fitness/domain/text';
 import {instantOf, localDate, localDateTime} from '@group-fitness/domain/time';
 import type {TribeScope} from '../../platform/access/guard';
-import type {Reader} from '../../platform/database/reader';
+import type {Reader} from '../../platform/database/queryRunner';
 import {isNoShow} from '../attendance/noShows';
 
 interface HeldClass extends Omit<Tally, 'classes'> {

@@ -1,6 +1,6 @@
 import {hasAuthority, type Authority} from '@group-fitness/domain/permissions';
 import type {SelectQueryBuilder} from 'kysely';
-import type {Reader} from '../../platform/database/reader';
+import type {Reader} from '../../platform/database/queryRunner';
 import type {Tables} from '../../platform/database/tables/all';
 import {unpackPermissions} from '../../platform/database/values';
 import {orNotFound} from '../../platform/refusal';

@@ -1,4 +1,4 @@
-// What the owner's plan leaves room for.
+// How many tribes and members the owner's plan allows.
 import {
   MEMBER_LIMITS,
   planAt,
@@ -11,9 +11,10 @@ import {
   type AliasableExpression,
   type Expression,
 } from 'kysely';
-import type {Reader} from '../../platform/database/reader';
-import {statement} from '../../platform/database/statement';
+import type {Reader} from '../../platform/database/queryRunner';
+import {statement, type Slots} from '../../platform/database/statement';
 import type {Tables} from '../../platform/database/tables/all';
+import type {Transaction} from '../../platform/database/transaction';
 import {orNotFound} from '../../platform/refusal';
 
 const eb = expressionBuilder<Tables, 'tribes'>();
@@ -51,7 +52,7 @@ export function isFrozen(
   );
 }
 
-const findQuota = statement((db, {tribeId}: {tribeId: string}) =>
+const findQuota = statement((db, {tribeId}: Slots<{tribeId: string}>) =>
   db
     .selectFrom('tribes')
     .innerJoin('users', 'users.id', 'tribes.ownerId')
@@ -94,4 +95,17 @@ export async function quotaOf(
     memberLimit,
     places: frozen ? 0 : Math.max(0, memberLimit - activeCount),
   };
+}
+
+/** Call when a person's plan changes, or which tribes they own. */
+export async function announceQuotas(
+  tx: Transaction,
+  ownerId: string,
+): Promise<void> {
+  const owned = await tx.db
+    .selectFrom('tribes')
+    .select('id')
+    .where('ownerId', '=', ownerId)
+    .execute();
+  for (const {id} of owned) tx.changed('plan', {tribeId: id});
 }

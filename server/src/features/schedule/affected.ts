@@ -1,7 +1,7 @@
 // Which classes, and which people, a change to the schedule touches.
 import type {SeriesScope} from '@group-fitness/domain/api/schedule';
-import type {Transaction} from '../../platform/database/database';
 import {lockClass, type ClassRow} from '../../platform/database/locks';
+import type {Transaction} from '../../platform/database/transaction';
 import {activeUserIds} from '../roster/active';
 
 export interface Scope {

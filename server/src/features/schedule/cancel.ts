@@ -1,18 +1,18 @@
 import type {SeriesScope} from '@group-fitness/domain/api/schedule';
 import {addDays} from '@group-fitness/domain/dates';
+import {problem} from '@group-fitness/domain/messages/problems';
 import {endOf} from '@group-fitness/domain/schedule';
 import {instantOf, localDate} from '@group-fitness/domain/time';
-import type {Transaction} from '../../platform/database/database';
-import {lockTribe, type ClassRow} from '../../platform/database/locks';
+import {
+  lockTribe,
+  type ClassRow,
+  type TribeRow,
+} from '../../platform/database/locks';
+import type {Transaction} from '../../platform/database/transaction';
 import {inBatches} from '../../platform/database/values';
 import {invalidInput} from '../../platform/refusal';
-import {
-  announceClass,
-  announceSchedule,
-  describeClass,
-  type TribeLabel,
-} from '../classes/announce';
-import {notify} from '../notices/notify';
+import {announceClass, classFacts} from '../classes/announce';
+import {notify, withdrawNotices} from '../notices/notify';
 import {lockScope, peopleAffected} from './affected';
 import {requirePlausibleStart} from './create';
 import {layOutSeries} from './series';
@@ -20,7 +20,7 @@ import {layOutSeries} from './series';
 /** Bookings stay, so that their holders still see the class, marked as cancelled. */
 async function cancelClasses(
   tx: Transaction,
-  tribe: TribeLabel,
+  tribeId: string,
   ids: string[],
 ): Promise<number> {
   const cancelled: ClassRow[] = [];
@@ -35,17 +35,23 @@ async function cancelClasses(
     cancelled.push(...rows);
   }
   const notOver = cancelled.filter(row => endOf(row) > tx.now);
-  for (const {userIds, classes} of await peopleAffected(tx, notOver)) {
-    const described = classes
-      .map(row => describeClass(row, tribe.timezone))
-      .join('; ');
-    await notify(tx, {userIds, tribeId: tribe.id}, 'class_cancelled', {
-      tribe: tribe.name,
-      classes: described,
+  for (const subject of inBatches(notOver.map(({id}) => id)))
+    await withdrawNotices(tx, {
+      kind: ['waitlist_promoted', 'place_free'],
+      subject,
     });
+  for (const {userIds, classes} of await peopleAffected(tx, notOver)) {
+    await notify(
+      tx,
+      {userIds, tribeId, subject: classes[0]?.id},
+      'class_cancelled',
+      {
+        classes: classes.map(classFacts),
+      },
+    );
   }
   for (const row of cancelled) announceClass(tx, 'class.cancelled', row);
-  announceSchedule(tx, {tribeId: tribe.id});
+  tx.changed('schedule', {tribeId});
   return cancelled.length;
 }
 
@@ -55,7 +61,7 @@ export async function cancelClass(
   classId: string,
   scope: SeriesScope,
 ): Promise<void> {
-  const tribe = await lockTribe(tx, tribeId);
+  await lockTribe(tx, tribeId);
   const {seriesId, following} = await lockScope(tx, classId, scope);
   if (seriesId)
     await tx.db
@@ -63,13 +69,13 @@ export async function cancelClass(
       .set({nextStartsAt: null})
       .where('id', '=', seriesId)
       .execute();
-  await cancelClasses(tx, tribe, [classId, ...following.map(row => row.id)]);
+  await cancelClasses(tx, tribeId, [classId, ...following.map(row => row.id)]);
 }
 
 /** A frozen tribe lays nothing out, so its later classes would appear uncancelled on renewal. */
 async function requireLaidOut(
   tx: Transaction,
-  tribe: TribeLabel,
+  tribe: TribeRow,
   end: number,
 ): Promise<void> {
   const missing = await tx.db
@@ -81,7 +87,9 @@ async function requireLaidOut(
     .executeTakeFirst();
   if (missing?.nextStartsAt)
     throw invalidInput({
-      to: `Choose a day before ${localDate(missing.nextStartsAt, tribe.timezone)}: weekly classes stop there until the plan is renewed`,
+      to: problem('notLaidOut', {
+        date: localDate(missing.nextStartsAt, tribe.timezone),
+      }),
     });
 }
 
@@ -106,7 +114,7 @@ export async function cancelDates(
   return {
     cancelled: await cancelClasses(
       tx,
-      tribe,
+      tribeId,
       classes.map(row => row.id),
     ),
   };

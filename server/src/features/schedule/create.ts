@@ -1,21 +1,21 @@
 import {randomUUID} from 'node:crypto';
 import type {OutputOf} from '@group-fitness/domain/api/routes';
+import {problem} from '@group-fitness/domain/messages/problems';
 import {
   CLASS_AHEAD_DAYS,
   CLASS_BACKDATE_DAYS,
   startProblem,
 } from '@group-fitness/domain/schedule';
 import {instantOf} from '@group-fitness/domain/time';
-import type {Transaction} from '../../platform/database/database';
 import {lockTribe} from '../../platform/database/locks';
+import type {Transaction} from '../../platform/database/transaction';
 import {invalidInput, Refusal} from '../../platform/refusal';
-import {announceSchedule} from '../classes/announce';
 import {quotaOf} from '../roster/quota';
 import {layOutSeries, startOfOccurrence} from './series';
 
 const START_PROBLEMS = {
-  tooOld: `Must be at most ${CLASS_BACKDATE_DAYS} days ago`,
-  tooFar: `Must be within ${CLASS_AHEAD_DAYS} days`,
+  tooOld: problem('startTooOld', {days: CLASS_BACKDATE_DAYS}),
+  tooFar: problem('startTooFar', {days: CLASS_AHEAD_DAYS}),
 };
 
 export function requirePlausibleStart(
@@ -23,27 +23,27 @@ export function requirePlausibleStart(
   now: number,
   field: string,
 ): void {
-  const problem = startProblem(startsAt, now);
-  if (problem) throw invalidInput({[field]: START_PROBLEMS[problem]});
+  const found = startProblem(startsAt, now);
+  if (found) throw invalidInput({[field]: START_PROBLEMS[found]});
 }
 
-/** Returns the id of the class, or of the first of a weekly series. */
+/** `id` goes to the class, or to the first of a weekly series. */
 export async function createClass(
   tx: Transaction,
   tribeId: string,
+  id: string,
   {
     localStart,
     repeatWeekly,
     ...details
   }: OutputOf<'POST /tribes/:id/classes', 'body'>,
-): Promise<string> {
+): Promise<void> {
   const tribe = await lockTribe(tx, tribeId);
   if ((await quotaOf(tx, tribeId, tx.now)).frozen)
     throw new Refusal('plan_required');
   const startsAt = instantOf(localStart, tribe.timezone);
   requirePlausibleStart(startsAt, tx.now, 'localStart');
 
-  const id = randomUUID();
   const seriesId = repeatWeekly ? randomUUID() : null;
   if (seriesId) {
     const nextStartsAt = startOfOccurrence(localStart, 1, tribe.timezone);
@@ -64,6 +64,5 @@ export async function createClass(
     .values({id, tribeId, ...details, seriesId, occurrence: 0, startsAt})
     .execute();
   await layOutSeries(tx, tribe);
-  announceSchedule(tx, {tribeId});
-  return id;
+  tx.changed('schedule', {tribeId});
 }

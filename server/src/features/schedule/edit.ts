@@ -1,20 +1,21 @@
+import {isDeepStrictEqual} from 'node:util';
+import type {ClassFacts} from '@group-fitness/domain/api/notices';
 import type {OutputOf} from '@group-fitness/domain/api/routes';
 import type {ClassDetails} from '@group-fitness/domain/api/schedule';
 import {addLocalDays} from '@group-fitness/domain/dates';
 import {endOf} from '@group-fitness/domain/schedule';
 import {instantOf} from '@group-fitness/domain/time';
-import type {Transaction} from '../../platform/database/database';
-import {lockTribe, type ClassRow} from '../../platform/database/locks';
+import {
+  lockTribe,
+  type ClassRow,
+  type TribeRow,
+} from '../../platform/database/locks';
+import type {Transaction} from '../../platform/database/transaction';
 import {Refusal} from '../../platform/refusal';
 import {renameCheckIns} from '../attendance/rows';
-import {settleBookings} from '../booking/waitlist';
-import {
-  announceSchedule,
-  describeClass,
-  type TribeLabel,
-} from '../classes/announce';
+import {followClass} from '../booking/follow';
+import {classFacts} from '../classes/announce';
 import {notify} from '../notices/notify';
-import {activeUserIds} from '../roster/active';
 import {lockScope, peopleAffected} from './affected';
 import {requirePlausibleStart} from './create';
 import {layOutSeries, startOfOccurrence} from './series';
@@ -23,7 +24,6 @@ type Changes = Partial<Omit<ClassDetails, 'localStart'>>;
 
 async function applyChanges(
   tx: Transaction,
-  tribe: TribeLabel,
   before: ClassRow,
   changes: Changes,
   startsAt: number,
@@ -36,19 +36,7 @@ async function applyChanges(
       .limit(1)
       .executeTakeFirst();
     if (attended) throw new Refusal('class_has_check_ins');
-    await tx.db
-      .updateTable('bookings')
-      .set({startsAt})
-      .where('classId', '=', before.id)
-      .execute();
   }
-  // Leaving frees only future bookings, and this class has just become a future one again.
-  if (before.startsAt <= tx.now && startsAt > tx.now)
-    await tx.db
-      .deleteFrom('bookings')
-      .where('classId', '=', before.id)
-      .where('userId', 'not in', activeUserIds(tx, tribe.id))
-      .execute();
   await tx.db
     .updateTable('classes')
     .set({...changes, startsAt})
@@ -56,13 +44,13 @@ async function applyChanges(
     .execute();
   const after = {...before, ...changes, startsAt};
   if (after.discipline !== before.discipline) await renameCheckIns(tx, after);
-  await settleBookings(tx, tribe, before);
+  await followClass(tx, before, after);
   return after;
 }
 
 async function changeSeries(
   tx: Transaction,
-  tribe: TribeLabel,
+  tribe: TribeRow,
   id: string,
   changes: Changes,
   firstLocalStart?: string,
@@ -100,17 +88,15 @@ export async function editClass(
   const firstLocalStart =
     localStart && addLocalDays(localStart, -7 * chosen.occurrence);
 
-  const describe = (row: ClassRow): string =>
-    describeClass(row, tribe.timezone);
-  const wasBefore = new Map<ClassRow, string>();
+  const wasBefore = new Map<ClassRow, ClassFacts>();
   for (const before of [chosen, ...following]) {
     const startsAt = firstLocalStart
       ? startOfOccurrence(firstLocalStart, before.occurrence, tribe.timezone)
       : before.startsAt;
-    const after = await applyChanges(tx, tribe, before, changes, startsAt);
+    const after = await applyChanges(tx, before, changes, startsAt);
     const staysOver = Math.max(endOf(before), endOf(after)) <= tx.now;
-    if (!staysOver && describe(after) !== describe(before))
-      wasBefore.set(after, describe(before));
+    if (!staysOver && !isDeepStrictEqual(classFacts(after), classFacts(before)))
+      wasBefore.set(after, classFacts(before));
   }
   if (seriesId)
     await changeSeries(tx, tribe, seriesId, changes, firstLocalStart);
@@ -118,11 +104,15 @@ export async function editClass(
   for (const {userIds, classes} of await peopleAffected(tx, [
     ...wasBefore.keys(),
   ])) {
-    await notify(tx, {userIds, tribeId}, 'class_changed', {
-      tribe: tribe.name,
-      before: classes.map(row => wasBefore.get(row)).join('; '),
-      after: classes.map(describe).join('; '),
-    });
+    await notify(
+      tx,
+      {userIds, tribeId, subject: classes[0]?.id},
+      'class_changed',
+      {
+        before: classes.flatMap(row => wasBefore.get(row) ?? []),
+        classes: classes.map(classFacts),
+      },
+    );
   }
-  announceSchedule(tx, {tribeId});
+  tx.changed('schedule', {tribeId});
 }

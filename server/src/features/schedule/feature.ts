@@ -12,14 +12,17 @@ export function scheduleFeature({read, write}: Services): ServerFeature {
     'GET /me/classes': ({caller, query, now}) =>
       listMyClasses(read, caller.id, query, now),
     'GET /tribes/:id/classes': call => listTribeClasses(read, call, call.query),
-    'POST /tribes/:id/classes': async call =>
-      readClass(
-        read,
-        call,
-        await write(tx => createClass(tx, call.tribe.id, call.body)),
-      ),
-    'POST /tribes/:id/cancel-dates': ({tribe, body}) =>
-      write(tx => cancelDates(tx, tribe.id, body)),
+    'POST /tribes/:id/classes': {
+      async first(tx, call) {
+        await createClass(tx, call.tribe.id, call.id, call.body);
+        return readClass(tx, call, call.id);
+      },
+      again: call => readClass(read, call, call.id),
+    },
+    'POST /tribes/:id/cancel-dates': {
+      first: (tx, {tribe, body}) => cancelDates(tx, tribe.id, body),
+      again: 'sameAnswer',
+    },
     'GET /classes/:id': call => readClass(read, call, call.params.id),
     'PATCH /classes/:id': async call => {
       await write(tx =>

@@ -2,10 +2,9 @@ import {randomUUID} from 'node:crypto';
 import {addLocalDays} from '@group-fitness/domain/dates';
 import {WEEKS_LAID_OUT} from '@group-fitness/domain/schedule';
 import {DAY, instantOf} from '@group-fitness/domain/time';
-import type {Transaction} from '../../platform/database/database';
-import {lockTribe} from '../../platform/database/locks';
+import {lockTribe, type TribeRow} from '../../platform/database/locks';
+import type {Transaction} from '../../platform/database/transaction';
 import type {Job} from '../../platform/feature';
-import {announceSchedule, type TribeLabel} from '../classes/announce';
 import {quotaOf} from '../roster/quota';
 
 const LAID_OUT = WEEKS_LAID_OUT * 7 * DAY;
@@ -22,7 +21,7 @@ export function startOfOccurrence(
 /** Makes a locked tribe's weekly classes exist eight weeks ahead, or up to `until` if that is later. */
 export async function layOutSeries(
   tx: Transaction,
-  tribe: TribeLabel,
+  tribe: TribeRow,
   until = 0,
 ): Promise<void> {
   const horizon = Math.max(until, tx.now + LAID_OUT);
@@ -71,7 +70,7 @@ export async function layOutSeries(
       .where('id', '=', seriesId)
       .execute();
   }
-  announceSchedule(tx, {tribeId: tribe.id});
+  tx.changed('schedule', {tribeId: tribe.id});
 }
 
 export const keepSeriesLaidOut: Job = async ({read, write, clock}) => {

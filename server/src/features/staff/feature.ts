@@ -6,10 +6,13 @@ import {inviteStaff, listStaff, setPermissions, withdrawInvite} from './staff';
 export function staffFeature({read, write}: Services): ServerFeature {
   const handlers: HandlersOf<'staff'> = {
     'GET /tribes/:id/staff': ({tribe, now}) => listStaff(read, tribe.id, now),
-    'POST /tribes/:id/staff-invites': call =>
-      write(tx => inviteStaff(tx, call, call.body.permissions)),
-    'DELETE /staff-invites/:id': ({params}) =>
-      write(tx => withdrawInvite(tx, params.id)),
+    'POST /tribes/:id/staff-invites': {
+      first: (tx, call) =>
+        inviteStaff(tx, call, call.id, call.body.permissions),
+      again: 'sameAnswer',
+    },
+    'DELETE /staff-invites/:id': ({tribe, params}) =>
+      write(tx => withdrawInvite(tx, tribe.id, params.id)),
     'PUT /memberships/:id/permissions': call =>
       write(tx =>
         setPermissions(tx, call, call.params.id, call.body.permissions),

@@ -1,21 +1,19 @@
-import {randomUUID} from 'node:crypto';
 import type {InputOf} from '@group-fitness/domain/api/routes';
 import type {StaffInvite} from '@group-fitness/domain/api/staff';
 import {STAFF_INVITE_DAYS} from '@group-fitness/domain/limits';
 import type {Permissions} from '@group-fitness/domain/permissions';
 import {DAY, toIso} from '@group-fitness/domain/time';
 import type {TribeCaller} from '../../platform/access/guard';
-import type {Transaction} from '../../platform/database/database';
 import {wholeList} from '../../platform/database/paging';
-import type {Reader} from '../../platform/database/reader';
+import type {Reader} from '../../platform/database/queryRunner';
 import type {Tables} from '../../platform/database/tables/all';
+import type {Transaction} from '../../platform/database/transaction';
 import {
   packPermissions,
   unpackPermissions,
 } from '../../platform/database/values';
 import {Refusal} from '../../platform/refusal';
-import {recountFutureBookings} from '../booking/release';
-import {announceMembers} from '../tribes/admission';
+import {recountFutureBookings} from '../booking/follow';
 import {unusedCode} from '../tribes/codes';
 import {lockOwnTribe} from '../tribes/tribes';
 
@@ -69,6 +67,7 @@ export async function listStaff(
 export async function inviteStaff(
   tx: Transaction,
   {tribe, caller}: TribeCaller,
+  id: string,
   permissions: Permissions,
 ): Promise<StaffInvite> {
   const {id: tribeId} = await lockOwnTribe(tx, tribe.id, caller.id);
@@ -78,21 +77,24 @@ export async function inviteStaff(
     .where('expiresAt', '<=', tx.now)
     .execute();
   const invite = {
-    id: randomUUID(),
+    id,
     tribeId,
     code: await unusedCode(tx),
     permissions: packPermissions(permissions),
     expiresAt: tx.now + STAFF_INVITE_DAYS * DAY,
   };
   await tx.db.insertInto('staffInvites').values(invite).execute();
+  tx.changed('staff', {tribeId});
   return toInvite(invite);
 }
 
 export async function withdrawInvite(
   tx: Transaction,
+  tribeId: string,
   id: string,
 ): Promise<void> {
   await tx.db.deleteFrom('staffInvites').where('id', '=', id).execute();
+  tx.changed('staff', {tribeId});
 }
 
 /** With null, the co-instructor becomes a student. */
@@ -111,12 +113,17 @@ export async function setPermissions(
         : {role: 'student', permissions: ''},
     )
     .where('id', '=', membershipId)
-    .where('role', '=', 'coinstructor')
+    // Making a student of a student is a repeat.
+    .where(
+      'role',
+      'in',
+      permissions ? ['coinstructor'] : ['coinstructor', 'student'],
+    )
     .returning('userId')
     .executeTakeFirst();
   if (!changed) throw new Refusal('not_coinstructor');
   if (!permissions)
-    await recountFutureBookings(tx, tribe, changed.userId, 'student');
+    await recountFutureBookings(tx, tribe.id, changed.userId, 'student');
   tx.accessChanged(changed.userId);
-  announceMembers(tx, tribe.id);
+  tx.changed(permissions ? 'staff' : 'roster', {tribeId: tribe.id});
 }

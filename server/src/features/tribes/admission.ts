@@ -1,20 +1,10 @@
 import {randomUUID} from 'node:crypto';
 import {MAX_MEMBERSHIPS} from '@group-fitness/domain/limits';
 import type {Role} from '@group-fitness/domain/permissions';
-import type {Transaction} from '../../platform/database/database';
 import type {TribeRow} from '../../platform/database/locks';
+import type {Transaction} from '../../platform/database/transaction';
 import {Refusal} from '../../platform/refusal';
-
-export function announceMembers(tx: Transaction, tribeId: string): void {
-  tx.markStale(
-    {tribeId, needs: 'staff'},
-    'GET /me',
-    'GET /tribes/:id/members',
-    'GET /tribes/:id/roster',
-    'GET /tribes/:id/staff',
-    'GET /memberships/:id',
-  );
-}
+import {withdrawNotices} from '../notices/notify';
 
 /** Makes a membership pending, reusing the row of someone who was here before. */
 export async function applyTo(
@@ -73,6 +63,11 @@ export async function admit(
     .where('firstTribeZone', 'is', null)
     .execute();
   tx.accessChanged(...userIds);
-  announceMembers(tx, tribe.id);
+  tx.changed('roster', {tribeId: tribe.id});
+  await withdrawNotices(tx, {
+    kind: 'member_removed',
+    tribeId: tribe.id,
+    userId: userIds,
+  });
   return userIds;
 }

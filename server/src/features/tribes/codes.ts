@@ -1,6 +1,6 @@
 import {randomInt} from 'node:crypto';
 import {CODE_ALPHABET, CODE_LENGTH} from '@group-fitness/domain/codes';
-import type {Reader} from '../../platform/database/reader';
+import type {Reader} from '../../platform/database/queryRunner';
 
 export interface Invitation {
   tribeId: string;

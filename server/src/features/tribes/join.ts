@@ -1,12 +1,13 @@
 import type {OutputOf} from '@group-fitness/domain/api/routes';
 import {MEMBER_LIMITS, planIncludes} from '@group-fitness/domain/plans';
 import {throttleGuess} from '../../platform/access/throttle';
-import type {Database, Transaction} from '../../platform/database/database';
+import type {Database} from '../../platform/database/database';
 import {lockTribe, type TribeRow} from '../../platform/database/locks';
+import type {Transaction} from '../../platform/database/transaction';
 import {Refusal} from '../../platform/refusal';
-import {recountFutureBookings} from '../booking/release';
+import {recountFutureBookings} from '../booking/follow';
 import {quotaOf} from '../roster/quota';
-import {admit, announceMembers, applyTo} from './admission';
+import {admit, applyTo} from './admission';
 import {findInvitation} from './codes';
 
 // Per 15 minutes. A whole studio shares one network address.
@@ -37,8 +38,8 @@ async function joinAsStudent(
   const referredBy =
     referral && planIncludes(quota.plan, 'referrals') ? tribe.ownerId : null;
   const id = await applyTo(tx, tribe.id, userId, referredBy);
-  announceMembers(tx, tribe.id);
-  tx.markStale({userIds: [userId]}, 'GET /me');
+  tx.changed('applications', {tribeId: tribe.id});
+  tx.changed('account', {userIds: [userId]});
   return {id, status: 'pending', changed: true};
 }
 
@@ -67,9 +68,9 @@ async function joinAsStaff(
       .set(rights)
       .where('id', '=', current.id)
       .execute();
-    await recountFutureBookings(tx, tribe, userId, rights.role);
+    await recountFutureBookings(tx, tribe.id, userId, rights.role);
     tx.accessChanged(userId);
-    announceMembers(tx, tribe.id);
+    tx.changed('roster', {tribeId: tribe.id});
     return {id: current.id, status: 'active', changed: true};
   }
   if ((await quotaOf(tx, tribe.id, tx.now)).places === 0)
@@ -79,11 +80,12 @@ async function joinAsStaff(
   return {id, status: 'active', changed: true};
 }
 
-export async function joinTribe(
+/** Refuses a wrong code, and anyone who has tried too many. */
+export async function checkCode(
   database: Database,
   {userId, ip, now}: {userId: string; ip: string; now: number},
-  {code, referral}: OutputOf<'POST /tribes/join', 'body'>,
-): Promise<Joined & {tribeId: string; tribeName: string}> {
+  code: string,
+): Promise<void> {
   const invitation = await throttleGuess(
     database,
     [
@@ -93,17 +95,24 @@ export async function joinTribe(
     () => findInvitation(database.read, code, now),
   );
   if (!invitation) throw new Refusal('code_not_found');
-  return database.write(async tx => {
-    const tribe = await lockTribe(tx, invitation.tribeId);
-    const current = await tx.db
-      .selectFrom('memberships')
-      .select(['id', 'status', 'role'])
-      .where('tribeId', '=', tribe.id)
-      .where('userId', '=', userId)
-      .executeTakeFirst();
-    const joined = invitation.staffInviteId
-      ? await joinAsStaff(tx, tribe, userId, current, invitation.staffInviteId)
-      : await joinAsStudent(tx, tribe, userId, current, referral);
-    return {...joined, tribeId: tribe.id, tribeName: tribe.name};
-  });
+}
+
+export async function joinTribe(
+  tx: Transaction,
+  userId: string,
+  {code, referral}: OutputOf<'POST /tribes/join', 'body'>,
+): Promise<Joined & {tribeId: string; tribeName: string}> {
+  const invitation = await findInvitation(tx, code, tx.now);
+  if (!invitation) throw new Refusal('code_not_found');
+  const tribe = await lockTribe(tx, invitation.tribeId);
+  const current = await tx.db
+    .selectFrom('memberships')
+    .select(['id', 'status', 'role'])
+    .where('tribeId', '=', tribe.id)
+    .where('userId', '=', userId)
+    .executeTakeFirst();
+  const joined = invitation.staffInviteId
+    ? await joinAsStaff(tx, tribe, userId, current, invitation.staffInviteId)
+    : await joinAsStudent(tx, tribe, userId, current, referral);
+  return {...joined, tribeId: tribe.id, tribeName: tribe.name};
 }

@@ -5,12 +5,12 @@ import {
 } from '@group-fitness/domain/permissions';
 import {planStateAt} from '@group-fitness/domain/plans';
 import {toIso} from '@group-fitness/domain/time';
-import type {Reader} from '../../platform/database/reader';
-import {statement} from '../../platform/database/statement';
+import type {Reader} from '../../platform/database/queryRunner';
+import {statement, type Slots} from '../../platform/database/statement';
 import {unpackPermissions} from '../../platform/database/values';
 import {isFrozen, memberCount, oldestTribeId} from '../roster/quota';
 
-const findMemberships = statement((db, {userId}: {userId: string}) =>
+const findMemberships = statement((db, {userId}: Slots<{userId: string}>) =>
   db
     .selectFrom('memberships')
     .innerJoin('tribes', 'tribes.id', 'memberships.tribeId')

@@ -1,14 +1,13 @@
-import {randomUUID} from 'node:crypto';
 import type {OutputOf} from '@group-fitness/domain/api/routes';
 import {planAt, planIncludes} from '@group-fitness/domain/plans';
-import type {Transaction} from '../../platform/database/database';
 import {
   lockTribe,
   lockUser,
   type TribeRow,
 } from '../../platform/database/locks';
+import type {Transaction} from '../../platform/database/transaction';
 import {Refusal} from '../../platform/refusal';
-import {admit, announceMembers, applyTo} from './admission';
+import {admit, applyTo} from './admission';
 import {unusedCode} from './codes';
 
 /** The guard ran before the lock, and the tribe may have changed hands since. */
@@ -22,7 +21,7 @@ export async function lockOwnTribe(
   return tribe;
 }
 
-/** Locks the person, and refuses unless their plan has room for one more tribe. */
+/** Locks the person, and refuses unless their plan allows one more tribe. */
 export async function requireTribeQuota(
   tx: Transaction,
   userId: string,
@@ -41,10 +40,11 @@ export async function requireTribeQuota(
 export async function createTribe(
   tx: Transaction,
   ownerId: string,
+  id: string,
   {name, disciplines, timezone}: OutputOf<'POST /tribes', 'body'>,
 ): Promise<{id: string; inviteCode: string}> {
   await requireTribeQuota(tx, ownerId);
-  const id = randomUUID();
+
   const inviteCode = await unusedCode(tx);
   await tx.db
     .insertInto('tribes')
@@ -76,7 +76,14 @@ export async function updateTribe(
     .set({name, disciplines: disciplines && JSON.stringify(disciplines)})
     .where('id', '=', tribeId)
     .execute();
-  tx.markStale({tribeId}, 'GET /me');
+  tx.changed('tribe', {tribeId});
+  const applicants = await tx.db
+    .selectFrom('memberships')
+    .select('userId')
+    .where('tribeId', '=', tribeId)
+    .where('status', 'in', ['pending', 'rejected'])
+    .execute();
+  tx.changed('account', {userIds: applicants.map(({userId}) => userId)});
 }
 
 export async function replaceInviteCode(
@@ -89,6 +96,6 @@ export async function replaceInviteCode(
     .set({inviteCode})
     .where('id', '=', tribeId)
     .execute();
-  announceMembers(tx, tribeId);
+  tx.changed('applications', {tribeId});
   return {inviteCode};
 }

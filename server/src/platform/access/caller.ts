@@ -2,7 +2,7 @@ import {SIGN_IN_IDLE_DAYS} from '@group-fitness/domain/limits';
 import {DAY, HOUR} from '@group-fitness/domain/time';
 import type {InferResult, Kysely} from 'kysely';
 import type {Database} from '../database/database';
-import {statement} from '../database/statement';
+import {statement, type Slots} from '../database/statement';
 import type {Tables} from '../database/tables/all';
 import {outageOf} from '../outage';
 import {Refusal} from '../refusal';
@@ -25,7 +25,7 @@ export function homeZoneOf(user: {
 
 export const signInQuery = (
   db: Kysely<Tables>,
-  {tokenHash}: {tokenHash: string},
+  {tokenHash}: Slots<{tokenHash: string}>,
   // eslint-disable-next-line @typescript-eslint/explicit-module-boundary-types -- Kysely infers the row
 ) =>
   db

@@ -7,7 +7,8 @@ import {
   type PlanState,
 } from '@group-fitness/domain/plans';
 import type {Database} from '../database/database';
-import {statement} from '../database/statement';
+import {statement, type Slots} from '../database/statement';
+import type {Tables} from '../database/tables/all';
 import {unpackPermissions} from '../database/values';
 import {Refusal} from '../refusal';
 import {callerFrom, signInQuery, type Caller} from './caller';
@@ -44,6 +45,14 @@ export function requireFeature(
     throw new Refusal('plan_required');
 }
 
+type TableInTribe =
+  | 'tribes'
+  | {
+      [Name in keyof Tables]: Tables[Name] extends {id: string; tribeId: string}
+        ? Name
+        : never;
+    }[keyof Tables];
+
 type TribeGuard = (
   database: Database,
   tokenHash: string,
@@ -53,43 +62,44 @@ type TribeGuard = (
 
 /** Checks sign-in, membership, plan and flag for a row of `table`, in that order and in one query. */
 export function tribeGuard(
-  table: string,
+  table: TableInTribe,
   access: TribeAccess,
   use: 'read' | 'write',
 ): TribeGuard {
-  const findScope = statement((db, values: {tokenHash: string; id: string}) =>
-    signInQuery(db, values)
-      // Typed as one such table; the others have the same `id` and `tribeId`.
-      .leftJoin(`${table as 'memberships'} as subject`, join =>
-        join.on('subject.id', '=', values.id),
-      )
-      .leftJoin(
-        'tribes',
-        'tribes.id',
-        table === 'tribes' ? 'subject.id' : 'subject.tribeId',
-      )
-      .leftJoin('users as owners', 'owners.id', 'tribes.ownerId')
-      .leftJoin('memberships', join =>
-        join
-          .onRef('memberships.tribeId', '=', 'tribes.id')
-          .onRef('memberships.userId', '=', 'sessions.userId'),
-      )
-      .select([
-        'tribes.id as tribeId',
-        'tribes.name',
-        'tribes.timezone',
-        'tribes.ownerId',
-        'owners.proUntil',
-        'owners.eliteUntil',
-        'memberships.id as membershipId',
-        'memberships.role',
-        'memberships.status',
-        'memberships.joinedAt',
-        'memberships.permissions',
-      ])
-      .$if(access.orSelf === true, query =>
-        query.select('subject.userId as subjectUserId'),
-      ),
+  const findScope = statement(
+    (db, values: Slots<{tokenHash: string; id: string}>) =>
+      signInQuery(db, values)
+        // Typed as one such table; the others have the same `id` and `tribeId`.
+        .leftJoin(`${table as 'memberships'} as subject`, join =>
+          join.on('subject.id', '=', values.id),
+        )
+        .leftJoin(
+          'tribes',
+          'tribes.id',
+          table === 'tribes' ? 'subject.id' : 'subject.tribeId',
+        )
+        .leftJoin('users as owners', 'owners.id', 'tribes.ownerId')
+        .leftJoin('memberships', join =>
+          join
+            .onRef('memberships.tribeId', '=', 'tribes.id')
+            .onRef('memberships.userId', '=', 'sessions.userId'),
+        )
+        .select([
+          'tribes.id as tribeId',
+          'tribes.name',
+          'tribes.timezone',
+          'tribes.ownerId',
+          'owners.proUntil',
+          'owners.eliteUntil',
+          'memberships.id as membershipId',
+          'memberships.role',
+          'memberships.status',
+          'memberships.joinedAt',
+          'memberships.permissions',
+        ])
+        .$if(access.orSelf === true, query =>
+          query.select('subject.userId as subjectUserId'),
+        ),
   );
 
   return async (database, tokenHash, id, now) => {

@@ -1,6 +1,6 @@
-import type {Transaction} from '../database/database';
-import type {Reader} from '../database/reader';
+import type {Reader} from '../database/queryRunner';
 import type {Tables} from '../database/tables/all';
+import type {Transaction} from '../database/transaction';
 import {newToken} from '../tokens';
 
 type LinkKind = Tables['privateLinks']['kind'];

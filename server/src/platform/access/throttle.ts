@@ -1,7 +1,7 @@
 // Counts live in the database, so that several servers share them.
 import {MINUTE} from '@group-fitness/domain/time';
 import type {Database} from '../database/database';
-import {statement} from '../database/statement';
+import {statement, type Slots} from '../database/statement';
 import {Refusal} from '../refusal';
 import {digest} from '../tokens';
 
@@ -11,7 +11,7 @@ const WINDOW = 15 * MINUTE;
 export type Allowance = [key: string, max: number];
 
 const count = statement(
-  (db, values: {key: string; now: number; resetsAt: number}) =>
+  (db, values: Slots<{key: string; now: number; resetsAt: number}>) =>
     db
       .insertInto('throttles')
       .values({key: values.key, count: 1, resetsAt: values.resetsAt})
@@ -37,7 +37,7 @@ const count = statement(
       .returning('count'),
 );
 
-const uncount = statement((db, {key}: {key: string}) =>
+const uncount = statement((db, {key}: Slots<{key: string}>) =>
   db
     .updateTable('throttles')
     .set(eb => ({count: eb('count', '-', 1)}))
@@ -60,7 +60,7 @@ export function throttle(
   });
 }
 
-/** Counts first and gives back after, or a burst would be answered before any was counted. */
+/** Every guess is counted before it is judged, so that many at once cannot all get past the limit. A right one is then uncounted. */
 async function countIfWrong<Found>(
   database: Database,
   allowances: Allowance[],
@@ -79,8 +79,9 @@ async function countIfWrong<Found>(
 const lastInLine = new Map<string, Promise<unknown>>();
 
 /**
- * Throttles wrong guesses, for which `guess` gives undefined. One guesser's
- * take turns, so that right ones under way do not use the allowance up.
+ * Limits wrong guesses, for which `guess` gives undefined. Guesses with the same
+ * allowances run one at a time: a right guess counts until it is judged, so
+ * eleven right ones at once would otherwise be refused.
  */
 export function throttleGuess<Found>(
   database: Database,

@@ -20,5 +20,7 @@ export interface Engine {
   transact: <Result>(
     work: (run: RunQuery) => Promise<Result>,
   ) => Promise<Result>;
+  /** A transaction that may change tables, before anything else runs. Dropping one never deletes the rows that refer to it. */
+  alter: (work: (run: RunQuery) => Promise<void>) => Promise<void>;
   close: () => Promise<void>;
 }

@@ -1,8 +1,8 @@
 import type {Compilable, Kysely} from 'kysely';
 import {jsonArrayFrom as postgres} from 'kysely/helpers/postgres';
 import {jsonArrayFrom as sqlite} from 'kysely/helpers/sqlite';
-import type {Reader} from './reader';
-import {statement} from './statement';
+import type {Reader} from './queryRunner';
+import {runnable, statement, type Slots, type Statement} from './statement';
 import type {Tables} from './tables/all';
 
 /** Makes a select's rows into one column. The select must name its columns. */
@@ -15,20 +15,21 @@ export type AsList = typeof sqlite;
 export function listsStatement<Values extends object, Lists extends object>(
   build: (
     db: Kysely<Tables>,
-    values: Values,
+    values: Slots<Values>,
     asList: AsList,
   ) => Compilable<Lists>,
-): (on: Reader, values: Values) => Promise<Lists> {
-  const find = statement((db, values: Values, engine) =>
+): Statement<Values, Lists, Reader> {
+  const find = statement<Values, Compilable>((db, values, engine) =>
     build(db, values, {postgres, sqlite}[engine]),
   );
-  return async (on, values) => {
-    const [texts = {}] = await find(on, values);
-    return Object.fromEntries(
-      Object.entries<string>(texts).map(([name, text]) => [
-        name,
-        JSON.parse(text),
-      ]),
-    ) as Lists;
-  };
+  return runnable(values => ({
+    query: find.step(values).query,
+    result: ([texts]) =>
+      Object.fromEntries(
+        Object.entries(texts as Record<string, string>).map(([name, text]) => [
+          name,
+          JSON.parse(text),
+        ]),
+      ) as Lists,
+  }));
 }

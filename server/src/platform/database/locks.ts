@@ -1,15 +1,15 @@
 // SQLite has no FOR UPDATE, so a row is locked by updating it. Lock in the order tribe, class, person.
 import type {Selectable} from 'kysely';
 import {orNotFound} from '../refusal';
-import type {Transaction} from './database';
-import {statement} from './statement';
+import {statement, type Slots} from './statement';
 import type {Tables} from './tables/all';
+import type {Transaction} from './transaction';
 
 export type TribeRow = Selectable<Tables['tribes']>;
 export type ClassRow = Selectable<Tables['classes']>;
 export type UserRow = Selectable<Tables['users']>;
 
-const touchTribe = statement((db, {id}: {id: string}) =>
+const touchTribe = statement((db, {id}: Slots<{id: string}>) =>
   db
     .updateTable('tribes')
     .set(eb => ({name: eb.ref('name')}))
@@ -17,7 +17,7 @@ const touchTribe = statement((db, {id}: {id: string}) =>
     .returningAll(),
 );
 
-const reviseClass = statement((db, {id}: {id: string}) =>
+const reviseClass = statement((db, {id}: Slots<{id: string}>) =>
   db
     .updateTable('classes')
     .set(eb => ({revision: eb('revision', '+', 1)}))
@@ -25,7 +25,7 @@ const reviseClass = statement((db, {id}: {id: string}) =>
     .returningAll(),
 );
 
-const touchUser = statement((db, {id}: {id: string}) =>
+const touchUser = statement((db, {id}: Slots<{id: string}>) =>
   db
     .updateTable('users')
     .set(eb => ({name: eb.ref('name')}))
@@ -52,11 +52,11 @@ export async function lockUser(tx: Transaction, id: string): Promise<UserRow> {
   return orNotFound((await touchUser(tx, {id}))[0]);
 }
 
-const waitForUser = statement((db, {id}: {id: string}) =>
-  db.selectFrom('users').select('id').where('id', '=', id).forNoKeyUpdate(),
-);
-
 /** The lock of `lockUser` without its write. SQLite needs none, as it has one writer at a time. */
-export async function holdUser(tx: Transaction, id: string): Promise<void> {
-  if (tx.engine === 'postgres') await waitForUser(tx, {id});
-}
+export const holdUser = statement((db, {id}: Slots<{id: string}>, engine) =>
+  db
+    .selectFrom('users')
+    .select('id')
+    .where('id', '=', id)
+    .$if(engine === 'postgres', query => query.forNoKeyUpdate()),
+);

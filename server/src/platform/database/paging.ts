@@ -1,6 +1,8 @@
 // Lists are paged by the last row's sort key and id, so a page costs the same at any depth.
+import {problem} from '@group-fitness/domain/messages/problems';
 import {sql, type RawBuilder, type SqlBool} from 'kysely';
 import {invalidInput} from '../refusal';
+import type {OrSlot} from './statement';
 
 export type Position<Key = number | string> = [key: Key, id: string];
 
@@ -36,7 +38,7 @@ function readCursor(cursor: string, shape: RegExp): Position<string> {
   const [, id, key] =
     shape.exec(Buffer.from(cursor, 'base64url').toString()) ?? [];
   if (id === undefined || key === undefined)
-    throw invalidInput({cursor: 'Must be the nextCursor of this list'});
+    throw invalidInput({cursor: problem('cursor')});
   return [key, id];
 }
 
@@ -58,7 +60,7 @@ export function textCursor(
 
 /** The rows after a position, in a list ordered by these two columns. */
 export function past(
-  position: Position | undefined,
+  position: [key: OrSlot<number | string>, id: OrSlot<string>] | undefined,
   [key, id]: [key: string, id: string],
   order: 'asc' | 'desc',
 ): RawBuilder<SqlBool> {

@@ -115,6 +115,7 @@ export function openPostgres(url: string): Engine {
     name: 'postgres',
     read: groupReads(pool),
     transact,
+    alter: transact,
     close: () => pool.end(),
   };
 }

@@ -119,6 +119,16 @@ function groupCommits(
     });
 }
 
+function refuseOrphans(connection: Sqlite.Database): void {
+  const orphan = connection
+    .prepare<[], {table: string; parent: string}>('pragma foreign_key_check')
+    .get();
+  if (orphan)
+    throw new Error(
+      `Rows of ${orphan.table} would lose their ${orphan.parent}`,
+    );
+}
+
 /** SQLite in a folder, or in memory when there is none. */
 export function openSqlite(folder: string | null): Engine {
   if (folder !== null) mkdirSync(folder, {recursive: true, mode: 0o700});
@@ -144,6 +154,17 @@ export function openSqlite(folder: string | null): Engine {
     name: 'sqlite',
     read,
     transact,
+    // With foreign keys on, rebuilding a table cascades. SQLite ignores the switch inside a transaction.
+    async alter(work) {
+      const changes = writer.prepare('select total_changes()').pluck();
+      writer.pragma('foreign_keys = OFF');
+      await transact(async run => {
+        const before = changes.get();
+        await work(run);
+        // The check reads every row, so a start with nothing to migrate skips it.
+        if (changes.get() !== before) refuseOrphans(writer);
+      }).finally(() => writer.pragma('foreign_keys = ON'));
+    },
     async close() {
       await transact(() => Promise.resolve());
       writer.close();

@@ -1,3 +1,5 @@
+import {onceFields} from '@group-fitness/domain/api/fields';
+import {check} from '@group-fitness/domain/api/issues';
 import type {Access} from '@group-fitness/domain/api/route';
 import {API_PREFIX, SERVER_TIME_HEADER} from '@group-fitness/domain/protocol';
 import type {FastifyInstance, FastifyRequest} from 'fastify';
@@ -9,6 +11,7 @@ import {invalidInput, Refusal} from '../refusal';
 import type {Services} from '../services';
 import {digest} from '../tokens';
 import type {Handlers} from './handler';
+import {doOnce, type AnyOnceHandler} from './once';
 import {jsonSchemaOf, routeTable, type RouteEntry} from './routeTable';
 
 interface Admission {
@@ -38,16 +41,10 @@ export function requireDeclaredAccess(http: FastifyInstance): void {
   });
 }
 
-const MAX_PROBLEMS = 20;
-
-function parse(schema: z.ZodType | undefined, input: unknown): unknown {
-  if (!schema) return undefined;
-  const result = schema.safeParse(input ?? {});
-  if (result.success) return result.data;
-  const fields: Record<string, string> = {};
-  for (const {path, message} of result.error.issues.slice(0, MAX_PROBLEMS))
-    fields[path.join('.') || 'body'] ??= message;
-  throw invalidInput(fields);
+function parse<Output>(schema: z.ZodType<Output>, input: unknown): Output {
+  const result = check(schema, input ?? {});
+  if ('problems' in result) throw invalidInput(result.problems);
+  return result.data;
 }
 
 /** Every path parameter is an id; anything else names no row. */
@@ -69,22 +66,17 @@ type Admit = (
   now: number,
 ) => Promise<{caller?: Caller}>;
 
-function guardFor(
-  services: Services,
-  {access, method, path}: RouteEntry,
-): Admit {
-  if (access === 'public') return () => Promise.resolve({});
-  if (access === 'signedIn')
+function guardFor(services: Services, entry: RouteEntry): Admit {
+  if (entry.access === 'public') return () => Promise.resolve({});
+  if (!entry.table)
     return async (request, now) => ({
       caller: await identify(services, tokenHashOf(request), now),
     });
-  const [, resource] = /^\/([\w-]+)\/:id\b/.exec(path) ?? [];
-  if (!resource)
-    throw new Error(`${path} is inside a tribe, so it must start /<table>/:id`);
-  const table = resource.replace(/-(\w)/g, (_dash, letter: string) =>
-    letter.toUpperCase(),
+  const guard = tribeGuard(
+    entry.table,
+    entry.access,
+    entry.method === 'GET' ? 'read' : 'write',
   );
-  const guard = tribeGuard(table, access, method === 'GET' ? 'read' : 'write');
   return (request, now) =>
     guard(
       services,
@@ -105,7 +97,7 @@ export function serveApi(
 
   for (const entry of routeTable) {
     const handle = handlers[entry.route] as
-      ((call: object) => unknown) | undefined;
+      ((call: object) => unknown) | AnyOnceHandler | undefined;
     if (!handle) throw new Error(`${entry.route} has no handler`);
     const admit = guardFor(services, entry);
     http.route({
@@ -129,16 +121,23 @@ export function serveApi(
       },
       async handler(request, reply) {
         reply.code(entry.successStatus);
-        const query = parse(entry.query, request.query);
-        const body = parse(entry.body, request.body);
-        const answer = await handle({
-          ...request.admission,
-          params: request.params,
-          query,
-          body,
+        const call = {
+          ...(request.admission as Required<Admission>),
+          params: request.params as object,
+          query: entry.query && parse(entry.query, request.query),
+          body: entry.body && parse(entry.body, request.body),
           request,
           reply,
-        });
+        };
+        const answer = await (typeof handle === 'function'
+          ? handle(call)
+          : doOnce(
+              services,
+              entry.route,
+              handle,
+              call,
+              parse(onceFields, request.body).id,
+            ));
         if (entry.produces) reply.type(entry.produces);
         return reply.send(answer);
       },

@@ -1,3 +1,4 @@
+import {problem} from '@group-fitness/domain/messages/problems';
 import type {FastifyError, FastifyReply, FastifyRequest} from 'fastify';
 import {outageOf} from '../outage';
 import {invalidInput, Refusal} from '../refusal';
@@ -9,7 +10,7 @@ function asRefusal(error: FastifyError): Refusal {
   if (error.statusCode === 413) return new Refusal('too_large');
   if (error.statusCode === 415) return new Refusal('unsupported_type');
   if (error.statusCode !== undefined && error.statusCode < 500)
-    return invalidInput({body: error.message});
+    return invalidInput({body: problem('unreadable', {reason: error.message})});
   return outageOf(error) ?? new Refusal('internal_error');
 }
 

@@ -1,6 +1,7 @@
 import type {Readable} from 'node:stream';
 import type {
   InputOf,
+  OnceRoute,
   OutputOf,
   ParamsOf,
   Route,
@@ -11,6 +12,7 @@ import type {
 import type {FastifyReply, FastifyRequest} from 'fastify';
 import type {Caller} from '../access/caller';
 import type {TribeCaller} from '../access/guard';
+import type {Transaction} from '../database/transaction';
 
 type Admitted<Access> = Access extends 'public'
   ? unknown
@@ -34,9 +36,18 @@ type Answer<R extends Route> = Routes[R] extends {produces: string}
     ? InputOf<R, 'response'>
     : void;
 
-type Handler<R extends Route> = (
-  call: Call<R>,
-) => Answer<R> | Promise<Answer<R>>;
+/** The handler of a route that is declared `repeat: 'once'`. What it creates takes the call's `id`. */
+export interface OnceHandler<OnceCall, Result> {
+  /** A check that cannot run in a transaction. A repeat skips it. */
+  before?: (call: OnceCall) => Promise<void>;
+  first: (tx: Transaction, call: OnceCall) => Promise<Result>;
+  /** What a repeat gets. `sameAnswer` stores the first one, so it suits none that names a person. */
+  again: 'sameAnswer' | ((call: OnceCall) => Promise<Result>);
+}
+
+type Handler<R extends Route> = R extends OnceRoute
+  ? OnceHandler<Call<R> & {id: string}, Answer<R>>
+  : (call: Call<R>) => Answer<R> | Promise<Answer<R>>;
 
 export type Handlers = {[R in Route]?: Handler<R>};
 

@@ -1,5 +1,7 @@
+import {onceFields} from '@group-fitness/domain/api/fields';
 import type {Access} from '@group-fitness/domain/api/route';
 import {ERRORS} from '@group-fitness/domain/messages/all';
+import {PROBLEMS} from '@group-fitness/domain/messages/problems';
 import {FEATURE_PLANS} from '@group-fitness/domain/plans';
 import {API_PREFIX} from '@group-fitness/domain/protocol';
 import {jsonSchemaOf, routeTable, type RouteEntry} from './routeTable';
@@ -16,7 +18,15 @@ function describeAccess(access: Access): string {
 const json = (schema: object): object => ({'application/json': {schema}});
 const BYTES = {type: 'string', format: 'binary'};
 
-function requestBodyOf({body, upload}: RouteEntry): object | undefined {
+function requestBodyOf({body, upload, repeat}: RouteEntry): object | undefined {
+  if (repeat === 'once') {
+    const own = jsonSchemaOf(body ?? onceFields, 'input');
+    const properties = {
+      ...jsonSchemaOf(onceFields, 'input').properties,
+      ...own.properties,
+    };
+    return {required: body !== undefined, content: json({...own, properties})};
+  }
   if (!upload)
     return body && {required: true, content: json(jsonSchemaOf(body, 'input'))};
   const schema = {
@@ -26,6 +36,12 @@ function requestBodyOf({body, upload}: RouteEntry): object | undefined {
   };
   return {required: true, content: {'multipart/form-data': {schema}}};
 }
+
+/** A repeated check-in is refused instead. */
+const answersRepeats = ({status, repeat, route}: RouteEntry): boolean =>
+  status === 201 &&
+  repeat !== 'never' &&
+  route !== 'POST /classes/:id/check-ins';
 
 function operationOf(entry: RouteEntry): object {
   const query = entry.query && jsonSchemaOf(entry.query, 'input');
@@ -54,6 +70,9 @@ function operationOf(entry: RouteEntry): object {
     requestBody: requestBodyOf(entry),
     responses: {
       [entry.successStatus]: {description: 'Done', content},
+      ...(answersRepeats(entry) && {
+        200: {description: 'Done before', content},
+      }),
       default: {
         description: 'Refused',
         content: json({$ref: '#/components/schemas/Error'}),
@@ -91,6 +110,17 @@ export function openApiDocument(): object {
             },
             message: {type: 'string'},
             fields: {type: 'object', additionalProperties: {type: 'string'}},
+            problems: {
+              type: 'object',
+              additionalProperties: {
+                type: 'object',
+                required: ['code'],
+                properties: {
+                  code: {type: 'string', enum: Object.keys(PROBLEMS)},
+                  values: {type: 'object'},
+                },
+              },
+            },
           },
         },
       },

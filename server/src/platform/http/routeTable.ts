@@ -2,13 +2,13 @@ import type {RouteSpec} from '@group-fitness/domain/api/route';
 import {routesByArea, type Route} from '@group-fitness/domain/api/routes';
 import {z} from 'zod';
 
-export interface RouteEntry extends RouteSpec {
+export type RouteEntry = RouteSpec & {
   route: Route;
   area: string;
   method: string;
   path: string;
   successStatus: number;
-}
+};
 
 export const routeTable: RouteEntry[] = Object.entries(routesByArea).flatMap(
   ([area, routes]) =>

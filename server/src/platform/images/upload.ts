@@ -3,6 +3,7 @@ import {open, rm, writeFile} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import {MAX_IMAGE_MEGABYTES} from '@group-fitness/domain/images';
+import {problem} from '@group-fitness/domain/messages/problems';
 import type {FastifyRequest} from 'fastify';
 import {invalidInput, Refusal} from '../refusal';
 import {cleanImage, type CleanImage, type ImageSize} from './clean';
@@ -21,7 +22,7 @@ export async function receiveImage(
   if (Number(request.headers['content-length']) > MAX_BYTES + FORM_BYTES)
     throw new Refusal('image_too_large');
   const refuseForm = (): never => {
-    throw invalidInput({[field]: 'Must be one whole file'});
+    throw invalidInput({[field]: problem('file')});
   };
 
   // Uploads wait their turn on disk, not in memory. The file loses its name at once, so even a crash leaves no copy.

@@ -7,7 +7,7 @@ import type {Rights} from '@group-fitness/domain/permissions';
 import {CLOSE_UNAUTHORIZED} from '@group-fitness/domain/protocol';
 import type {WebSocket} from 'ws';
 import {identify, type Caller} from '../access/caller';
-import {statement} from '../database/statement';
+import {statement, type Slots} from '../database/statement';
 import {unpackPermissions} from '../database/values';
 import {Refusal} from '../refusal';
 import type {Services} from '../services';
@@ -19,7 +19,7 @@ const MAX_WAITING_MESSAGES = 200;
 const CLOSE_SERVER_ERROR = 1011;
 
 const findRights = statement(
-  (db, {userId, tribeId}: {userId: string; tribeId: string}) =>
+  (db, {userId, tribeId}: Slots<{userId: string; tribeId: string}>) =>
     db
       .selectFrom('memberships')
       .select(['role', 'permissions'])

@@ -1,6 +1,5 @@
 import websocket from '@fastify/websocket';
-import type {LiveEvent} from '@group-fitness/domain/api/live';
-import {hasAuthority} from '@group-fitness/domain/permissions';
+import type {Rights} from '@group-fitness/domain/permissions';
 import {LIVE_PATH} from '@group-fitness/domain/protocol';
 import type {FastifyInstance} from 'fastify';
 import type {Audience} from '../bus';
@@ -8,6 +7,7 @@ import {PUBLIC_PAGE} from '../http/api';
 import type {Services} from '../services';
 import {Channels} from './channels';
 import {Connection} from './connection';
+import {staleTexts} from './stale';
 
 const MAX_MESSAGE_BYTES = 1024;
 const HEARTBEAT = 30_000;
@@ -25,21 +25,31 @@ export async function serveLiveEvents(
   const socketsOf = (userIds: string[]): Connection[] =>
     userIds.flatMap(userId => [...byUser.of(userId)]);
 
-  function deliver(to: Audience, event: LiveEvent): void {
-    const text = JSON.stringify(event);
-    if ('userIds' in to)
-      return socketsOf(to.userIds).forEach(connection =>
-        connection.sendText(text),
-      );
+  /** `textFor` is given a member's rights, or nothing for particular people. */
+  function deliver(
+    to: Audience,
+    textFor: (rights?: Rights) => string | undefined,
+  ): void {
+    const send = (connection: Connection, text?: string): void =>
+      void (text && connection.sendText(text));
+    if ('userIds' in to) {
+      for (const connection of socketsOf(to.userIds))
+        send(connection, textFor());
+      return;
+    }
     for (const connection of byTribe.of(to.tribeId)) {
       const rights = connection.rights.get(to.tribeId);
-      if (rights && hasAuthority(rights, to.needs ?? 'member'))
-        connection.sendText(text);
+      if (rights) send(connection, textFor(rights));
     }
   }
 
   services.bus.subscribe(signal => {
-    if (signal.kind === 'event') deliver(signal.to, signal.event);
+    if (signal.kind === 'event') {
+      const text = JSON.stringify(signal.event);
+      deliver(signal.to, () => text);
+    }
+    if (signal.kind === 'changed')
+      deliver(signal.to, staleTexts(signal.topics));
     if (signal.kind === 'access')
       for (const connection of socketsOf(signal.userIds)) connection.recheck();
     if (signal.kind === 'missed')

@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {DAY} from '@group-fitness/domain/time';
-import type {Transaction} from '../database/database';
+import type {Transaction} from '../database/transaction';
 import {inBatches} from '../database/values';
 
 const GIVE_UP_AFTER = 3 * DAY;

@@ -3,9 +3,9 @@ import {
   morningOf,
   type CelebrationKind,
 } from '@group-fitness/domain/community';
-import {formatDate, localDate} from '@group-fitness/domain/time';
-import type {Transaction} from '../../../platform/database/database';
+import {localDate} from '@group-fitness/domain/time';
 import type {TribeRow} from '../../../platform/database/locks';
+import type {Transaction} from '../../../platform/database/transaction';
 import {addPosts} from '../../feed/posts';
 import {notify} from '../../notices/notify';
 import {membersWith} from '../../roster/active';
@@ -13,7 +13,7 @@ import {membersWith} from '../../roster/active';
 /** Birthdays, join anniversaries and the tribe's own that fall on `date`. */
 export async function markAnniversaries(
   tx: Transaction,
-  {id: tribeId, name: tribe, timezone, createdAt}: TribeRow,
+  {id: tribeId, timezone, createdAt}: TribeRow,
   date: string,
 ): Promise<void> {
   const post = (
@@ -26,7 +26,7 @@ export async function markAnniversaries(
         tribeId,
         userId,
         celebration,
-        detail: years?.toString(),
+        fact: years?.toString(),
         occasion: `${celebration} ${userId ?? tribeId} ${date}`,
         shownAt: morningOf(date, timezone),
       },
@@ -34,20 +34,20 @@ export async function markAnniversaries(
   const members = await tx.db
     .selectFrom('memberships')
     .innerJoin('users', 'users.id', 'userId')
-    .select(['userId', 'name', 'birthday', 'joinedAt', 'role'])
+    .select(['userId', 'birthday', 'joinedAt', 'role'])
     .where('tribeId', '=', tribeId)
     .where('status', '=', 'active')
     .where('celebrated', '=', 1)
     .$narrowType<{joinedAt: number}>()
     .execute();
 
-  for (const {userId, name, birthday, joinedAt, role} of members) {
+  for (const {userId, birthday, joinedAt, role} of members) {
     const joined = localDate(joinedAt, timezone);
     if (joined > date) continue;
     const them = {userIds: [userId], tribeId};
     if (birthday && anniversaryYears(birthday, date) > 0) {
       await post('birthday', userId);
-      await notify(tx, them, 'birthday', {tribe});
+      await notify(tx, them, 'birthday');
       const staff = await membersWith(tx, tribeId, 'community');
       await notify(
         tx,
@@ -57,7 +57,7 @@ export async function markAnniversaries(
           aboutUserId: userId,
         },
         'member_birthday',
-        {tribe, name, day: formatDate(date, 'D MMMM')},
+        {date},
       );
     }
     const years = anniversaryYears(joined, date);
@@ -65,8 +65,7 @@ export async function markAnniversaries(
     if (years > 0 && role !== 'owner') {
       await post('anniversary', userId, years);
       await notify(tx, them, 'join_anniversary', {
-        tribe,
-        year: joined.slice(0, 4),
+        year: Number(joined.slice(0, 4)),
       });
     }
   }
@@ -78,6 +77,6 @@ export async function markAnniversaries(
     tx,
     {userIds: await membersWith(tx, tribeId, 'member'), tribeId},
     'tribe_anniversary',
-    {tribe, years: String(age)},
+    {years: age},
   );
 }

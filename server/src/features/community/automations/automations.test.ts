@@ -69,7 +69,7 @@ test('a morning happens once, at 08:00, across a clock change, a restart and rac
   expect(await notices(ana, 'birthday')).toHaveLength(1);
   expect(await notices(tribe.owner, 'member_birthday')).toHaveLength(1);
   expect(await celebrations(tribe.owner)).toEqual([
-    {kind: 'birthday', name: 'Ana', detail: ''},
+    {kind: 'birthday', name: 'Ana', detail: '', facts: {}},
   ]);
 });
 

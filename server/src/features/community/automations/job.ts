@@ -5,8 +5,8 @@ import {
 } from '@group-fitness/domain/community';
 import {addDays} from '@group-fitness/domain/dates';
 import {DAY, localDate} from '@group-fitness/domain/time';
-import type {Transaction} from '../../../platform/database/database';
 import {lockTribe} from '../../../platform/database/locks';
+import type {Transaction} from '../../../platform/database/transaction';
 import type {Job} from '../../../platform/feature';
 import {markAnniversaries} from './anniversaries';
 import {sendMonthlySummaries} from './monthlySummary';
@@ -45,7 +45,7 @@ async function catchUp(tx: Transaction, tribeId: string): Promise<void> {
     .where('celebration', '!=', 'studentOfMonth')
     .where('shownAt', '<', tx.now - CELEBRATION_DAYS * DAY)
     .execute();
-  tx.markStale({tribeId}, 'GET /me/feed');
+  tx.changed('feed', {tribeId});
 }
 
 export const runMornings: Job = async ({read, write, clock, log}) => {

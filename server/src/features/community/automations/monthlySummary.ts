@@ -1,8 +1,7 @@
 import {monthOf} from '@group-fitness/domain/dates';
 import {countDisciplines} from '@group-fitness/domain/streak';
-import {formatDate} from '@group-fitness/domain/time';
-import type {Transaction} from '../../../platform/database/database';
 import type {TribeRow} from '../../../platform/database/locks';
+import type {Transaction} from '../../../platform/database/transaction';
 import {notify} from '../../notices/notify';
 
 /** Tells each member who came in the month that ended on `lastDay` what they did in this tribe. */
@@ -36,10 +35,9 @@ export async function sendMonthlySummaries(
       {userIds: [userId], tribeId: tribe.id, subject: month},
       'monthly_summary',
       {
-        tribe: tribe.name,
-        month: formatDate(month, 'MMMM'),
-        classes: String(classes.length),
-        disciplines: String(countDisciplines(classes)),
+        month,
+        classCount: classes.length,
+        disciplineCount: countDisciplines(classes),
       },
     );
 }

@@ -8,7 +8,7 @@ import {
   pageOf,
   type Page,
 } from '../../../platform/database/paging';
-import type {Reader} from '../../../platform/database/reader';
+import type {Reader} from '../../../platform/database/queryRunner';
 import type {Tables} from '../../../platform/database/tables/all';
 import {blockedBy} from '../../moderation/blocks';
 

@@ -1,65 +1,62 @@
-import {randomUUID} from 'node:crypto';
 import type {TribeCaller} from '../../../platform/access/guard';
-import type {Transaction} from '../../../platform/database/database';
+import type {Transaction} from '../../../platform/database/transaction';
 import {orNotFound} from '../../../platform/refusal';
 import {withoutBlockersOf} from '../../moderation/blocks';
 import {notify} from '../../notices/notify';
 import {activeMember, activeUserIds, membersWith} from '../../roster/active';
 
-interface Letter {
-  body: string;
-  /** Without one, it is a request to the staff. */
-  toUserId?: string;
-  requestId?: string;
+interface Sending extends TribeCaller {
+  id: string;
+  body: {body: string};
 }
 
-/** The sender gets the same answer whether or not they are blocked. */
+/** Without `toUserId` it is a request to the staff. The sender gets the same answer whether or not they are blocked. */
 export async function send(
   tx: Transaction,
-  {tribe, caller}: TribeCaller,
-  letter: Letter,
+  {id, body: {body}, tribe: {id: tribeId}, caller}: Sending,
+  {toUserId, requestId}: {toUserId?: string; requestId?: string} = {},
 ): Promise<{id: string}> {
-  const id = randomUUID();
-  const tribeId = tribe.id;
   await tx.db
     .insertInto('messages')
-    .values({id, tribeId, fromUserId: caller.id, sentAt: tx.now, ...letter})
+    .values({
+      id,
+      tribeId,
+      fromUserId: caller.id,
+      toUserId,
+      requestId,
+      body,
+      sentAt: tx.now,
+    })
     .execute();
-
-  const {name} = await tx.db
-    .selectFrom('users')
-    .select('name')
-    .where('id', '=', caller.id)
-    .executeTakeFirstOrThrow();
-  const addressed = letter.toUserId
-    ? [letter.toUserId]
+  const addressed = toUserId
+    ? [toUserId]
     : await membersWith(tx, tribeId, 'community');
   const userIds = await withoutBlockersOf(tx, caller.id, addressed);
-  const recipients = {userIds, tribeId, aboutUserId: caller.id};
-  await (letter.toUserId
-    ? notify(tx, recipients, 'message_received', {name})
-    : notify(tx, recipients, 'request_received', {name, tribe: tribe.name}));
-  tx.markStale({userIds}, 'GET /me/messages', 'GET /tribes/:id/requests');
+  await notify(
+    tx,
+    {userIds, tribeId, aboutUserId: caller.id, subject: id},
+    toUserId ? 'message_received' : 'request_received',
+  );
+  tx.changed('messages', {userIds: [caller.id, toUserId ?? []].flat()});
+  if (!toUserId || requestId) tx.changed('requests', {tribeId});
   return {id};
 }
 
 export async function sendToMember(
   tx: Transaction,
-  sender: TribeCaller,
+  sending: Sending,
   membershipId: string,
-  body: string,
 ): Promise<{id: string}> {
   const {userId} = await activeMember(tx, membershipId);
-  return send(tx, sender, {body, toUserId: userId});
+  return send(tx, sending, {toUserId: userId});
 }
 
 export async function answerRequest(
   tx: Transaction,
-  sender: TribeCaller,
+  sending: Sending,
   requestId: string,
-  body: string,
 ): Promise<{id: string}> {
-  const tribeId = sender.tribe.id;
+  const tribeId = sending.tribe.id;
   const {fromUserId} = orNotFound(
     await tx.db
       .updateTable('messages')
@@ -70,6 +67,5 @@ export async function answerRequest(
       .returning('fromUserId')
       .executeTakeFirst(),
   );
-  tx.markStale({tribeId, needs: 'community'}, 'GET /tribes/:id/requests');
-  return send(tx, sender, {body, toUserId: fromUserId, requestId});
+  return send(tx, sending, {toUserId: fromUserId, requestId});
 }

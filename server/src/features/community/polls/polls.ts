@@ -1,31 +1,30 @@
-import {randomUUID} from 'node:crypto';
 import type {OutputOf} from '@group-fitness/domain/api/routes';
 import {
   canClosePollAt,
   isPollOpen,
   LONGEST_POLL_DAYS,
 } from '@group-fitness/domain/community';
+import {problem} from '@group-fitness/domain/messages/problems';
 import {instantOf} from '@group-fitness/domain/time';
 import type {TribeCaller} from '../../../platform/access/guard';
-import type {Transaction} from '../../../platform/database/database';
+import type {Transaction} from '../../../platform/database/transaction';
 import {invalidInput, orNotFound, Refusal} from '../../../platform/refusal';
 import {addPosts} from '../../feed/posts';
-import {notify} from '../../notices/notify';
+import {notify, withdrawNotices} from '../../notices/notify';
 import {membersWith} from '../../roster/active';
-
-const POLL_READS = ['GET /me/feed', 'GET /tribes/:id/polls'] as const;
 
 export async function startPoll(
   tx: Transaction,
   {tribe, caller}: TribeCaller,
+  id: string,
   {question, options, localClose}: OutputOf<'POST /tribes/:id/polls', 'body'>,
 ): Promise<{id: string}> {
   const closesAt = instantOf(localClose, tribe.timezone);
   if (!canClosePollAt(closesAt, tx.now))
     throw invalidInput({
-      localClose: `Must be within the next ${LONGEST_POLL_DAYS} days`,
+      localClose: problem('withinNextDays', {days: LONGEST_POLL_DAYS}),
     });
-  const id = randomUUID();
+
   const tribeId = tribe.id;
   await tx.db
     .insertInto('polls')
@@ -35,11 +34,15 @@ export async function startPoll(
   const members = await membersWith(tx, tribeId, 'member');
   await notify(
     tx,
-    {userIds: members.filter(userId => userId !== caller.id), tribeId},
+    {
+      userIds: members.filter(userId => userId !== caller.id),
+      tribeId,
+      subject: id,
+    },
     'poll_started',
-    {tribe: tribe.name, question},
+    {question},
   );
-  tx.markStale({tribeId}, ...POLL_READS);
+  tx.changed('polls', {tribeId});
   return {id};
 }
 
@@ -58,7 +61,7 @@ export async function vote(
   );
   if (!isPollOpen(closesAt, tx.now)) throw new Refusal('poll_closed');
   if (optionIndex >= (JSON.parse(options) as string[]).length)
-    throw invalidInput({optionIndex: "Must be one of the poll's options"});
+    throw invalidInput({optionIndex: problem('notAnOption')});
   await tx.db
     .insertInto('votes')
     .values({pollId, userId, optionIndex})
@@ -66,8 +69,12 @@ export async function vote(
       conflict.columns(['pollId', 'userId']).doUpdateSet({optionIndex}),
     )
     .execute();
-  // Staff only, so that one vote does not make a whole tribe read its feed again.
-  tx.markStale({tribeId, needs: 'community'}, ...POLL_READS);
+  const voters = await tx.db
+    .selectFrom('votes')
+    .select('userId')
+    .where('pollId', '=', pollId)
+    .execute();
+  tx.changed('votes', {tribeId, userIds: voters.map(voter => voter.userId)});
 }
 
 export async function deletePoll(
@@ -76,5 +83,6 @@ export async function deletePoll(
   id: string,
 ): Promise<void> {
   await tx.db.deleteFrom('polls').where('id', '=', id).execute();
-  tx.markStale({tribeId}, ...POLL_READS);
+  await withdrawNotices(tx, {kind: 'poll_started', subject: id});
+  tx.changed('polls', {tribeId});
 }

@@ -1,6 +1,7 @@
 import type {Poll} from '@group-fitness/domain/api/community';
 import type {OutputOf} from '@group-fitness/domain/api/routes';
 import {isPollOpen} from '@group-fitness/domain/community';
+import {hasAuthority, type Rights} from '@group-fitness/domain/permissions';
 import {toIso} from '@group-fitness/domain/time';
 import {inPage} from '../../../platform/database/inPage';
 import {
@@ -8,7 +9,7 @@ import {
   pageOf,
   type Page,
 } from '../../../platform/database/paging';
-import type {Reader} from '../../../platform/database/reader';
+import type {Reader} from '../../../platform/database/queryRunner';
 import type {Tables} from '../../../platform/database/tables/all';
 
 async function tally(
@@ -64,10 +65,12 @@ export async function findPolls(
 }
 
 /** Holds the results back from someone whose vote they could still sway. */
-export function withResults(poll: Poll, runsPolls: boolean, now: number): Poll {
+export function withResults(poll: Poll, viewer: Rights, now: number): Poll {
   const undecided =
     poll.myVote === null && isPollOpen(Date.parse(poll.closesAt), now);
-  return undecided && !runsPolls ? {...poll, votes: null} : poll;
+  return undecided && !hasAuthority(viewer, 'community')
+    ? {...poll, votes: null}
+    : poll;
 }
 
 export async function listPolls(

@@ -10,6 +10,9 @@ import {mixes} from './009-mixes';
 import {community} from './010-community';
 import {moderation} from './011-moderation';
 import {leaving} from './012-leaving';
+import {doneWrites} from './013-doneWrites';
+import {commandSignals} from './014-commandSignals';
+import {facts} from './015-facts';
 import type {Migration} from './ddl';
 
 /** Applied in this order. A released migration never changes: add another. */
@@ -26,4 +29,7 @@ export const migrations: Record<string, Migration> = {
   '010-community': community,
   '011-moderation': moderation,
   '012-leaving': leaving,
+  '013-doneWrites': doneWrites,
+  '014-commandSignals': commandSignals,
+  '015-facts': facts,
 };

@@ -1,9 +1,9 @@
 // Shorthand for the SQL that both databases understand. Instants are `bigint`
 // milliseconds, dates are `text`, and flags are `integer`.
 import {sql} from 'kysely';
-import type {Reader} from '../reader';
+import type {QueryRunner} from '../queryRunner';
 
-export type Migration = (schema: Reader) => Promise<void>;
+export type Migration = (schema: QueryRunner) => Promise<void>;
 
 export const ID = 'text primary key';
 export const TEXT = 'text not null';
@@ -31,7 +31,7 @@ interface Keys {
 }
 
 export async function createTable(
-  {db: {schema}, engine}: Reader,
+  {db: {schema}, engine}: QueryRunner,
   table: string,
   columns: Record<string, string>,
   {primary, unique = [], indexes = []}: Keys = {},

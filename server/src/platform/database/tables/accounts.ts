@@ -22,6 +22,7 @@ export interface AccountTables {
     eliteUntil: Generated<number>;
     createdAt: number;
   };
+  /** One for each sign-in. */
   sessions: {
     tokenHash: string;
     userId: string;

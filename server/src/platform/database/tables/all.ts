@@ -26,4 +26,17 @@ export interface Tables
     ModerationTables,
     LeavingTables {
   migrations: {name: string};
+  /** The ids that callers gave their writes, so that a repeat does nothing twice. */
+  doneWrites: {
+    id: string;
+    userId: string;
+    /** The route, and the row that its path named. */
+    request: string;
+    bodyHash: string;
+    /** As JSON, where a repeat gets the first answer again. */
+    answer: string | null;
+    doneAt: number;
+  };
+  /** What an operator's command announced, as JSON, until a server passes it on. */
+  commandSignals: {id: string; signals: string};
 }

@@ -21,7 +21,8 @@ export interface CommunityTables {
     occasion: string;
     celebration: CelebrationKind | null;
     userId: string | null;
-    detail: string | null;
+    /** A count of years or weeks, a trophy's code or a month, by celebration. */
+    fact: string | null;
     pollId: string | null;
     mixId: string | null;
   };

@@ -42,9 +42,9 @@ export interface TribeTables {
     /** Whose name or words it holds, so that it goes with their account. */
     aboutUserId: string | null;
     kind: NoticeKind;
-    /** A JSON object. */
-    params: string;
-    /** A class's id for its photos, or a month for its summary. */
+    /** Its `StoredFacts` as JSON. One from before facts were stored may hold `{words}`, its params as text. */
+    facts: string;
+    /** What its kind `opens`, or the month of a student of the month. */
     subject: string | null;
     createdAt: number;
     delivered: Generated<Flag>;

@@ -41,8 +41,17 @@ class EngineDriver extends DummyDriver {
   }
 }
 
-/** Somewhere to run queries: the committed database, or one transaction. */
-export class Reader {
+export type Selects = Pick<Kysely<Tables>, 'selectFrom' | 'selectNoFrom'>;
+
+/** Somewhere to read: the committed database, or one transaction. */
+export interface Reader {
+  readonly engine: EngineName;
+  readonly run: RunQuery;
+  readonly db: Selects;
+}
+
+/** Runs any query. Features get one as a `Reader` or as a `Transaction`. */
+export class QueryRunner implements Reader {
   private builder?: Kysely<Tables>;
 
   constructor(

@@ -1,0 +1,66 @@
+import type {ClassFacts, NoticeFacts} from './api/notices';
+import {NOTICES, type NoticeKind} from './messages/all';
+import {NOTICE_PHRASES} from './messages/classes';
+import {blanksIn, fill} from './messages/message';
+import {endOf} from './schedule';
+import {formatDate, formatInZone} from './time';
+
+/** What each kind stores. Names of tribes and people are looked up when it is shown. */
+interface Stored {
+  class_cancelled: 'classes';
+  class_changed: 'before' | 'classes';
+  waitlist_promoted: 'classes';
+  place_free: 'classes';
+  poll_started: 'question';
+  photos_posted: 'discipline';
+  member_birthday: 'date';
+  join_anniversary: 'year';
+  tribe_anniversary: 'years';
+  monthly_summary: 'month' | 'classCount' | 'disciplineCount';
+  // Their readers are no longer in the tribe.
+  member_removed: 'tribe';
+  tribe_deleted: 'tribe';
+}
+
+export type StoredFacts<Kind extends NoticeKind> = Kind extends keyof Stored
+  ? Required<Pick<NoticeFacts, Stored[Kind]>>
+  : unknown;
+
+/** Such as "Yoga on Tue 23 Mar, 18:00–19:00 (Studio 2)". */
+function describeClass(
+  {discipline, room, durationMin, ...session}: ClassFacts,
+  zone: string,
+): string {
+  const {classIn, classWithoutRoom, start, end} = NOTICE_PHRASES;
+  const startsAt = Date.parse(session.startsAt);
+  return fill(room ? classIn : classWithoutRoom, {
+    discipline,
+    room,
+    start: formatInZone(startsAt, zone, start),
+    end: formatInZone(endOf({startsAt, durationMin}), zone, end),
+  });
+}
+
+/** The text for each blank in the kind's title and body. */
+export function noticeParams(
+  kind: NoticeKind,
+  {timezone = 'UTC', classes, before, date, month, ...plain}: NoticeFacts,
+): Record<string, string> {
+  const list = (sessions?: ClassFacts[]): string | undefined =>
+    sessions?.map(each => describeClass(each, timezone)).join('; ');
+  const listed = list(classes);
+  const values: Record<string, string | number | undefined> = {
+    ...plain,
+    class: listed,
+    classes: listed ?? plain.classCount,
+    before: list(before),
+    after: listed,
+    disciplines: plain.disciplineCount,
+    day: date && formatDate(date, NOTICE_PHRASES.day),
+    month: month && formatDate(month, NOTICE_PHRASES.month),
+  };
+  const {title, body} = NOTICES[kind];
+  return Object.fromEntries(
+    blanksIn(title + body).map(name => [name, String(values[name] ?? '')]),
+  );
+}

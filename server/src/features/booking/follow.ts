@@ -1,0 +1,81 @@
+// How bookings follow a change to their holder's membership or to their class.
+import type {Role} from '@group-fitness/domain/permissions';
+import {takesPlace} from '@group-fitness/domain/schedule';
+import type {Expression, SqlBool} from 'kysely';
+import type {ClassRow} from '../../platform/database/locks';
+import type {Transaction} from '../../platform/database/transaction';
+import {toFlag} from '../../platform/database/values';
+import {activeUserIds} from '../roster/active';
+import {booking, deleteBookings, updateBookings} from './rows';
+import {settleBookings} from './waitlist';
+
+/** Every future class is locked, so that no booking can slip in behind the change. */
+async function changeFutureBookings(
+  tx: Transaction,
+  tribeId: string,
+  change: (isFuture: Expression<SqlBool>) => Promise<{classId: string}[]>,
+): Promise<void> {
+  const future = await tx.db
+    .updateTable('classes')
+    .set(eb => ({revision: eb('revision', '+', 1)}))
+    .where('tribeId', '=', tribeId)
+    .where('startsAt', '>', tx.now)
+    .returningAll()
+    .execute();
+  const changed = await change(
+    booking(
+      'classId',
+      'in',
+      tx.db
+        .selectFrom('classes')
+        .select('id')
+        .where('tribeId', '=', tribeId)
+        .where('startsAt', '>', tx.now),
+    ),
+  );
+  const changedIds = new Set(changed.map(({classId}) => classId));
+  for (const row of future)
+    if (changedIds.has(row.id)) await settleBookings(tx, row);
+}
+
+/** Call with the tribe locked, in the transaction that ends the membership. */
+export function freeFutureBookings(
+  tx: Transaction,
+  tribeId: string,
+  userId: string,
+): Promise<void> {
+  return changeFutureBookings(tx, tribeId, isFuture =>
+    deleteBookings(tx, booking('userId', '=', userId).and(isFuture)),
+  );
+}
+
+/** Call with the tribe locked when a role changes. Nobody is evicted. */
+export function recountFutureBookings(
+  tx: Transaction,
+  tribeId: string,
+  userId: string,
+  role: Role,
+): Promise<void> {
+  const inOtherRole = booking.and({userId, isStaff: toFlag(takesPlace(role))});
+  return changeFutureBookings(tx, tribeId, isFuture =>
+    updateBookings(tx, inOtherRole.and(isFuture), {role, status: 'booked'}),
+  );
+}
+
+/** Call after editing a locked class. */
+export async function followClass(
+  tx: Transaction,
+  before: ClassRow,
+  {startsAt}: ClassRow,
+): Promise<void> {
+  const inClass = booking('classId', '=', before.id);
+  if (startsAt !== before.startsAt)
+    await updateBookings(tx, inClass, {startsAt});
+  // Leaving frees only future bookings, and this class has just become a future one again.
+  if (before.startsAt <= tx.now && startsAt > tx.now)
+    await deleteBookings(
+      tx,
+      inClass.and('userId', 'not in', activeUserIds(tx, before.tribeId)),
+    );
+  await settleBookings(tx, before);
+}
