@@ -19,7 +19,6 @@ const project = (platform, testFiles) => ({
   testMatch: [`<rootDir>/**/${testFiles}`],
   resolver: 'react-native-reanimated/jest/resolver',
   moduleNameMapper: {
-    '\\.svg$': '<rootDir>/test/native/svgFile.js',
     '\\.ttf$': '<rootDir>/test/native/fontFile.js',
     '^@babel/runtime/(.*)$': '<rootDir>/node_modules/@babel/runtime/$1',
   },

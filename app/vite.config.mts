@@ -1,9 +1,9 @@
 import {createRequire} from 'node:module';
 import path from 'node:path';
 import react from '@vitejs/plugin-react';
-import {defineConfig, normalizePath} from 'vite';
+import {defineConfig, normalizePath, type Plugin} from 'vite';
 import {VitePWA} from 'vite-plugin-pwa';
-import svgr from 'vite-plugin-svgr';
+import {LIGHT} from '../domain/src/palette';
 import {precompress} from './web/plugins/precompress.mjs';
 import {subsetFonts} from './web/plugins/subsetFonts.mjs';
 import {worklets} from './web/plugins/worklets.mjs';
@@ -29,10 +29,34 @@ const extensions = [
 // React Native libraries publish JSX in .js files.
 const moduleTypes = {'.js': 'jsx'} as const;
 
-export default defineConfig(({mode}) => ({
+/** Gives index.html its script, and the colours that page.css uses. */
+function page(script: string): Plugin {
+  const colors = (['surround', 'outline', 'page', 'shadow'] as const)
+    .map(name => `--${name}:${LIGHT[name]}`)
+    .join(';');
+  return {
+    name: 'page',
+    transformIndexHtml: {
+      order: 'pre',
+      handler: html => ({
+        html: html.replace('/main.tsx', script),
+        tags: [
+          {
+            tag: 'meta',
+            attrs: {name: 'theme-color', content: LIGHT.header},
+            injectTo: 'head',
+          },
+          {tag: 'style', children: `:root{${colors}}`, injectTo: 'head'},
+        ],
+      }),
+    },
+  };
+}
+
+export default defineConfig(({command, mode}) => ({
   root: here('web'),
   cacheDir: here('node_modules/.vite'),
-  define: {__DEV__: mode !== 'production', global: 'globalThis'},
+  define: {__DEV__: command === 'serve', global: 'globalThis'},
   resolve: {
     extensions,
     dedupe: ['react', 'react-dom'],
@@ -44,7 +68,7 @@ export default defineConfig(({mode}) => ({
   },
   optimizeDeps: {rolldownOptions: {resolve: {extensions}, moduleTypes}},
   build: {
-    outDir: here('dist'),
+    outDir: here(mode === 'demo' ? 'demo/dist' : 'dist'),
     emptyOutDir: true,
     // The server's content security policy takes fonts as files only.
     assetsInlineLimit: 0,
@@ -67,7 +91,7 @@ export default defineConfig(({mode}) => ({
       cache: here('node_modules/.cache/fonts'),
     }),
     worklets({source: here('src')}),
-    svgr({include: `${here('src')}/**/*.svg`}),
+    page(mode === 'demo' ? '../demo/main.tsx' : '/main.tsx'),
     react(),
     VitePWA({
       injectRegister: 'script-defer',
@@ -76,8 +100,8 @@ export default defineConfig(({mode}) => ({
         name: 'Group Fitness',
         short_name: 'Group Fitness',
         description: 'Class booking, check-in and weekly streaks',
-        theme_color: '#212121',
-        background_color: '#E9EEF3',
+        theme_color: LIGHT.header,
+        background_color: LIGHT.page,
         icons: [{src: '/icon.svg', sizes: 'any', type: 'image/svg+xml'}],
       },
       // Only the app's own files are kept: never an API reply or a photo.

@@ -1,6 +1,8 @@
 import {readFile} from 'node:fs/promises';
 import {expect, expectAccessible, press, test} from './support/test';
 
+test.use({build: 'demo/dist'});
+
 test('a Free owner who wants a second tribe is pointed to the Plan screen, and buys Pro', async ({
   world,
   phones,

@@ -9,7 +9,7 @@ const MAX_BYTECODE_MB = 8;
 const SERVER_URL = 'https://bundle-check.example';
 const NOT_FOR_PHONES = [
   /\.web\.[jt]sx?$/,
-  /\/app\/web\//,
+  /\/app\/(web|demo)\//,
   /\/node_modules\/(react-native-web|react-dom|zod)\//,
 ];
 const HERMESC = inApp(

@@ -1,5 +1,5 @@
 import {QueryClientProvider} from '@tanstack/react-query';
-import {type ReactElement, useEffect, useState} from 'react';
+import {useEffect, useState, type ReactElement, type ReactNode} from 'react';
 import {I18nextProvider} from 'react-i18next';
 import {Platform, StatusBar, StyleSheet} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
@@ -20,7 +20,8 @@ import {watchDevice} from './services/watchDevice';
 
 crashReports.start();
 
-export default function App(): ReactElement {
+/** `children` are drawn over the screens. */
+export default function App({children}: {children?: ReactNode}): ReactElement {
   const [restored, setRestored] = useState(false);
   const account = useSignedIn(state => state.account);
   useEffect(watchDevice, []);
@@ -42,6 +43,7 @@ export default function App(): ReactElement {
                 <StatusBar barStyle="light-content" />
               )}
               <ErrorBoundary>{restored && <AppNavigation />}</ErrorBoundary>
+              {children}
               <ConfirmHost />
               <ToastHost />
             </QueryClientProvider>

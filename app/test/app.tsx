@@ -25,12 +25,16 @@ configure({asyncUtilTimeout: 20_000});
 const linkTo = path => `groupfitness:/${path}`;
 
 /** Starts the app, as `person` if given, from a link to `path` if given. */
-export async function openApp({as: person, path}: {as?; path?: string} = {}) {
+export async function openApp({
+  as: person,
+  path,
+  over,
+}: {as?; path?: string; over?} = {}) {
   if (person)
     await tokenStore.save(JSON.stringify({id: person.id, token: person.token}));
   Linking.addEventListener.mockClear();
   Linking.getInitialURL.mockResolvedValue(path ? linkTo(path) : null);
-  render(<App />);
+  render(<App>{over}</App>);
   await screen.findAllByRole('heading');
 }
 

@@ -5,7 +5,7 @@
     <meta
       name="viewport"
       content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content" />
-    <meta name="theme-color" content="#212121" />
+
     <meta
       name="description"
       content="Book classes, check in with one tap and keep your weekly streak." />

@@ -29,7 +29,7 @@ body {
   height: 100%;
   margin: 0;
   overflow: hidden;
-  background: #c9d0da;
+  background: var(--surround);
   -webkit-font-smoothing: antialiased;
   -webkit-tap-highlight-color: transparent;
 }
@@ -40,7 +40,7 @@ body {
 
 * {
   scrollbar-width: thin;
-  scrollbar-color: #8b94a0 transparent;
+  scrollbar-color: var(--outline) transparent;
 }
 
 /* The width is COLUMN_WIDTH in src/utils/sizes.ts. */
@@ -51,8 +51,8 @@ body {
   max-width: 520px;
   margin: 0 auto;
   overflow: hidden;
-  background: #e9eef3;
-  box-shadow: 0 0 40px rgb(16 20 40 / 18%);
+  background: var(--page);
+  box-shadow: 0 0 40px var(--shadow);
 }
 
 /*

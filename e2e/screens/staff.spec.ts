@@ -32,6 +32,8 @@ async function openAdmin(phones, tribe, tab) {
   return phones.open(tribe.owner, `/admin/${tribe.id}/${tab}`);
 }
 
+test.use({build: 'demo/dist'});
+
 test('a new tribe, and its plans', async ({world, phones}) => {
   const owner = await world.signUp(MAXI);
   const page = await phones.open(owner, '/new-tribe');

@@ -10,11 +10,14 @@ export * from './controls';
 export {expectLoadStates, whileOffline} from './states';
 export {expectAccessible, expectUsable} from './usable';
 
-const webApp = fileURLToPath(new URL('../../app/dist', import.meta.url));
-
 export const test = base.extend({
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
-  world: async ({}, use) => {
+  /** The shipped app, or with `test.use` the demo's, which has the test store. */
+  build: ['dist', {option: true}],
+
+  world: async ({build}, use) => {
+    const webApp = fileURLToPath(
+      new URL(`../../app/${build}`, import.meta.url),
+    );
     const world = await startWorld({webApp, ticking: true});
     await use(world);
     await world.close();

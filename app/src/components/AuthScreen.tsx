@@ -1,8 +1,8 @@
 import type {ReactElement, ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {KeyboardScrollView} from '../device/keyboard';
-import {colors} from '../utils/colors';
+import {themedStyles} from '../utils/colors';
 import {COLUMN_WIDTH, scaled, space} from '../utils/sizes';
 import {Header} from './Header';
 import {Stack} from './Stack';
@@ -25,6 +25,7 @@ export function AuthScreen({
   footer,
   children,
 }: Props): ReactElement {
+  const styles = useStyles();
   const {bottom} = useSafeAreaInsets();
 
   return (
@@ -51,7 +52,7 @@ export function AuthScreen({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(colors => ({
   screen: {flex: 1, backgroundColor: colors.actionSoft},
   content: {
     flexGrow: 1,
@@ -68,6 +69,6 @@ const styles = StyleSheet.create({
     borderRadius: scaled(48),
     borderTopLeftRadius: 0,
     backgroundColor: colors.card,
-    boxShadow: '0 10px 30px rgba(47, 57, 143, 0.12)',
+    boxShadow: `0 10px 30px ${colors.shadow}`,
   },
-});
+}));

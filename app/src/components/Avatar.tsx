@@ -1,7 +1,7 @@
 import {initials} from '@group-fitness/domain/text';
 import type {ReactElement} from 'react';
 import {Image, StyleSheet, View} from 'react-native';
-import {colors} from '../utils/colors';
+import {themedStyles} from '../utils/colors';
 import {radius} from '../utils/sizes';
 import {Text} from './Text';
 
@@ -13,6 +13,7 @@ interface Props {
 
 /** The picture covers the initials, which stay if it does not load. */
 export function Avatar({name, uri, size = 40}: Props): ReactElement {
+  const styles = useStyles();
   return (
     <View aria-hidden style={[styles.disc, {width: size, height: size}]}>
       <Text
@@ -27,7 +28,7 @@ export function Avatar({name, uri, size = 40}: Props): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(colors => ({
   disc: {
     alignItems: 'center',
     justifyContent: 'center',
@@ -35,4 +36,4 @@ const styles = StyleSheet.create({
     borderRadius: radius.pill,
     backgroundColor: colors.actionSoft,
   },
-});
+}));

@@ -1,19 +1,20 @@
-import {memo, type ReactElement, useId} from 'react';
+import {memo, useId, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Svg, {Defs, LinearGradient, Rect, Stop} from 'react-native-svg';
-import {colors} from '../utils/colors';
+import {useColors} from '../utils/colors';
 import {radius} from '../utils/sizes';
 
 const HEIGHT = 565;
 const STOPS = [
-  {offset: 0.1, color: colors.indigo},
-  {offset: 0.32, color: colors.action},
-  {offset: 0.61, color: colors.paleSky},
-  {offset: 1, color: colors.page},
-];
+  {offset: 0.1, color: 'backdropTop'},
+  {offset: 0.32, color: 'action'},
+  {offset: 0.61, color: 'backdropHaze'},
+  {offset: 1, color: 'page'},
+] as const;
 
 /** The gradient under the header, reaching up behind its rounded corners. */
 export const Backdrop = memo(function Backdrop(): ReactElement {
+  const colors = useColors();
   // In a browser, an id shared with a hidden screen would paint nothing.
   const id = useId();
 
@@ -23,7 +24,7 @@ export const Backdrop = memo(function Backdrop(): ReactElement {
         <Defs>
           <LinearGradient id={id} x1="0" y1="0" x2="0" y2="1">
             {STOPS.map(({offset, color}) => (
-              <Stop key={color} offset={offset} stopColor={color} />
+              <Stop key={color} offset={offset} stopColor={colors[color]} />
             ))}
           </LinearGradient>
         </Defs>

@@ -1,6 +1,6 @@
 import {memo, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {type Tint, tints} from '../utils/colors';
+import {tints, useColors, type Tint} from '../utils/colors';
 import {radius, space} from '../utils/sizes';
 import {Icon, type IconName} from './Icon';
 import {Text} from './Text';
@@ -16,12 +16,13 @@ export const Badge = memo(function Badge({
   tint = 'info',
   icon,
 }: Props): ReactElement {
+  const colors = useColors();
   const {ink, ground} = tints[tint];
 
   // The outer row stops a column from stretching the pill.
   return (
     <View style={styles.fit}>
-      <View style={[styles.badge, {backgroundColor: ground}]}>
+      <View style={[styles.badge, {backgroundColor: colors[ground]}]}>
         {icon && <Icon name={icon} size={14} color={ink} />}
         <Text variant="tag" color={ink}>
           {label}

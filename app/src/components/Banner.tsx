@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {type Tint, tints} from '../utils/colors';
+import {tints, useColors, type Tint} from '../utils/colors';
 import {radius, space, TOUCH_TARGET} from '../utils/sizes';
 import {Icon, type IconName} from './Icon';
 import {Text} from './Text';
@@ -30,6 +30,7 @@ export function Banner({
   icon = ICONS[tint],
   action,
 }: Props): ReactElement {
+  const colors = useColors();
   const {ink, ground} = tints[tint];
   const cramped = useIsCramped();
 
@@ -38,7 +39,7 @@ export function Banner({
       style={[
         styles.banner,
         cramped && styles.stacked,
-        {backgroundColor: ground},
+        {backgroundColor: colors[ground]},
       ]}>
       {!cramped && <Icon name={icon} size={20} color={ink} />}
       <View

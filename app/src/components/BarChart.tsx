@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
-import {colors} from '../utils/colors';
+import {View} from 'react-native';
+import {themedStyles} from '../utils/colors';
 import {space, TOUCH_TARGET} from '../utils/sizes';
 import {Text} from './Text';
 
@@ -31,6 +31,7 @@ export function BarChart({
   showValues,
   scaleTo = 1,
 }: Props): ReactElement {
+  const styles = useStyles();
   const highest = Math.max(scaleTo, ...bars.map(bar => bar.value));
 
   return (
@@ -58,6 +59,7 @@ export function BarChart({
 }
 
 function Note({text}: {text: string}): ReactElement {
+  const styles = useStyles();
   return (
     <Text variant="caption" allowFontScaling={false} style={styles.note}>
       {text}
@@ -65,7 +67,7 @@ function Note({text}: {text: string}): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(colors => ({
   chart: {flexDirection: 'row', justifyContent: 'center'},
   column: {
     flex: 1,
@@ -75,7 +77,7 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     gap: space.xs,
   },
-  bar: {width: '68%', borderRadius: 7, backgroundColor: colors.sky},
+  bar: {width: '68%', borderRadius: 7, backgroundColor: colors.progress},
   muted: {backgroundColor: colors.faint},
   note: {minHeight: 18, flexShrink: 0},
-});
+}));

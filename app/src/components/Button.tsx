@@ -1,25 +1,30 @@
 import type {ReactElement} from 'react';
 import {
   ActivityIndicator,
-  type StyleProp,
   StyleSheet,
+  type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import {colors} from '../utils/colors';
+import {useColors, type ColorName} from '../utils/colors';
 import {radius, scaled, space} from '../utils/sizes';
 import {Icon, type IconName} from './Icon';
 import {memoControl} from './memoControl';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 
-const CLEAR = 'transparent';
+interface Look {
+  ink: ColorName;
+  fill?: ColorName;
+  edge?: ColorName;
+}
+
 const LOOKS = {
-  primary: {ink: 'inverse', fill: colors.action, edge: CLEAR},
-  outline: {ink: 'action', fill: colors.card, edge: colors.action},
-  danger: {ink: 'inverse', fill: colors.danger, edge: CLEAR},
-  text: {ink: 'action', fill: CLEAR, edge: CLEAR},
-  dangerText: {ink: 'danger', fill: CLEAR, edge: CLEAR},
-} as const;
+  primary: {ink: 'inverse', fill: 'action'},
+  outline: {ink: 'action', fill: 'card', edge: 'action'},
+  danger: {ink: 'inverse', fill: 'danger'},
+  text: {ink: 'action'},
+  dangerText: {ink: 'danger'},
+} satisfies Record<string, Look>;
 
 export interface ButtonProps {
   label: string;
@@ -46,13 +51,10 @@ export const Button = memoControl(function Button({
   'aria-label': name = label,
   style,
 }: ButtonProps): ReactElement {
-  const look = LOOKS[variant];
-  const {ink, fill, edge} = disabled
-    ? ({
-        ink: 'muted',
-        fill: look.fill === CLEAR ? CLEAR : colors.page,
-        edge: CLEAR,
-      } as const)
+  const colors = useColors();
+  const look: Look = LOOKS[variant];
+  const {ink, fill, edge}: Look = disabled
+    ? {ink: 'muted', fill: look.fill && 'page'}
     : look;
   const large = size === 'large';
   // A disabled button's label is its reason, which needs the room.
@@ -67,7 +69,10 @@ export const Button = memoControl(function Button({
       style={[
         styles.button,
         styles[size],
-        {backgroundColor: fill, borderColor: edge},
+        {
+          backgroundColor: fill && colors[fill],
+          borderColor: edge ? colors[edge] : 'transparent',
+        },
         style,
       ]}>
       {busy ? (

@@ -1,7 +1,7 @@
-import {createContext, memo, type ReactElement, use} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {createContext, memo, use, type ReactElement} from 'react';
+import {View} from 'react-native';
 import type {DateData} from 'react-native-calendars';
-import {type ColorName, colors} from '../utils/colors';
+import {themedStyles, useColors, type ColorName} from '../utils/colors';
 import {dateLabel, dotted} from '../utils/format';
 import {TOUCH_TARGET} from '../utils/sizes';
 import {Text} from './Text';
@@ -57,6 +57,8 @@ const Day = memo(function Day({
   mark,
   onSelect,
 }: DayProps): ReactElement {
+  const colors = useColors();
+  const styles = useStyles();
   const label = dotted(dateLabel(day, 'fullDate'), mark?.label);
   const face = (
     <View
@@ -97,7 +99,7 @@ const Day = memo(function Day({
   );
 });
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(colors => ({
   day: {
     width: '100%',
     height: TOUCH_TARGET,
@@ -116,4 +118,4 @@ const styles = StyleSheet.create({
   chosen: {backgroundColor: colors.action},
   dots: {position: 'absolute', bottom: 3, flexDirection: 'row', gap: 2},
   dot: {width: 5, height: 5, borderRadius: 3},
-});
+}));

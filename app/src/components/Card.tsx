@@ -1,6 +1,6 @@
 import type {ReactElement, ReactNode} from 'react';
-import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
-import {colors} from '../utils/colors';
+import {View, type StyleProp, type ViewStyle} from 'react-native';
+import {themedStyles} from '../utils/colors';
 import {radius, RING_OVERLAP, space} from '../utils/sizes';
 import {SectionTitle} from './SectionTitle';
 
@@ -23,6 +23,7 @@ export function Card({
   style,
   children,
 }: Props): ReactElement {
+  const styles = useStyles();
   return (
     <View style={[styles.card, underRing && styles.underRing, style]}>
       {!!title && (
@@ -33,7 +34,7 @@ export function Card({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(colors => ({
   card: {
     gap: 10,
     paddingHorizontal: space.lg,
@@ -42,4 +43,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   underRing: {paddingTop: RING_OVERLAP + 10},
-});
+}));

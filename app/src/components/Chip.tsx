@@ -1,6 +1,5 @@
 import {memo, type ReactElement} from 'react';
-import {StyleSheet} from 'react-native';
-import {colors} from '../utils/colors';
+import {themedStyles} from '../utils/colors';
 import {radius, space} from '../utils/sizes';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
@@ -22,6 +21,7 @@ function PlainChip<Value>({
   role = 'checkbox',
   disabled,
 }: Props<Value>): ReactElement {
+  const styles = useStyles();
   return (
     <Touchable
       role={role}
@@ -44,7 +44,7 @@ function PlainChip<Value>({
 // A form has many, and is redrawn at every key.
 export const Chip = memo(PlainChip) as typeof PlainChip;
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(colors => ({
   chip: {
     justifyContent: 'center',
     maxWidth: '100%',
@@ -55,4 +55,4 @@ const styles = StyleSheet.create({
   },
   selected: {backgroundColor: colors.action},
   dim: {opacity: 0.5},
-});
+}));

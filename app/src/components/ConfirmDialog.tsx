@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet, View} from 'react-native';
-import {colors} from '../utils/colors';
+import {ScrollView, View} from 'react-native';
+import {themedStyles} from '../utils/colors';
 import {radius, space} from '../utils/sizes';
 import {Button} from './Button';
 import {ButtonRow} from './ButtonRow';
@@ -29,6 +29,7 @@ export function ConfirmDialog({
   destructive,
   onAnswer,
 }: Props): ReactElement {
+  const styles = useStyles();
   const {t} = useTranslation('common');
   const decline = (): void => onAnswer(false);
 
@@ -66,7 +67,7 @@ export function ConfirmDialog({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(colors => ({
   layer: {
     flex: 1,
     alignItems: 'center',
@@ -83,4 +84,4 @@ const styles = StyleSheet.create({
   },
   content: {gap: space.sm, padding: space.xl},
   answers: {marginTop: space.md},
-});
+}));

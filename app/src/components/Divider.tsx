@@ -1,11 +1,12 @@
 import {memo, type ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
-import {colors} from '../utils/colors';
+import {View} from 'react-native';
+import {themedStyles} from '../utils/colors';
 
 export const Divider = memo(function Divider(): ReactElement {
+  const styles = useStyles();
   return <View style={styles.line} />;
 });
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(colors => ({
   line: {height: 1, backgroundColor: colors.page},
-});
+}));

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
-import {colors} from '../utils/colors';
+import {View} from 'react-native';
+import {themedStyles} from '../utils/colors';
 import {space} from '../utils/sizes';
 import {Text} from './Text';
 import {useIsCramped} from './useIsCramped';
@@ -17,6 +17,7 @@ interface Props {
 
 /** Two half pills that run out to the edges of the card that holds them. */
 export function FigurePair({left, right}: Props): ReactElement {
+  const styles = useStyles();
   const cramped = useIsCramped();
 
   return (
@@ -54,7 +55,7 @@ export function FigurePair({left, right}: Props): ReactElement {
 }
 
 const CORNER = 29;
-const styles = StyleSheet.create({
+const useStyles = themedStyles(colors => ({
   pair: {flexDirection: 'row', gap: 14, marginHorizontal: -space.lg},
   stacked: {flexDirection: 'column', gap: space.sm},
   shared: {flex: 1},
@@ -76,4 +77,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.action,
   },
   toCentre: {textAlign: 'right'},
-});
+}));

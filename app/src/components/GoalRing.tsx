@@ -1,4 +1,4 @@
-import {memo, type ReactElement, useEffect} from 'react';
+import {memo, useEffect, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Animated, {
   useAnimatedProps,
@@ -6,7 +6,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import Svg, {Circle} from 'react-native-svg';
-import {colors} from '../utils/colors';
+import {useColors} from '../utils/colors';
 import {fonts} from '../utils/fonts';
 import {RING_SIZE, scaled} from '../utils/sizes';
 import {Text} from './Text';
@@ -28,6 +28,7 @@ export const GoalRing = memo(function GoalRing({
   value,
   caption,
 }: GoalRingProps): ReactElement {
+  const colors = useColors();
   const target = progress > 0 ? Math.min(progress, 1) : 0;
   const drawn = useSharedValue(0);
   useEffect(() => {
@@ -51,7 +52,7 @@ export const GoalRing = memo(function GoalRing({
           <Circle {...TRACK} stroke={colors.page} />
           <Arc
             {...TRACK}
-            stroke={colors.sky}
+            stroke={colors.progress}
             strokeLinecap="round"
             strokeDasharray={[LENGTH, LENGTH]}
             animatedProps={arc}

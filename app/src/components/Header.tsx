@@ -1,8 +1,8 @@
 import {memo, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {colors} from '../utils/colors';
+import {themedStyles} from '../utils/colors';
 import {radius, space, TOUCH_TARGET} from '../utils/sizes';
 import {BrandMark} from './BrandMark';
 import {IconButton} from './IconButton';
@@ -25,6 +25,7 @@ export const Header = memo(function Header({
   onBack,
   right,
 }: Props): ReactElement {
+  const styles = useStyles();
   const {t} = useTranslation('common');
   const {top} = useSafeAreaInsets();
   const cramped = useIsCramped();
@@ -76,7 +77,7 @@ export const Header = memo(function Header({
   );
 });
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(colors => ({
   edge: {
     paddingBottom: 4,
     borderBottomLeftRadius: radius.card,
@@ -108,4 +109,4 @@ const styles = StyleSheet.create({
   title: {marginRight: space.sm},
   right: {flexDirection: 'row', alignItems: 'center', maxWidth: '55%'},
   wideRight: {maxWidth: '84%', marginLeft: 'auto'},
-});
+}));

@@ -3,7 +3,7 @@ import {
   type MaterialDesignIconsIconName,
 } from '@react-native-vector-icons/material-design-icons/static';
 import {memo, type ReactElement} from 'react';
-import {type ColorName, colors} from '../utils/colors';
+import {useColors, type ColorName} from '../utils/colors';
 
 /** Write names out whole: the browser's font holds only those in the source. */
 export type IconName = MaterialDesignIconsIconName;
@@ -20,6 +20,7 @@ export const Icon = memo(function Icon({
   size = 24,
   color = 'muted',
 }: Props): ReactElement {
+  const colors = useColors();
   return (
     <MaterialDesignIcons
       aria-hidden

@@ -1,6 +1,5 @@
 import type {ReactElement} from 'react';
-import {StyleSheet} from 'react-native';
-import {type ColorName, colors} from '../utils/colors';
+import {themedStyles, type ColorName} from '../utils/colors';
 import {radius} from '../utils/sizes';
 import {Icon, type IconName} from './Icon';
 import {memoControl} from './memoControl';
@@ -24,6 +23,7 @@ export const IconButton = memoControl(function IconButton({
   filled,
   disabled,
 }: Props): ReactElement {
+  const styles = useStyles();
   return (
     <Touchable
       aria-label={label}
@@ -35,11 +35,11 @@ export const IconButton = memoControl(function IconButton({
   );
 });
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(colors => ({
   button: {
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.pill,
   },
   filled: {backgroundColor: colors.actionSoft},
-});
+}));

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {type Tint, tints} from '../utils/colors';
+import {tints, useColors, type Tint} from '../utils/colors';
 import {radius} from '../utils/sizes';
 import {Icon, type IconName} from './Icon';
 
@@ -15,13 +15,14 @@ export function IconDisc({
   tint = 'info',
   size = 40,
 }: Props): ReactElement {
+  const colors = useColors();
   const {ink, ground} = tints[tint];
 
   return (
     <View
       style={[
         styles.disc,
-        {width: size, height: size, backgroundColor: ground},
+        {width: size, height: size, backgroundColor: colors[ground]},
       ]}>
       <Icon name={icon} size={Math.round(size * 0.52)} color={ink} />
     </View>

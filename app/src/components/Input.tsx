@@ -1,11 +1,11 @@
-import {type ReactElement, type ReactNode, type Ref, useState} from 'react';
-import {StyleSheet, TextInput, type TextInputProps, View} from 'react-native';
+import {useState, type ReactElement, type ReactNode, type Ref} from 'react';
+import {StyleSheet, TextInput, View, type TextInputProps} from 'react-native';
 import {useEnlarged} from '../device/fontScale';
-import {colors} from '../utils/colors';
+import {useColors} from '../utils/colors';
 import {LARGEST_TEXT} from '../utils/fonts';
 import {space} from '../utils/sizes';
 import {Icon, type IconName} from './Icon';
-import {inputStyles} from './inputStyles';
+import {useInputStyles} from './inputStyles';
 
 export interface InputProps extends TextInputProps {
   /** Names the input for screen readers. */
@@ -27,6 +27,8 @@ export function Input({
   onBlur,
   ...rest
 }: InputProps): ReactElement {
+  const colors = useColors();
+  const inputStyles = useInputStyles();
   const [focused, setFocused] = useState(false);
   const enlarged = useEnlarged(
     StyleSheet.flatten(inputStyles.text),

@@ -1,12 +1,12 @@
-import {type ReactElement, type ReactNode, useEffect, useState} from 'react';
-import {FlatList, StyleSheet, View} from 'react-native';
-import {colors} from '../utils/colors';
+import {useEffect, useState, type ReactElement, type ReactNode} from 'react';
+import {FlatList, View} from 'react-native';
+import {themedStyles} from '../utils/colors';
 import {radius, space} from '../utils/sizes';
 import {Card} from './Card';
 import {Divider} from './Divider';
 import {ErrorState} from './ErrorState';
 import type {LoadState} from './loadState';
-import {type FrameProps, ScreenFrame} from './ScreenFrame';
+import {ScreenFrame, type FrameProps} from './ScreenFrame';
 import {SectionTitle} from './SectionTitle';
 import {Skeleton} from './Skeleton';
 import {Stack} from './Stack';
@@ -55,6 +55,7 @@ export function ListScreen<Item>({
   separateCards,
   ...frame
 }: Props<Item>): ReactElement {
+  const styles = useStyles();
   // The list reports its end only once, and a re-read may delay or cancel the next page.
   const [countAtEnd, setCountAtEnd] = useState<number>();
   // Read here and not in the effect: react-query redraws only for what a render has read.
@@ -150,7 +151,7 @@ export function ListScreen<Item>({
 }
 
 // The card is drawn in slices, and a rounded slice must be as tall as its corner.
-const styles = StyleSheet.create({
+const useStyles = themedStyles(colors => ({
   top: {
     paddingBottom: space.xs,
     borderBottomLeftRadius: 0,
@@ -172,4 +173,4 @@ const styles = StyleSheet.create({
     borderBottomRightRadius: radius.card,
   },
   spaced: {paddingBottom: space.md},
-});
+}));

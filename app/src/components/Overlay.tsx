@@ -1,6 +1,6 @@
 import type {ReactElement, ReactNode} from 'react';
 import {Pressable, StyleSheet, View} from 'react-native';
-import {colors} from '../utils/colors';
+import {themedStyles} from '../utils/colors';
 import {ModalLayer} from './ModalLayer';
 
 interface Props {
@@ -12,6 +12,7 @@ interface Props {
 
 /** A modal layer over the dimmed app. Render it only while it is open. */
 export function Overlay({label, onDismiss, children}: Props): ReactElement {
+  const styles = useStyles();
   return (
     <ModalLayer label={label} onDismiss={onDismiss}>
       <View onAccessibilityEscape={onDismiss} style={styles.content}>
@@ -28,7 +29,7 @@ export function Overlay({label, onDismiss, children}: Props): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(colors => ({
   content: {flex: 1, zIndex: 1, pointerEvents: 'box-none'},
   scrim: {backgroundColor: colors.scrim},
-});
+}));

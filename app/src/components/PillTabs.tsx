@@ -1,6 +1,6 @@
-import {type ReactElement, useEffect, useRef, useState} from 'react';
-import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
-import {colors} from '../utils/colors';
+import {useEffect, useRef, useState, type ReactElement} from 'react';
+import {ScrollView, useWindowDimensions, View} from 'react-native';
+import {themedStyles} from '../utils/colors';
 import {fonts} from '../utils/fonts';
 import {COLUMN_WIDTH, radius, space} from '../utils/sizes';
 import {Text} from './Text';
@@ -21,6 +21,7 @@ export function PillTabs<Key extends string>({
   active,
   onSelect,
 }: Props<Key>): ReactElement {
+  const styles = useStyles();
   const scroller = useRef<ScrollView>(null);
   const [offsets, setOffsets] = useState<Record<string, number>>({});
   // A mouse cannot scroll sideways, so in a wide window the tabs wrap.
@@ -66,7 +67,7 @@ export function PillTabs<Key extends string>({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(colors => ({
   tabs: {
     flexDirection: 'row',
     paddingTop: space.edge,
@@ -81,4 +82,4 @@ const styles = StyleSheet.create({
   },
   selected: {backgroundColor: colors.card},
   quiet: {fontFamily: fonts.medium},
-});
+}));

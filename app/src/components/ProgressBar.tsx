@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
-import {colors} from '../utils/colors';
+import {View} from 'react-native';
+import {themedStyles} from '../utils/colors';
 import {radius} from '../utils/sizes';
 
 interface Props {
@@ -10,6 +10,7 @@ interface Props {
 }
 
 export function ProgressBar({label, progress}: Props): ReactElement {
+  const styles = useStyles();
   const percent = progress > 0 ? Math.round(Math.min(progress, 1) * 100) : 0;
 
   return (
@@ -26,7 +27,11 @@ export function ProgressBar({label, progress}: Props): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(colors => ({
   track: {borderRadius: radius.pill, backgroundColor: colors.page},
-  fill: {height: 8, borderRadius: radius.pill, backgroundColor: colors.sky},
-});
+  fill: {
+    height: 8,
+    borderRadius: radius.pill,
+    backgroundColor: colors.progress,
+  },
+}));

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
-import {colors} from '../utils/colors';
+import {useColors} from '../utils/colors';
 
 interface Props {
   value: string;
@@ -10,6 +10,7 @@ interface Props {
 }
 
 export function QrCode({value, label, size = 220}: Props): ReactElement {
+  const colors = useColors();
   return (
     <View accessible role="img" aria-label={label} style={styles.code}>
       <QRCode value={value} size={size} color={colors.text} quietZone={12} />

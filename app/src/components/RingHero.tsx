@@ -46,7 +46,7 @@ const SideFigure = memo(function SideFigure({
   return (
     <View accessible style={styles.figure}>
       <View style={styles.line}>
-        {icon && <Icon name={icon} size={scaled(18)} color="amber" />}
+        {icon && <Icon name={icon} size={scaled(18)} color="reward" />}
         <Text
           variant="figure"
           color="inverse"

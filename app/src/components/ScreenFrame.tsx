@@ -1,12 +1,7 @@
-import {type ReactElement, type ReactNode, useState} from 'react';
-import {
-  RefreshControl,
-  type ScrollViewProps,
-  StyleSheet,
-  View,
-} from 'react-native';
+import {useState, type ReactElement, type ReactNode} from 'react';
+import {RefreshControl, View, type ScrollViewProps} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {colors} from '../utils/colors';
+import {themedStyles, useColors} from '../utils/colors';
 import {COLUMN_WIDTH, radius, space} from '../utils/sizes';
 import {Backdrop} from './Backdrop';
 import {Header} from './Header';
@@ -37,6 +32,8 @@ export function ScreenFrame({
   onRefresh,
   children,
 }: Props): ReactElement {
+  const colors = useColors();
+  const styles = useStyles();
   const {bottom} = useSafeAreaInsets();
   const [refreshing, setRefreshing] = useState(false);
   const refresh = async (): Promise<void> => {
@@ -77,11 +74,11 @@ export function ScreenFrame({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(colors => ({
   screen: {flex: 1, overflow: 'hidden', backgroundColor: colors.page},
   header: {zIndex: 1},
   body: {flex: 1},
   column: {width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center'},
   banner: {top: 6, gap: space.xs, paddingHorizontal: space.edge, zIndex: 1},
   content: {paddingTop: space.md, paddingHorizontal: space.edge},
-});
+}));

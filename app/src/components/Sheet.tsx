@@ -1,9 +1,9 @@
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {AboveKeyboard} from '../device/keyboard';
-import {colors} from '../utils/colors';
+import {themedStyles} from '../utils/colors';
 import {COLUMN_WIDTH, radius, space} from '../utils/sizes';
 import {ConfirmHost} from './confirm';
 import {IconButton} from './IconButton';
@@ -32,6 +32,7 @@ export function Sheet({
   pinned,
   children,
 }: Props): ReactElement | null {
+  const styles = useStyles();
   const {t} = useTranslation('common');
   const {top, bottom} = useSafeAreaInsets();
   // Large text needs the height, so the subtitle then scrolls with the content.
@@ -78,7 +79,7 @@ export function Sheet({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(colors => ({
   layer: {
     flex: 1,
     alignItems: 'center',
@@ -103,4 +104,4 @@ const styles = StyleSheet.create({
   titleRow: {flexDirection: 'row', alignItems: 'center'},
   title: {flex: 1},
   content: {gap: space.md, paddingTop: space.sm, paddingHorizontal: space.xl},
-});
+}));

@@ -3,12 +3,13 @@ import ContentLoader, {Circle, Rect} from 'react-content-loader/native';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useReducedMotion} from 'react-native-reanimated';
-import {colors} from '../utils/colors';
+import {useColors} from '../utils/colors';
 
 const ROW_HEIGHT = 60;
 
 /** Grey rows that hold a list's place, inside a card, while it loads. */
 export function Skeleton({rows = 3}: {rows?: number}): ReactElement {
+  const colors = useColors();
   const {t} = useTranslation('common');
   const still = useReducedMotion();
   const tops = Array.from({length: rows}, (_, row) => row * ROW_HEIGHT);

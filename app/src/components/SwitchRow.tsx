@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
-import {colors} from '../utils/colors';
+import {View} from 'react-native';
+import {themedStyles} from '../utils/colors';
 import {radius} from '../utils/sizes';
 import {LabelledRow} from './LabelledRow';
 
@@ -20,6 +20,7 @@ export function SwitchRow({
   onChange,
   disabled,
 }: Props): ReactElement {
+  const styles = useStyles();
   return (
     <LabelledRow
       role="switch"
@@ -38,7 +39,7 @@ export function SwitchRow({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(colors => ({
   track: {
     width: 50,
     padding: 3,
@@ -53,4 +54,4 @@ const styles = StyleSheet.create({
     borderRadius: radius.pill,
     backgroundColor: colors.card,
   },
-});
+}));

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {colors} from '../utils/colors';
+import {themedStyles} from '../utils/colors';
 import {radius, space} from '../utils/sizes';
 import {Icon, type IconName} from './Icon';
 import {Text} from './Text';
@@ -18,6 +18,7 @@ export function TabBar<Key extends string>({
   active,
   onSelect,
 }: Props<Key>): ReactElement {
+  const styles = useStyles();
   const {bottom} = useSafeAreaInsets();
 
   return (
@@ -52,7 +53,7 @@ export function TabBar<Key extends string>({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(colors => ({
   bar: {
     flexDirection: 'row',
     // The screen shows through behind the rounded corners.
@@ -62,7 +63,7 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: radius.bar,
     borderTopRightRadius: radius.bar,
     backgroundColor: colors.card,
-    boxShadow: '0 -2px 10px rgba(0, 0, 0, 0.12)',
+    boxShadow: `0 -2px 10px ${colors.shadow}`,
   },
   tab: {flex: 1, alignItems: 'center'},
   disc: {
@@ -74,4 +75,4 @@ const styles = StyleSheet.create({
     borderRadius: 19,
   },
   selected: {backgroundColor: colors.actionSoft},
-});
+}));

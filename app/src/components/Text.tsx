@@ -1,7 +1,7 @@
 import {memo, type ReactElement} from 'react';
 import {Text as NativeText, StyleSheet, type TextProps} from 'react-native';
 import {useEnlarged} from '../device/fontScale';
-import {type ColorName, colors} from '../utils/colors';
+import {themed, type ColorName} from '../utils/colors';
 import {LARGEST_TEXT, typeScale} from '../utils/fonts';
 import {stylesFor} from '../utils/stylesFor';
 
@@ -21,6 +21,7 @@ export const Text = memo(function Text({
   maxFontSizeMultiplier = LARGEST_TEXT,
   ...rest
 }: Props): ReactElement {
+  const inks = useInks();
   const enlarged = useEnlarged(
     style
       ? StyleSheet.flatten([typeScale[variant], style])
@@ -45,7 +46,7 @@ export const Text = memo(function Text({
 });
 
 const variants = StyleSheet.create(typeScale);
-const inks = stylesFor(colors, color => ({color}));
+const useInks = themed(colors => stylesFor(colors, color => ({color})));
 const styles = StyleSheet.create({
   text: {includeFontPadding: false, flexShrink: 1},
   centered: {textAlign: 'center'},

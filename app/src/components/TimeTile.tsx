@@ -1,6 +1,6 @@
 import {memo, type ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
-import {colors} from '../utils/colors';
+import {View} from 'react-native';
+import {themedStyles} from '../utils/colors';
 import {radius, space} from '../utils/sizes';
 import {Text} from './Text';
 
@@ -13,6 +13,7 @@ export const TimeTile = memo(function TimeTile({
   time,
   day,
 }: Props): ReactElement {
+  const styles = useStyles();
   // "6:00 PM" is written smaller, so that every tile is as wide as the next.
   const long = time.length > 5;
 
@@ -28,7 +29,7 @@ export const TimeTile = memo(function TimeTile({
   );
 });
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(colors => ({
   tile: {
     minWidth: 56,
     minHeight: 50,
@@ -39,4 +40,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.tile,
   },
   wide: {minWidth: 68},
-});
+}));

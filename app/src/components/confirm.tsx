@@ -8,7 +8,7 @@ interface Asking {
 }
 
 const useAsking = create<Asking>(() => ({}));
-// iOS shows a modal only from inside the one that is already open.
+// Each layer has a host, and only the frontmost draws the question, so that no layer covers it.
 const useIsFrontHost = frontmost();
 
 function answer(agreed: boolean): void {
@@ -24,7 +24,7 @@ export function confirm(question: Question): Promise<boolean> {
   );
 }
 
-/** Mount once at the app's root, and once inside any `Modal`. */
+/** Mounted at the app's root, and in each layer from which a question can be asked. */
 export function ConfirmHost(): ReactElement | null {
   const inFront = useIsFrontHost();
   const {open} = useAsking();

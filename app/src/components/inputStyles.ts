@@ -1,10 +1,9 @@
-import {StyleSheet} from 'react-native';
-import {colors} from '../utils/colors';
+import {themedStyles} from '../utils/colors';
 import {fonts} from '../utils/fonts';
 import {radius, space} from '../utils/sizes';
 
 /** The pill that every kind of input shares. */
-export const inputStyles = StyleSheet.create({
+export const useInputStyles = themedStyles(colors => ({
   pill: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -27,4 +26,4 @@ export const inputStyles = StyleSheet.create({
   },
   // Under 16, Safari on a phone zooms in on a focused input.
   text: {fontFamily: fonts.regular, fontSize: 16, color: colors.text},
-});
+}));

@@ -1,12 +1,12 @@
-import {type ReactElement, startTransition, useEffect} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {startTransition, useEffect, type ReactElement} from 'react';
+import {View} from 'react-native';
 import {useReducedMotion} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast, {
   type ToastConfigParams,
   type ToastShowParams,
 } from 'react-native-toast-message';
-import {colors} from '../utils/colors';
+import {themedStyles} from '../utils/colors';
 import {COLUMN_WIDTH, radius, space} from '../utils/sizes';
 import {announce} from './announce';
 import {IconDisc} from './IconDisc';
@@ -62,6 +62,7 @@ function ToastCard({
   text2,
   props: {onOpen},
 }: ToastConfigParams<Extras>): ReactElement {
+  const styles = useStyles();
   const content = (
     <>
       <IconDisc {...LOOKS[type as Kind]} size={32} />
@@ -123,7 +124,7 @@ export function ToastHost(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(colors => ({
   frame: {maxWidth: COLUMN_WIDTH, paddingHorizontal: space.lg},
   toast: {
     flexDirection: 'row',
@@ -133,8 +134,8 @@ const styles = StyleSheet.create({
     paddingRight: 20,
     borderRadius: radius.card,
     backgroundColor: colors.card,
-    boxShadow: '0 6px 24px rgba(16, 20, 40, 0.35)',
+    boxShadow: `0 6px 24px ${colors.deepShadow}`,
   },
   untouchable: {pointerEvents: 'none'},
   words: {flexShrink: 1},
-});
+}));

@@ -1,22 +1,14 @@
 // Each read that opts in is one entry on disk, so that a change writes only itself.
 import {CACHED_SCHEDULE_DAYS} from '@group-fitness/domain/schedule';
 import {DAY} from '@group-fitness/domain/time';
-import {hashKey, type Query, type QueryKey} from '@tanstack/react-query';
+import {hashKey, type Query} from '@tanstack/react-query';
 import {coalescing} from '../utils/turns';
+import {CACHE_UPGRADES, type SavedRead} from './cacheUpgrades';
 import {accountPrefix, disk, inBackground} from './disk';
 import {queryClient} from './queryClient';
+import {upgraded, versionAfter} from './upgrade';
 
-/** Raise it when a saved response changes shape: older entries are then dropped. */
-const VERSION = 1;
 const REST_BETWEEN_SAVES = 100;
-
-interface Entry {
-  version: number;
-  queryKey: QueryKey;
-  meta: Query['meta'];
-  data: unknown;
-  updatedAt: number;
-}
 
 const cache = queryClient.getQueryCache();
 const coalesce = coalescing(REST_BETWEEN_SAVES);
@@ -33,8 +25,8 @@ export async function saveToDisk({queryHash}: Query): Promise<void> {
   if (!query?.meta?.saved || query.state.data === undefined)
     return disk.remove(key);
   const {queryKey, meta, state} = query;
-  const entry: Entry = {
-    version: VERSION,
+  const entry: SavedRead = {
+    version: versionAfter(CACHE_UPGRADES),
     queryKey,
     meta,
     data: state.data,
@@ -55,19 +47,20 @@ cache.subscribe(event => {
 });
 
 /** Reads with parameters would pile up, one for each class ever opened. */
-function isWorthKeeping({version, queryKey, updatedAt}: Entry): boolean {
+function isWorthKeeping({queryKey, updatedAt}: SavedRead): boolean {
   const hasParameters = queryKey
     .slice(1)
     .some(part => Object.keys(part ?? {}).length > 0);
   const isOld = Date.now() - updatedAt > CACHED_SCHEDULE_DAYS * DAY;
-  return version === VERSION && !(hasParameters && isOld);
+  return !(hasParameters && isOld);
 }
 
 /** Fills the cache from this account's entries, and saves its changes from then on. */
 export async function openCache(accountId: string): Promise<void> {
-  for (const entry of await disk.readUnder<Entry>(prefixOf(accountId))) {
-    const {queryKey, meta, data, updatedAt} = entry;
-    if (isWorthKeeping(entry)) {
+  for (const stored of await disk.readUnder<SavedRead>(prefixOf(accountId))) {
+    const entry = upgraded(stored, CACHE_UPGRADES);
+    if (entry && isWorthKeeping(entry)) {
+      const {queryKey, meta, data, updatedAt} = entry;
       const query = cache.build(
         queryClient,
         queryClient.defaultQueryOptions({queryKey, meta, gcTime: Infinity}),
@@ -75,7 +68,7 @@ export async function openCache(accountId: string): Promise<void> {
       query.setData(data, {updatedAt, manual: true});
       query.invalidate();
     } else {
-      inBackground(disk.remove(prefixOf(accountId) + hashKey(queryKey)));
+      inBackground(disk.remove(prefixOf(accountId) + hashKey(stored.queryKey)));
     }
   }
   owner = accountId;

@@ -1,11 +1,15 @@
 import type {FormikErrors, FormikHelpers} from 'formik';
 import {crashReports} from '../device/crashReports';
-import {reread, type Stale} from '../services/reread';
-import {ApiError, codeOf, codeText, type FailureCode} from '../utils/apiError';
+import {withRereads} from '../services/request';
+import {
+  ApiError,
+  codeOf,
+  codeText,
+  problemWords,
+  type FailureCode,
+} from '../utils/apiError';
 
 interface Options<Values, Result> {
-  /** Read again before `onSuccess`. */
-  stale?: readonly Stale[];
   /** The form's field for an error code, or for a server field of another name. */
   fieldOf?: Partial<Record<FailureCode | (string & {}), keyof Values & string>>;
   onSuccess?: (result: Result, form: FormikHelpers<Values>) => unknown;
@@ -19,18 +23,13 @@ interface Options<Values, Result> {
  */
 export function submitWith<Values extends object, Result>(
   write: (values: Values) => Promise<Result>,
-  {
-    stale = [],
-    fieldOf = {},
-    onSuccess,
-    onRefusal,
-  }: Options<Values, Result> = {},
+  {fieldOf = {}, onSuccess, onRefusal}: Options<Values, Result> = {},
 ): (values: Values, form: FormikHelpers<Values>) => Promise<void> {
   return async (values, form) => {
     form.setStatus(undefined);
     try {
-      const result = await write(values);
-      await reread(stale);
+      const {result, shown} = await withRereads(write(values));
+      await shown;
       await onSuccess?.(result, form);
     } catch (error) {
       const code = codeOf(error);
@@ -39,8 +38,8 @@ export function submitWith<Values extends object, Result>(
       if (handle) return void handle();
 
       const named = Object.entries(
-        error instanceof ApiError ? error.fields : {},
-      );
+        error instanceof ApiError ? error.problems : {},
+      ).map(([path, found]): [string, string] => [path, problemWords(found)]);
       const problems: [string, string][] =
         named.length > 0 ? named : [[code, codeText(code)]];
       const errors: Record<string, string> = {};

@@ -8,13 +8,13 @@ import {
 } from '@group-fitness/domain/streak';
 import {localDate, MINUTE} from '@group-fitness/domain/time';
 import {trophiesReached, type TrophyCode} from '@group-fitness/domain/trophies';
-import {useQuery} from '@tanstack/react-query';
 import {useMemo} from 'react';
 import type {LoadState} from '../components/loadState';
 import {progressQuery} from '../services/progress.api';
 import {useEntries} from './useEntries';
 import {useMe} from './useMe';
 import {useNow} from './useNow';
+import {useRead} from './useRead';
 
 export interface MyProgress extends Standing {
   today: string;
@@ -25,7 +25,7 @@ export interface MyProgress extends Standing {
 
 /** Worked out on the phone from saved entries, the queue and the clock, so it is right offline too. */
 export function useProgress(): LoadState & {data: MyProgress | undefined} {
-  const {data: saved, error, refetch} = useQuery(progressQuery);
+  const {data: saved, error, refetch} = useRead(progressQuery);
   const entries = useEntries(saved?.recent.entries);
   const today = localDate(useNow(MINUTE), useMe().homeZone);
 

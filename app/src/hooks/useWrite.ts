@@ -7,7 +7,6 @@ export function useWrite<Result, Input = void>(
   options?: WriteOptions<Input, Result>,
 ): UseMutationResult<Result, Error, Input> {
   return useMutation<Result, Error, Input>({
-    mutationFn: (input: Input) => write(input),
-    ...writeOutcome(options),
+    mutationFn: (input: Input) => writeOutcome(write(input), input, options),
   });
 }

@@ -1,8 +1,11 @@
 // Every screen and its deep link. A path must not start with one that the
 // server answers itself: api, healthz, p, calendar or about.
 import {appLinks} from '@group-fitness/domain/links';
+import {AlbumScreen} from '../screens/Album/AlbumScreen';
 import {AttendanceReportScreen} from '../screens/AttendanceReport/AttendanceReportScreen';
+import {BlockedPeopleScreen} from '../screens/BlockedPeople/BlockedPeopleScreen';
 import {CalendarFeedScreen} from '../screens/CalendarFeed/CalendarFeedScreen';
+import {ClassScreen} from '../screens/Class/ClassScreen';
 import {ClassAttendanceScreen} from '../screens/ClassAttendance/ClassAttendanceScreen';
 import {RequestsScreen} from '../screens/Community/RequestsScreen';
 import {ConfirmEmailScreen} from '../screens/ConfirmEmail/ConfirmEmailScreen';
@@ -23,11 +26,13 @@ import {MemberRecordScreen} from '../screens/MemberRecord/MemberRecordScreen';
 import {ComposeScreen} from '../screens/Messages/ComposeScreen';
 import {MessagesScreen} from '../screens/Messages/MessagesScreen';
 import {EditMixScreen} from '../screens/Mixes/EditMixScreen';
+import {OfferScreen} from '../screens/Offer/OfferScreen';
 import {
   ChangePasswordScreen,
   NewPasswordScreen,
 } from '../screens/Password/PasswordScreen';
 import {PlanScreen} from '../screens/Plan/PlanScreen';
+import {PollScreen} from '../screens/Poll/PollScreen';
 import {NewPollScreen} from '../screens/Polls/NewPollScreen';
 import {PollsScreen} from '../screens/Polls/PollsScreen';
 import {PostPhotoScreen} from '../screens/PostPhoto/PostPhotoScreen';
@@ -35,12 +40,12 @@ import {ProfileScreen} from '../screens/Profile/ProfileScreen';
 import {MonthScreen} from '../screens/Progress/MonthScreen';
 import {ProgressScreen} from '../screens/Progress/ProgressScreen';
 import {PreviewScreen} from '../screens/PublicProfile/PreviewScreen';
+import {ReportedPhotoScreen} from '../screens/ReportedPhoto/ReportedPhotoScreen';
 import {SignInScreen} from '../screens/SignIn/SignInScreen';
 import {SignUpScreen} from '../screens/SignUp/SignUpScreen';
 import {TodayScreen} from '../screens/Today/TodayScreen';
 import {TribeScreen} from '../screens/Tribe/TribeScreen';
 import {TribeAdminScreen} from '../screens/TribeAdmin/TribeAdminScreen';
-import {BlockedPeopleScreen} from '../screens/BlockedPeople/BlockedPeopleScreen';
 import {TribeSettingsScreen} from '../screens/TribeSettings/TribeSettingsScreen';
 
 export const homeTabs = {
@@ -87,6 +92,16 @@ export const signedInScreens = {
   Polls: {screen: PollsScreen, linking: 'polls/:tribeId'},
   MyFees: {screen: MyFeesScreen, linking: 'my-fees'},
   BlockedPeople: {screen: BlockedPeopleScreen, linking: 'blocked-people'},
+
+  // What a notice is about
+  Class: {screen: ClassScreen, linking: 'classes/:classId'},
+  Album: {screen: AlbumScreen, linking: 'classes/:classId/photos'},
+  Poll: {screen: PollScreen, linking: 'polls/:tribeId/:pollId'},
+  Offer: {screen: OfferScreen, linking: 'offers/:tribeId'},
+  ReportedPhoto: {
+    screen: ReportedPhotoScreen,
+    linking: 'reported-photos/:tribeId/:photoId',
+  },
 
   // Running a tribe
   CreateTribe: {screen: CreateTribeScreen, linking: 'new-tribe'},

@@ -1,5 +1,6 @@
 import {DAY} from '@group-fitness/domain/time';
 import {screen, waitFor} from '@testing-library/react-native';
+import {testStore, TestStoreSheet} from '../../demo/testStore';
 import {diskText, fill, killApp, openApp, press} from '../../test/app';
 import {
   admit,
@@ -12,6 +13,7 @@ import {
   UNDER_WAY,
 } from '../../test/server';
 import {signal} from '../../test/signal';
+import {storeAdapters} from '../device/billing';
 
 async function studioOn(plan, ...until) {
   const studio = await newStudio();
@@ -120,7 +122,8 @@ test('a mix opens with no signal, and is deleted after a question', async () => 
 
 test('a purchase that never reached the server is restored', async () => {
   const {owner} = await newStudio();
-  await openApp({as: owner, path: '/plan'});
+  storeAdapters.test = testStore;
+  await openApp({as: owner, path: '/plan', over: <TestStoreSheet />});
   await press('Restore purchases');
   await screen.findByText('The store has no running subscription for you.');
 

@@ -1,6 +1,7 @@
 import type {Roll} from '@group-fitness/domain/api/attendance';
-import {type Reply, request} from './http';
-import {type Read, read, readAll} from './reads';
+import type {Reply} from './http';
+import {read, readAll, type Read} from './reads';
+import {request} from './request';
 
 export function rollQuery(id: string): Read<Roll> {
   return read('GET /classes/:id/attendance', {params: {id}, saved: true});
@@ -23,6 +24,5 @@ export async function confirmWalkIn(id: string, userId: string): Promise<void> {
   await request('POST /classes/:id/attendance-confirmations', {
     params: {id},
     body: {userId},
-    repeatable: true,
   });
 }

@@ -1,8 +1,8 @@
 import type {Receipt, Subscription} from '@group-fitness/domain/api/billing';
-import {request} from './http';
 import {read} from './reads';
+import {request} from './request';
 
 export const billingQuery = read('GET /me/billing');
 
 export const sendReceipt = (body: Receipt): Promise<Subscription> =>
-  request('POST /me/receipts', {body, repeatable: true});
+  request('POST /me/receipts', {body});

@@ -1,18 +1,19 @@
+import {newId} from '../device/newId';
 import {patchClass} from './classes.api';
-import {request} from './http';
+import {request} from './request';
 
 async function take(
   route: 'POST /classes/:id/booking' | 'POST /classes/:id/waitlist',
   id: string,
 ): Promise<void> {
-  patchClass(id, await request(route, {params: {id}, repeatable: true}));
+  patchClass(id, await request(route, {params: {id}, id: newId()}));
 }
 
 async function giveUp(
   route: 'DELETE /classes/:id/booking' | 'DELETE /classes/:id/waitlist',
   id: string,
 ): Promise<void> {
-  await request(route, {params: {id}, repeatable: true});
+  await request(route, {params: {id}});
   patchClass(id, {myBooking: null, waitlistPosition: null});
 }
 

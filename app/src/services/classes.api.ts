@@ -1,22 +1,14 @@
-import type {ReadRoute} from '@group-fitness/domain/api/routes';
 import type {ClassSession} from '@group-fitness/domain/api/schedule';
 import {CACHED_SCHEDULE_DAYS} from '@group-fitness/domain/schedule';
 import {DAY, toIso} from '@group-fitness/domain/time';
+import {READS_WITH_COUNTS} from '@group-fitness/domain/topics';
 import {queryClient} from '../core/queryClient';
 import {serverNow} from '../core/serverClock';
 import type {Reply} from './http';
-import {fetchAllPages, read, type Read, readAll} from './reads';
+import {fetchAllPages, read, readAll, type Read} from './reads';
 
 /** Takes in all of yesterday in any zone, whose windows may still be open. */
 const DAYS_BACK = 2;
-
-/** The reads that hold classes, for a write that adds, moves or cancels one. */
-export const CLASS_READS = [
-  'GET /me/classes',
-  'GET /tribes/:id/classes',
-  'GET /classes/:id',
-  'GET /classes/:id/attendance',
-] as const satisfies ReadRoute[];
 
 type MyClasses = Reply<'GET /me/classes'>;
 
@@ -37,7 +29,7 @@ export function classQuery(id: string): Read<ClassSession> {
   return read('GET /classes/:id', {params: {id}});
 }
 
-/** The shapes of `CLASS_READS`: a class, a list, a list in pages, and a roll. */
+/** The shapes of `READS_WITH_COUNTS`: a class, a list, a list in pages, and a roll. */
 type Holder =
   | ClassSession
   | {class: ClassSession}
@@ -66,7 +58,7 @@ export function patchClass(id: string, patch: Partial<ClassSession>): void {
     const {myBooking, waitlistPosition, checkedIn, myCheckIn} = next;
     return {...session, myBooking, waitlistPosition, checkedIn, myCheckIn};
   };
-  for (const route of CLASS_READS) {
+  for (const route of READS_WITH_COUNTS) {
     for (const query of queryClient
       .getQueryCache()
       .findAll({queryKey: [route]})) {

@@ -1,12 +1,8 @@
+import type {Poll} from '@group-fitness/domain/api/community';
 import type {InputOf} from '@group-fitness/domain/api/routes';
-import {type Reply, request} from './http';
-import {type PagedRead, type Read, read, readPages} from './reads';
-
-export const POLL_READS = ['GET /me/feed', 'GET /tribes/:id/polls'] as const;
-export const MESSAGE_READS = [
-  'GET /me/messages',
-  'GET /tribes/:id/requests',
-] as const;
+import type {Reply} from './http';
+import {read, readPages, type PagedRead, type Read} from './reads';
+import {request} from './request';
 
 export const feedQuery = (tribeId?: string): PagedRead<Reply<'GET /me/feed'>> =>
   readPages('GET /me/feed', {query: {tribeId, limit: 20}, saved: true});
@@ -28,11 +24,15 @@ export const referralsQuery = (
 ): Read<Reply<'GET /tribes/:id/referrals'>> =>
   read('GET /tribes/:id/referrals', {params: {id}});
 
+export const pollQuery = (id: string): Read<Poll> =>
+  read('GET /polls/:id', {params: {id}});
+
 export function startPoll(
+  tribeId: string,
   id: string,
   body: InputOf<'POST /tribes/:id/polls', 'body'>,
 ): Promise<{id: string}> {
-  return request('POST /tribes/:id/polls', {params: {id}, body});
+  return request('POST /tribes/:id/polls', {params: {id: tribeId}, id, body});
 }
 
 export function vote(id: string, optionIndex: number): Promise<void> {
@@ -50,13 +50,14 @@ const SENDING_ROUTES = {
 } as const;
 export type MessageKind = keyof typeof SENDING_ROUTES;
 
-/** `id` is the tribe's, the request's or the membership's, by kind. */
+/** `to` is the id of the tribe, the request or the membership, by kind. */
 export function sendMessage(
   kind: MessageKind,
+  to: string,
   id: string,
   body: string,
 ): Promise<{id: string}> {
-  return request(SENDING_ROUTES[kind], {params: {id}, body: {body}});
+  return request(SENDING_ROUTES[kind], {params: {id: to}, id, body: {body}});
 }
 
 export function nameStudentOfMonth(id: string): Promise<void> {

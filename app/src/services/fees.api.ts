@@ -1,9 +1,8 @@
 import type {Fee, FeeInput} from '@group-fitness/domain/api/fees';
 import type {FeeStatus} from '@group-fitness/domain/fees';
-import {type Reply, request} from './http';
-import {type PagedRead, readPages} from './reads';
-
-export const FEE_READS = ['GET /tribes/:id/fees', 'GET /me/fees'] as const;
+import type {Reply} from './http';
+import {readPages, type PagedRead} from './reads';
+import {request} from './request';
 
 export const feesQuery = (
   id: string,
@@ -13,14 +12,19 @@ export const feesQuery = (
 
 export const myFeesQuery = readPages('GET /me/fees');
 
-export const recordFee = (id: string, body: FeeInput): Promise<Fee> =>
-  request('POST /memberships/:id/fees', {params: {id}, body});
+export const recordFee = (
+  membershipId: string,
+  id: string,
+  body: FeeInput,
+): Promise<Fee> =>
+  request('POST /memberships/:id/fees', {params: {id: membershipId}, id, body});
 
 export const recordFeeForAll = (
+  tribeId: string,
   id: string,
   body: FeeInput,
 ): Promise<Reply<'POST /tribes/:id/fees'>> =>
-  request('POST /tribes/:id/fees', {params: {id}, body, repeatable: true});
+  request('POST /tribes/:id/fees', {params: {id: tribeId}, id, body});
 
 export const changeFee = (id: string, body: FeeInput): Promise<Fee> =>
   request('PUT /fees/:id', {params: {id}, body});

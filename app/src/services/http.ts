@@ -1,18 +1,28 @@
 import type {
   InputOf,
+  OnceRoute,
   OutputOf,
   ParamsOf,
   Route,
   Routes,
 } from '@group-fitness/domain/api/routes';
 import type {ErrorBody} from '@group-fitness/domain/messages/all';
-import {API_PREFIX, SERVER_TIME_HEADER} from '@group-fitness/domain/protocol';
+import {
+  API_PREFIX,
+  REPEAT_HEADER,
+  SERVER_TIME_HEADER,
+} from '@group-fitness/domain/protocol';
 import axios, {type AxiosResponse} from 'axios';
 import {useConnection} from '../core/connection';
 import {noteServerTime} from '../core/serverClock';
-import {type Account, currentAccount, expireToken} from '../core/signedIn';
+import {currentAccount, expireToken, type Account} from '../core/signedIn';
 import {serverUrl} from '../device/serverUrl';
-import {ApiError, codeOf, isTemporary} from '../utils/apiError';
+import {
+  ApiError,
+  codeOf,
+  isTemporary,
+  type FailureCode,
+} from '../utils/apiError';
 import {backoff, pause} from '../utils/turns';
 
 const TIMEOUT = 12_000;
@@ -36,14 +46,15 @@ interface Options {
   onProgress?: (fraction: number) => void;
   /** Needed by a route that `produces` a file. */
   responseType?: 'arraybuffer';
-  /** Whether it may be sent again after a lost reply. GET and PUT are by default. */
-  repeatable?: boolean;
+  /** For the few calls that come before a sign-in, and that no id protects. */
+  neverRetry?: true;
   signal?: AbortSignal;
 }
 
 type Input<R extends Route> = Address<R> &
   Part<'body', InputOf<R, 'body'>> &
   Options &
+  (R extends OnceRoute ? {id: string} : unknown) &
   (Routes[R] extends {produces: string}
     ? {responseType: 'arraybuffer'}
     : unknown);
@@ -57,7 +68,9 @@ export type Request = <R extends Route>(
   ...input: object extends Input<R> ? [Input<R>?] : [Input<R>]
 ) => Promise<Reply<R>>;
 
-interface AnyInput extends Options {
+export interface AnyInput extends Options {
+  /** Sent in the body, so that a repeat does nothing twice. */
+  id?: string;
   params?: Record<string, string>;
   query?: object;
   body?: unknown;
@@ -68,8 +81,10 @@ function refusalOf({data}: AxiosResponse<unknown>, isFile: boolean): ApiError {
   const body: unknown = isFile
     ? JSON.parse(String.fromCharCode(...new Uint8Array(data as ArrayBuffer)))
     : data;
-  const {code, fields} = body as ErrorBody;
-  return new ApiError(code, fields);
+  const {code, problems} = body as ErrorBody;
+  // An id of ours is taken only by an earlier try of the same form.
+  if (problems?.id?.code === 'idTaken') return new ApiError('saved_earlier');
+  return new ApiError(code, problems);
 }
 
 async function sendOnce(
@@ -77,7 +92,8 @@ async function sendOnce(
   input: AnyInput,
   account: Account | null,
 ): Promise<unknown> {
-  const {params, query, body, form, onProgress, responseType, signal} = input;
+  const {id, params, query, form, onProgress, responseType, signal} = input;
+  const body = id ? {...(input.body as object), id} : input.body;
   const [method, path = ''] = route.split(' ');
   const sentAt = Date.now();
   const response = await axios
@@ -118,16 +134,23 @@ async function sendOnce(
   // A file may come from a cache, with the time of its first reading.
   if (!responseType) noteServerTime(serverTime, sentAt);
   if (response.status >= 400) throw refusalOf(response, !!responseType);
+  if (response.headers[REPEAT_HEADER] === 'changed')
+    throw new ApiError('saved_earlier');
   return response.status === 204 ? undefined : response.data;
 }
 
-/** `request` without its types, for code that handles any route. */
+/** What a removal is answered when it has already happened. */
+function meansRemoved(route: Route, code: FailureCode): boolean {
+  if (route === 'DELETE /me') return code === 'unauthorized';
+  return route.startsWith('DELETE ') && code === 'not_found';
+}
+
+/** Calls any route, and again with backoff while the failure is temporary. */
 export async function send(
   route: Route,
   input: AnyInput = {},
   account: Account | null = currentAccount(),
 ): Promise<unknown> {
-  const {repeatable = /^(GET|PUT) /.test(route)} = input;
   for (let failures = 0; ; failures++) {
     try {
       const reply = await sendOnce(route, input, account);
@@ -138,14 +161,11 @@ export async function send(
       return reply;
     } catch (error) {
       const code = codeOf(error);
+      if (failures > 0 && meansRemoved(route, code)) return undefined;
       if (code === 'unauthorized' && account) expireToken(account.token);
       const {hasNetwork} = useConnection.getState();
-      if (!(
-        repeatable &&
-        hasNetwork &&
-        isTemporary(code) &&
-        failures < RETRIES
-      )) {
+      const mayRetry = !input.neverRetry && hasNetwork && failures < RETRIES;
+      if (!(mayRetry && isTemporary(code))) {
         if (code === 'offline') useConnection.setState({serverAnswers: false});
         throw error;
       }
@@ -153,9 +173,6 @@ export async function send(
     }
   }
 }
-
-/** Calls a route as whoever is signed in. Rejects with an `ApiError`. */
-export const request = send as Request;
 
 export function requestAs(account: Account): Request {
   return ((route: Route, input?: AnyInput) =>

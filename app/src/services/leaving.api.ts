@@ -1,7 +1,5 @@
-import {request} from './http';
 import {read} from './reads';
-
-export const TRANSFER_READS = ['GET /me', 'GET /me/transfers'] as const;
+import {request} from './request';
 
 export const transfersQuery = read('GET /me/transfers');
 
@@ -12,7 +10,6 @@ export function offerTribe(id: string, userId: string): Promise<void> {
 export function endOffer(id: string): Promise<void> {
   return request('DELETE /tribes/:id/transfer', {
     params: {id},
-    repeatable: true,
   });
 }
 

@@ -1,15 +1,9 @@
-import type {ReadRoute} from '@group-fitness/domain/api/routes';
-import {type Reply, request} from './http';
-import {type PagedRead, read, type Read, readAll, readPages} from './reads';
+import {newId} from '../device/newId';
+import type {Reply} from './http';
+import {read, readAll, readPages, type PagedRead, type Read} from './reads';
+import {request} from './request';
 
 type MemberFilter = 'active' | 'pending' | 'atRisk';
-
-/** The reads that change when someone is let in, turned down or removed. */
-export const MEMBER_READS = [
-  'GET /me',
-  'GET /tribes/:id/members',
-  'GET /tribes/:id/roster',
-] as const satisfies ReadRoute[];
 
 export function rosterQuery(id: string): Read<Reply<'GET /tribes/:id/roster'>> {
   return readAll('GET /tribes/:id/roster', {params: {id}, saved: true});
@@ -48,9 +42,9 @@ export function rejectMember(id: string): Promise<unknown> {
 export function approveAll(
   id: string,
 ): Promise<Reply<'POST /tribes/:id/approve-all'>> {
-  return request('POST /tribes/:id/approve-all', {params: {id}});
+  return request('POST /tribes/:id/approve-all', {params: {id}, id: newId()});
 }
 
 export function replaceInviteCode(id: string): Promise<unknown> {
-  return request('POST /tribes/:id/invite-code', {params: {id}});
+  return request('POST /tribes/:id/invite-code', {params: {id}, id: newId()});
 }

@@ -1,8 +1,7 @@
 import type {Mix, MixInput} from '@group-fitness/domain/api/mixes';
-import {type Reply, request} from './http';
-import {type PagedRead, type Read, read, readPages} from './reads';
-
-export const MIX_READS = ['GET /tribes/:id/mixes', 'GET /me/feed'] as const;
+import type {Reply} from './http';
+import {read, readPages, type PagedRead, type Read} from './reads';
+import {request} from './request';
 
 export const mixesQuery = (
   id: string,
@@ -11,8 +10,12 @@ export const mixesQuery = (
 export const mixQuery = (id: string): Read<Mix> =>
   read('GET /mixes/:id', {params: {id}});
 
-export function createMix(id: string, body: MixInput): Promise<unknown> {
-  return request('POST /tribes/:id/mixes', {params: {id}, body});
+export function createMix(
+  tribeId: string,
+  id: string,
+  body: MixInput,
+): Promise<unknown> {
+  return request('POST /tribes/:id/mixes', {params: {id: tribeId}, id, body});
 }
 
 export function replaceMix(id: string, body: MixInput): Promise<void> {

@@ -1,12 +1,5 @@
-import {MESSAGE_READS} from './community.api';
-import {request} from './http';
 import {read} from './reads';
-
-export const BLOCK_READS = [
-  'GET /me/blocks',
-  'GET /me/photos',
-  ...MESSAGE_READS,
-] as const;
+import {request} from './request';
 
 export const blocksQuery = read('GET /me/blocks');
 

@@ -1,6 +1,6 @@
 import type {Notice} from '@group-fitness/domain/api/notices';
-import {request} from './http';
 import {readPages} from './reads';
+import {request} from './request';
 
 export const noticesQuery = readPages('GET /me/notices');
 
@@ -10,5 +10,5 @@ export async function takeNewNotices(): Promise<Notice[]> {
 }
 
 export function markNoticesRead(): Promise<void> {
-  return request('POST /me/notices/read', {repeatable: true});
+  return request('POST /me/notices/read');
 }

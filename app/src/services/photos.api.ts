@@ -1,15 +1,9 @@
 // Nothing here is `saved`: neither a photo nor the fact that it exists reaches the disk.
 import type {PhotoSize} from '@group-fitness/domain/photos';
 import type {PickedPhoto} from '../device/photoPicker';
-import {type Reply, request} from './http';
+import type {Reply} from './http';
 import {read, type Read} from './reads';
-import type {Stale} from './reread';
-
-export const PHOTO_READS = [
-  'GET /me/photos',
-  'GET /tribes/:id/photos',
-  'GET /classes/:id/photo-audience',
-] as const satisfies Stale[];
+import {request} from './request';
 
 export const myAlbumsQuery = read('GET /me/photos');
 
@@ -69,12 +63,11 @@ export function postPhoto(
     query: {id},
     form,
     onProgress,
-    repeatable: true,
   });
 }
 
 export function reportPhoto(id: string): Promise<void> {
-  return request('POST /photos/:id/report', {params: {id}, repeatable: true});
+  return request('POST /photos/:id/report', {params: {id}});
 }
 
 export function deletePhoto(id: string, photoId: string): Promise<void> {
@@ -84,6 +77,5 @@ export function deletePhoto(id: string, photoId: string): Promise<void> {
 export function showPhotoAgain(id: string, photoId: string): Promise<void> {
   return request('DELETE /tribes/:id/photos/:photoId/report', {
     params: {id, photoId},
-    repeatable: true,
   });
 }

@@ -1,13 +1,9 @@
 import type {MyPublicProfile} from '@group-fitness/domain/api/publicProfile';
 import type {ProfileSwitches} from '@group-fitness/domain/publicProfile';
+import {newId} from '../device/newId';
 import type {PickedPhoto} from '../device/photoPicker';
-import {request} from './http';
 import {read, type Read} from './reads';
-
-export const PROFILE_READS = [
-  'GET /me/public-profile',
-  'GET /me/public-profile/preview',
-] as const;
+import {request} from './request';
 
 export const publicProfileQuery = read('GET /me/public-profile', {saved: true});
 export const previewQuery = read('GET /me/public-profile/preview');
@@ -30,11 +26,11 @@ export function saveSwitches(body: ProfileSwitches): Promise<MyPublicProfile> {
 }
 
 export function replaceLink(): Promise<MyPublicProfile> {
-  return request('POST /me/public-profile/link', {repeatable: true});
+  return request('POST /me/public-profile/link', {id: newId()});
 }
 
 export function refreshFigures(): Promise<void> {
-  return request('POST /me/public-profile/refresh', {repeatable: true});
+  return request('POST /me/public-profile/refresh');
 }
 
 export function fetchPicture(): Promise<ArrayBuffer> {
@@ -50,5 +46,5 @@ export function setAvatar(photo: PickedPhoto): Promise<unknown> {
 }
 
 export function removeAvatar(): Promise<void> {
-  return request('DELETE /me/avatar', {repeatable: true});
+  return request('DELETE /me/avatar');
 }

@@ -1,5 +1,6 @@
-import {type Reply, request} from './http';
-import {type Read, read} from './reads';
+import type {Reply} from './http';
+import {read, type Read} from './reads';
+import {request} from './request';
 
 export const attendanceReportQuery = (
   id: string,

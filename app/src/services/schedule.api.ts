@@ -5,8 +5,9 @@ import type {
 } from '@group-fitness/domain/api/schedule';
 import {addMonths} from '@group-fitness/domain/dates';
 import {instantOf, toIso} from '@group-fitness/domain/time';
-import {type Reply, request} from './http';
-import {type Read, readAll} from './reads';
+import type {Reply} from './http';
+import {readAll, type Read} from './reads';
+import {request} from './request';
 
 /** The classes that start in a month (`2027-03`) on the tribe's wall clock. */
 export function monthClassesQuery(
@@ -24,17 +25,18 @@ export function monthClassesQuery(
 }
 
 export function addClass(
+  tribeId: string,
   id: string,
   body: InputOf<'POST /tribes/:id/classes', 'body'>,
 ): Promise<ClassSession> {
-  return request('POST /tribes/:id/classes', {params: {id}, body});
+  return request('POST /tribes/:id/classes', {params: {id: tribeId}, id, body});
 }
 
 export function changeClass(
   id: string,
   body: InputOf<'PATCH /classes/:id', 'body'>,
 ): Promise<ClassSession> {
-  return request('PATCH /classes/:id', {params: {id}, body, repeatable: true});
+  return request('PATCH /classes/:id', {params: {id}, body});
 }
 
 export function cancelClass(
@@ -45,8 +47,13 @@ export function cancelClass(
 }
 
 export function cancelDates(
+  tribeId: string,
   id: string,
   body: InputOf<'POST /tribes/:id/cancel-dates', 'body'>,
 ): Promise<Reply<'POST /tribes/:id/cancel-dates'>> {
-  return request('POST /tribes/:id/cancel-dates', {params: {id}, body});
+  return request('POST /tribes/:id/cancel-dates', {
+    params: {id: tribeId},
+    id,
+    body,
+  });
 }

@@ -1,17 +1,20 @@
 import type {Permissions} from '@group-fitness/domain/permissions';
-import {type Reply, request} from './http';
+import type {Reply} from './http';
 import {read, type Read} from './reads';
+import {request} from './request';
 
 export function staffQuery(id: string): Read<Reply<'GET /tribes/:id/staff'>> {
   return read('GET /tribes/:id/staff', {params: {id}});
 }
 
 export function inviteStaff(
+  tribeId: string,
   id: string,
   permissions: Permissions,
 ): Promise<unknown> {
   return request('POST /tribes/:id/staff-invites', {
-    params: {id},
+    params: {id: tribeId},
+    id,
     body: {permissions},
   });
 }

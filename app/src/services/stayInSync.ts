@@ -6,13 +6,14 @@ import {
 import {useConnection} from '../core/connection';
 import {queryClient} from '../core/queryClient';
 import type {Account} from '../core/signedIn';
-import {type Stop, stopAll} from '../core/stopAll';
+import {stopAll, type Stop} from '../core/stopAll';
 import {meQuery} from './accounts.api';
 import {myClassesQuery} from './classes.api';
 import {handleEvent} from './live/events';
 import {dropLostData} from './live/lostAccess';
 import {LiveSocket} from './live/socket';
 import {flushQueue} from './queue/queue';
+import {watchClock} from './watchClock';
 
 /** Keeps the socket open, the queue moving and the offline essentials fresh. */
 export function stayInSync({token}: Account): Stop {
@@ -47,6 +48,7 @@ export function stayInSync({token}: Account): Stop {
       followTribes();
     }),
     new QueryObserver(queryClient, myClassesQuery).subscribe(() => {}),
+    watchClock(),
     focusManager.subscribe(wake),
     onlineManager.subscribe(wake),
     useConnection.subscribe((now, before) => {

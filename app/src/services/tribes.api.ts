@@ -1,23 +1,26 @@
 import type {InputOf} from '@group-fitness/domain/api/routes';
-import {type Reply, request} from './http';
+import type {Reply} from './http';
+import {request} from './request';
 
 export function createTribe(
+  id: string,
   body: InputOf<'POST /tribes', 'body'>,
 ): Promise<Reply<'POST /tribes'>> {
-  return request('POST /tribes', {body});
+  return request('POST /tribes', {id, body});
 }
 
 export function changeTribe(
   id: string,
   body: InputOf<'PATCH /tribes/:id', 'body'>,
 ): Promise<void> {
-  return request('PATCH /tribes/:id', {params: {id}, body, repeatable: true});
+  return request('PATCH /tribes/:id', {params: {id}, body});
 }
 
 export function joinTribe(
+  id: string,
   body: InputOf<'POST /tribes/join', 'body'>,
 ): Promise<Reply<'POST /tribes/join'>> {
-  return request('POST /tribes/join', {body});
+  return request('POST /tribes/join', {id, body});
 }
 
 /** Leaves a tribe, withdraws an application or removes a member. */

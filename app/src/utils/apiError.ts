@@ -1,3 +1,4 @@
+import type {Problem} from '@group-fitness/domain/messages/problems';
 import {getI18n} from 'react-i18next';
 import type errors from '../assets/locales/en/errors';
 
@@ -8,7 +9,7 @@ export class ApiError extends Error {
   constructor(
     readonly code: FailureCode,
     /** What is wrong with each field, for `invalid_input`. */
-    readonly fields: Record<string, string> = {},
+    readonly problems: Record<string, Problem> = {},
   ) {
     super(code);
     this.name = 'ApiError';
@@ -32,6 +33,12 @@ export function isWithdrawn(code: FailureCode): boolean {
 export function codeText(code: FailureCode): string {
   // A newer server may send a code that this build has no words for.
   return getI18n().t([code, 'unexpected'], {ns: 'errors'});
+}
+
+export function problemWords({code, values}: Problem): string {
+  // Which blanks there are depends on the code.
+  const translate = getI18n().t as (keys: string[], options: object) => string;
+  return translate([code, 'invalid'], {ns: 'problems', replace: values});
 }
 
 export function errorText(error: unknown): string {

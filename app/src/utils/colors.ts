@@ -1,42 +1,38 @@
-export const colors = {
-  text: '#212121',
-  muted: '#5F6670',
-  inverse: '#FFFFFF',
-  action: '#0F6DB6',
-  success: '#007A65',
-  danger: '#B4030C',
-  warning: '#8A5200',
+import {LIGHT, type Palette} from '@group-fitness/domain/palette';
+import {createContext, useContext} from 'react';
+import {StyleSheet} from 'react-native';
 
-  actionSoft: '#E3F3FC',
-  successSoft: '#E3F5F1',
-  dangerSoft: '#FDECEC',
-  warningSoft: '#FDF1DC',
+const PaletteContext = createContext<Palette>(LIGHT);
 
-  header: '#212121',
-  headerEdge: '#D5D7E9',
-  indigo: '#2F398F',
-  paleSky: '#6FCDF3',
-  page: '#E9EEF3',
-  card: '#FFFFFF',
-  tile: '#F3F5F8',
-  outline: '#8B94A0',
-  faint: '#C5CCD6',
-  scrim: 'rgba(16, 20, 40, 0.55)',
+/** The one way to a colour, so that a screen follows the look that is in force. */
+export const useColors = (): Palette => useContext(PaletteContext);
 
-  // For rings, bars and trophies. Too pale to sit behind white text.
-  sky: '#00AEEF',
-  amber: '#F3AA3C',
-  amberRim: '#FBD89F',
-} as const;
+/** Makes a hook that gives what `make` builds from the colours, built once for each look. */
+export function themed<Made>(make: (colors: Palette) => Made): () => Made {
+  const made = new Map<Palette, Made>();
+  return function useThemed() {
+    const colors = useColors();
+    if (!made.has(colors)) made.set(colors, make(colors));
+    return made.get(colors) as Made;
+  };
+}
+
+/** `StyleSheet.create` for styles that hold a colour. */
+export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
+  make: (colors: Palette) => Styles,
+): () => Styles {
+  return themed(colors => StyleSheet.create(make(colors)));
+}
+
+export type ColorName = keyof Palette;
 
 /** Pairs of ink and ground with a contrast of 4.5 or more. */
 export const tints = {
-  neutral: {ink: 'muted', ground: colors.tile},
-  info: {ink: 'action', ground: colors.actionSoft},
-  success: {ink: 'success', ground: colors.successSoft},
-  warning: {ink: 'warning', ground: colors.warningSoft},
-  danger: {ink: 'danger', ground: colors.dangerSoft},
-} as const;
+  neutral: {ink: 'muted', ground: 'tile'},
+  info: {ink: 'action', ground: 'actionSoft'},
+  success: {ink: 'success', ground: 'successSoft'},
+  warning: {ink: 'warning', ground: 'warningSoft'},
+  danger: {ink: 'danger', ground: 'dangerSoft'},
+} as const satisfies Record<string, Record<'ink' | 'ground', ColorName>>;
 
-export type ColorName = keyof typeof colors;
 export type Tint = keyof typeof tints;

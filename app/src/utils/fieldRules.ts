@@ -1,9 +1,9 @@
 // Yup rules built from the bounds that the server enforces. Messages are
 // functions, so a schema can be declared before the translations load.
 import {isDate} from '@group-fitness/domain/dates';
-import {type Bounds, limits} from '@group-fitness/domain/limits';
-import {isAscii, tidyEmail, tidyLine} from '@group-fitness/domain/text';
-import {array, type Schema, string} from 'yup';
+import {limits, type Bounds} from '@group-fitness/domain/limits';
+import {emailProblem, tidyEmail, tidyLine} from '@group-fitness/domain/text';
+import {array, string, type Schema} from 'yup';
 import type common from '../assets/locales/en/common';
 import {commonText} from './commonText';
 import {dateLabel} from './format';
@@ -41,13 +41,9 @@ export function passwordRule(): TextRule {
 }
 
 export function emailRule(): TextRule {
-  return string().test('email', say('email'), (typed = '', {createError}) => {
-    const email = tidyEmail(typed);
-    if (!isAscii(email)) return createError({message: say('emailLetters')});
-    return (
-      email.length <= limits.email.max &&
-      /^[^\s@]+@[^\s@.]+(\.[^\s@.]+)+$/.test(email)
-    );
+  return string().test((typed = '', {createError}) => {
+    const found = emailProblem(tidyEmail(typed));
+    return !found || createError({message: say(found)});
   });
 }
 

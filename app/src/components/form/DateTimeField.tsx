@@ -4,9 +4,9 @@ import {StyleSheet, View} from 'react-native';
 import {DateTimeInput} from '../../device/DateTimeInput';
 import {useEnlarged} from '../../device/fontScale';
 import {IconButton} from '../IconButton';
-import {inputStyles} from '../inputStyles';
+import {useInputStyles} from '../inputStyles';
 import {FieldFrame} from './FieldFrame';
-import {type FieldProps, useFormField} from './useFormField';
+import {useFormField, type FieldProps} from './useFormField';
 
 interface Props extends FieldProps {
   /** The value is `2027-03-23` or `18:00`, and empty until chosen. */
@@ -24,6 +24,7 @@ export function DateTimeField({
   optional,
   ...picker
 }: Props): ReactElement {
+  const inputStyles = useInputStyles();
   const {t} = useTranslation('common');
   const {value, error, setValue} = useFormField<string>(name);
   const enlarged = useEnlarged(StyleSheet.flatten(inputStyles.text), 1.5);

@@ -1,14 +1,14 @@
-import {type ReactElement, useState} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {space} from '../../utils/sizes';
 import {Icon} from '../Icon';
-import {inputStyles} from '../inputStyles';
-import {type SelectOption, SelectSheet} from '../SelectSheet';
+import {useInputStyles} from '../inputStyles';
+import {SelectSheet, type SelectOption} from '../SelectSheet';
 import {Text} from '../Text';
 import {Touchable} from '../Touchable';
 import {FieldFrame} from './FieldFrame';
-import {type FieldProps, useFormField} from './useFormField';
+import {useFormField, type FieldProps} from './useFormField';
 
 interface Props extends FieldProps {
   options: readonly SelectOption[];
@@ -23,6 +23,7 @@ export function SelectField({
   options,
   placeholder,
 }: Props): ReactElement {
+  const inputStyles = useInputStyles();
   const {t} = useTranslation('common');
   const {value, error, setValue} = useFormField<string>(name);
   const [open, setOpen] = useState(false);

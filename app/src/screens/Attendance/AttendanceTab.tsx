@@ -2,8 +2,7 @@ import type {ClassSession} from '@group-fitness/domain/api/schedule';
 import {windowState} from '@group-fitness/domain/checkIn';
 import {classTimes} from '@group-fitness/domain/schedule';
 import {useNavigation} from '@react-navigation/native';
-import {useQuery} from '@tanstack/react-query';
-import {type ReactElement, useState} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
@@ -11,6 +10,7 @@ import {EmptyState} from '../../components/EmptyState';
 import {Loaded} from '../../components/Loaded';
 import {Screen} from '../../components/Screen';
 import {useNow} from '../../hooks/useNow';
+import {useRead} from '../../hooks/useRead';
 import {myClassesQuery} from '../../services/classes.api';
 import {ClassRoll} from '../ClassAttendance/ClassRoll';
 import type {AdminTabProps} from '../TribeAdmin/adminTabs';
@@ -33,7 +33,7 @@ export function AttendanceTab({tribe, frame}: AdminTabProps): ReactElement {
   const navigation = useNavigation();
   const {schedule} = useAdminLinks(tribe);
   const now = useNow();
-  const query = useQuery(myClassesQuery);
+  const query = useRead(myClassesQuery);
   const [chosenId, setChosenId] = useState<string>();
   const [choosing, setChoosing] = useState(false);
   const recent =

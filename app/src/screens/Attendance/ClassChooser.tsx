@@ -2,8 +2,7 @@ import type {ClassSession} from '@group-fitness/domain/api/schedule';
 import type {MyTribe} from '@group-fitness/domain/api/tribes';
 import {addDays} from '@group-fitness/domain/dates';
 import {instantOf, localDate, toIso} from '@group-fitness/domain/time';
-import {useQuery} from '@tanstack/react-query';
-import {type ReactElement, useState} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
 import {ButtonRow} from '../../components/ButtonRow';
@@ -14,6 +13,7 @@ import {Sheet} from '../../components/Sheet';
 import {Text} from '../../components/Text';
 import {times} from '../../components/times';
 import {serverNow} from '../../core/serverClock';
+import {useRead} from '../../hooks/useRead';
 import {classesBetweenQuery} from '../../services/attendance.api';
 import {dateLabel, dotted} from '../../utils/format';
 
@@ -42,7 +42,7 @@ export function ClassChooser({
     -1 - page * DAYS_A_PAGE,
   );
   const after = addDays(first, DAYS_A_PAGE);
-  const earlier = useQuery({
+  const earlier = useRead({
     ...classesBetweenQuery(id, {
       from: toIso(instantOf(first, timezone)),
       to: toIso(instantOf(after, timezone) - 1),

@@ -1,12 +1,12 @@
 import {REPORT_WEEKS} from '@group-fitness/domain/reports';
 import type {StaticScreenProps} from '@react-navigation/native';
-import {useQuery} from '@tanstack/react-query';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card} from '../../components/Card';
 import {EmptyState} from '../../components/EmptyState';
 import {Loaded} from '../../components/Loaded';
 import {Screen} from '../../components/Screen';
+import {useRead} from '../../hooks/useRead';
 import {attendanceReportQuery} from '../../services/reports.api';
 import {useFrame} from '../frame/useFrame';
 import {ExportCard} from './ExportCard';
@@ -17,7 +17,7 @@ export function AttendanceReportScreen({
 }: StaticScreenProps<{tribeId: string}>): ReactElement {
   const {t} = useTranslation('reports');
   const {tribeId} = route.params;
-  const query = useQuery({...attendanceReportQuery(tribeId), staleTime: 0});
+  const query = useRead({...attendanceReportQuery(tribeId), staleTime: 0});
 
   return (
     <Screen {...useFrame(t('title'))}>

@@ -1,4 +1,3 @@
-import {useQuery} from '@tanstack/react-query';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Avatar} from '../../components/Avatar';
@@ -6,19 +5,16 @@ import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
 import {ListRow} from '../../components/ListRow';
 import {ListScreen} from '../../components/ListScreen';
+import {useRead} from '../../hooks/useRead';
 import {useWrite} from '../../hooks/useWrite';
-import {
-  BLOCK_READS,
-  blocksQuery,
-  unblockPerson,
-} from '../../services/moderation.api';
+import {blocksQuery, unblockPerson} from '../../services/moderation.api';
 import {useFrame} from '../frame/useFrame';
 
 export function BlockedPeopleScreen(): ReactElement {
   const {t} = useTranslation('moderation');
 
-  const blocks = useQuery(blocksQuery);
-  const unblock = useWrite(unblockPerson, {stale: BLOCK_READS});
+  const blocks = useRead(blocksQuery);
+  const unblock = useWrite(unblockPerson);
 
   return (
     <ListScreen

@@ -1,10 +1,10 @@
 import {useTranslation} from 'react-i18next';
 import {showToast} from '../../components/toast';
 import {
-  type ConfirmedWrite,
   useConfirmedWrite,
+  type ConfirmedWrite,
 } from '../../hooks/useConfirmedWrite';
-import {BLOCK_READS, blockPerson} from '../../services/moderation.api';
+import {blockPerson} from '../../services/moderation.api';
 
 /** Without a name, the question speaks of a photo's sender, whom the app knows by id alone. */
 export function useBlock(name?: string): ConfirmedWrite<string> {
@@ -16,7 +16,6 @@ export function useBlock(name?: string): ConfirmedWrite<string> {
       message: t('blockHint'),
       confirmLabel: t('block'),
     },
-    stale: BLOCK_READS,
     onSuccess: () =>
       showToast(name ? t('blocked', {name}) : t('senderBlocked')),
   });

@@ -1,7 +1,6 @@
-import {useQuery} from '@tanstack/react-query';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Linking, StyleSheet} from 'react-native';
+import {Linking} from 'react-native';
 import {Button} from '../../components/Button';
 import {ButtonRow} from '../../components/ButtonRow';
 import {Card} from '../../components/Card';
@@ -13,19 +12,19 @@ import {Text} from '../../components/Text';
 import {showToast} from '../../components/toast';
 import {copyLink} from '../../hooks/shareLink';
 import {useConfirmedWrite} from '../../hooks/useConfirmedWrite';
+import {useRead} from '../../hooks/useRead';
 import {useWrite} from '../../hooks/useWrite';
 import {
   calendarFeedQuery,
   replaceCalendarFeed,
   stopCalendarFeed,
 } from '../../services/calendar.api';
-import {colors} from '../../utils/colors';
+import {themedStyles} from '../../utils/colors';
 import {radius, space} from '../../utils/sizes';
 import {useFrame} from '../frame/useFrame';
 
-const stale = ['GET /me/calendar'] as const;
-
 function LinkCard({url}: {url: string}): ReactElement {
+  const styles = useStyles();
   const {t} = useTranslation('calendar');
   const question = (action: 'replace' | 'turnOff'): Question => ({
     title: t(`${action}Question`),
@@ -34,12 +33,10 @@ function LinkCard({url}: {url: string}): ReactElement {
   });
   const replace = useConfirmedWrite(replaceCalendarFeed, {
     question: question('replace'),
-    stale,
     onSuccess: () => showToast(t('replaced')),
   });
   const stop = useConfirmedWrite(stopCalendarFeed, {
     question: question('turnOff'),
-    stale,
   });
 
   return (
@@ -72,8 +69,8 @@ function LinkCard({url}: {url: string}): ReactElement {
 
 export function CalendarFeedScreen(): ReactElement {
   const {t} = useTranslation('calendar');
-  const feed = useQuery(calendarFeedQuery);
-  const start = useWrite(replaceCalendarFeed, {stale});
+  const feed = useRead(calendarFeedQuery);
+  const start = useWrite(replaceCalendarFeed);
   const subscribe = (url: string): Promise<void> =>
     Linking.openURL(url.replace(/^https?/, 'webcal')).catch(() =>
       showToast(t('noCalendar'), {kind: 'error'}),
@@ -108,10 +105,10 @@ export function CalendarFeedScreen(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(colors => ({
   link: {
     padding: space.md,
     borderRadius: radius.tile,
     backgroundColor: colors.tile,
   },
-});
+}));

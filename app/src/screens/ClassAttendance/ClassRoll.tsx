@@ -1,4 +1,3 @@
-import {useQuery} from '@tanstack/react-query';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
@@ -6,6 +5,7 @@ import {Card} from '../../components/Card';
 import {Loaded} from '../../components/Loaded';
 import {Screen} from '../../components/Screen';
 import {useTribe} from '../../hooks/useMe';
+import {useRead} from '../../hooks/useRead';
 import {rollQuery} from '../../services/attendance.api';
 import {codeOf, isWithdrawn} from '../../utils/apiError';
 import {LockedScreen} from '../TribeAdmin/LockedScreen';
@@ -17,7 +17,7 @@ export function ClassRoll({
   ...around
 }: RollSurroundings & {classId: string}): ReactElement {
   const {t} = useTranslation('attendance');
-  const query = useQuery(rollQuery(classId));
+  const query = useRead(rollQuery(classId));
   const tribe = useTribe(query.data?.class.tribeId);
   const {frame, onChoose, below} = around;
 

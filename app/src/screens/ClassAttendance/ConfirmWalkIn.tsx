@@ -19,7 +19,6 @@ export function ConfirmWalkIn({
 }: Props): ReactElement {
   const {t} = useTranslation('attendance');
   const vouch = useWrite(() => confirmWalkIn(classId, userId), {
-    stale: [['GET /classes/:id/attendance', {id: classId}]],
     onSuccess: () => showToast(t('confirmed', {name})),
   });
 

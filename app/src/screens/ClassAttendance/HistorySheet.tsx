@@ -1,5 +1,4 @@
 import type {ClassSession} from '@group-fitness/domain/api/schedule';
-import {useQuery} from '@tanstack/react-query';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ListRow} from '../../components/ListRow';
@@ -8,6 +7,7 @@ import {Rows} from '../../components/Rows';
 import {Sheet} from '../../components/Sheet';
 import {Text} from '../../components/Text';
 import {times} from '../../components/times';
+import {useRead} from '../../hooks/useRead';
 import {rollChangesQuery} from '../../services/attendance.api';
 import {dotted} from '../../utils/format';
 
@@ -19,7 +19,7 @@ export function HistorySheet({
   onClose: () => void;
 }): ReactElement {
   const {t} = useTranslation('attendance');
-  const query = useQuery({...rollChangesQuery(session.id), staleTime: 0});
+  const query = useRead({...rollChangesQuery(session.id), staleTime: 0});
   return (
     <Sheet visible title={t('history.title')} onClose={onClose}>
       <Loaded query={query}>

@@ -4,14 +4,13 @@ import {windowState} from '@group-fitness/domain/checkIn';
 import {featureAccess} from '@group-fitness/domain/plans';
 import {classTimes} from '@group-fitness/domain/schedule';
 import {searchKey} from '@group-fitness/domain/text';
-import {useQuery} from '@tanstack/react-query';
 import {
-  type ReactElement,
-  type ReactNode,
   useCallback,
   useMemo,
   useRef,
   useState,
+  type ReactElement,
+  type ReactNode,
 } from 'react';
 import {useTranslation} from 'react-i18next';
 import {EmptyState} from '../../components/EmptyState';
@@ -22,13 +21,14 @@ import type {FrameProps} from '../../components/ScreenFrame';
 import {SearchField} from '../../components/SearchField';
 import {useNow} from '../../hooks/useNow';
 import {useQueue} from '../../hooks/useQueue';
+import {useRead} from '../../hooks/useRead';
 import {rosterQuery} from '../../services/members.api';
 import {ConfirmWalkIn} from './ConfirmWalkIn';
 import {RollActions} from './RollActions';
 import {RollHeader} from './RollHeader';
-import {type RollLine, rollLines} from './rollLines';
+import {rollLines, type RollLine} from './rollLines';
 import {AbsentRow, PresentRow} from './RollRow';
-import {type OpenSheet, RollSheets} from './RollSheets';
+import {RollSheets, type OpenSheet} from './RollSheets';
 
 const SEARCH_FROM = 10;
 
@@ -57,7 +57,7 @@ export function RollList({
   const now = useNow();
   const session = roll.class;
   const manual = featureAccess(tribe, 'manualAttendance') === 'full';
-  const roster = useQuery({...rosterQuery(tribe.id), enabled: manual}).data
+  const roster = useRead({...rosterQuery(tribe.id), enabled: manual}).data
     ?.items;
   const queue = useQueue('rollChange');
   const changes = useMemo(

@@ -4,6 +4,7 @@ import type {
   Roll,
 } from '@group-fitness/domain/api/attendance';
 import type {RosterEntry} from '@group-fitness/domain/api/members';
+import {takesPlace} from '@group-fitness/domain/schedule';
 import type {QueueItem} from '../../services/queue/items';
 
 export type RollLine =
@@ -50,7 +51,7 @@ export function rollLines(
       present = present.filter(({person}) => !isThem(person));
     } else if (!present.some(({person}) => isThem(person))) {
       const isStaff = roster.some(
-        member => isThem(member) && member.role !== 'student',
+        member => isThem(member) && !takesPlace(member.role),
       );
       const person: Attendee = {
         userId,

@@ -1,12 +1,12 @@
 import type {MyTribe} from '@group-fitness/domain/api/tribes';
 import {appLink} from '@group-fitness/domain/links';
-import {useQuery} from '@tanstack/react-query';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {IconButton} from '../../components/IconButton';
 import {IconDisc} from '../../components/IconDisc';
 import {ListRow} from '../../components/ListRow';
 import {shareLink} from '../../hooks/shareLink';
+import {useRead} from '../../hooks/useRead';
 import {serverQuery} from '../../services/accounts.api';
 import {referralsQuery} from '../../services/community.api';
 
@@ -18,8 +18,8 @@ export function ReferralRow({
   readOnly: boolean;
 }): ReactElement {
   const {t} = useTranslation('community');
-  const counts = useQuery(referralsQuery(id)).data;
-  const server = useQuery(serverQuery).data;
+  const counts = useRead(referralsQuery(id)).data;
+  const server = useRead(serverQuery).data;
 
   return (
     <ListRow

@@ -1,15 +1,15 @@
 import {useNavigation} from '@react-navigation/native';
-import {useInfiniteQuery} from '@tanstack/react-query';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {IconDisc} from '../../components/IconDisc';
 import {ListRow} from '../../components/ListRow';
+import {usePagedRead} from '../../hooks/useRead';
 import {requestsQuery} from '../../services/community.api';
 
 export function RequestsRow({tribeId}: {tribeId: string}): ReactElement {
   const {t} = useTranslation('community');
   const navigation = useNavigation();
-  const {data} = useInfiniteQuery(requestsQuery(tribeId));
+  const {data} = usePagedRead(requestsQuery(tribeId));
   const count = data?.pages[0]?.openCount;
 
   return (

@@ -1,12 +1,12 @@
 import {featureAccess} from '@group-fitness/domain/plans';
 import type {StaticScreenProps} from '@react-navigation/native';
-import {useInfiniteQuery} from '@tanstack/react-query';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {Card} from '../../components/Card';
 import {EmptyState} from '../../components/EmptyState';
 import {ListScreen} from '../../components/ListScreen';
-import {Card} from '../../components/Card';
 import {useTribe} from '../../hooks/useMe';
+import {usePagedRead} from '../../hooks/useRead';
 import {requestsQuery} from '../../services/community.api';
 import {itemsOf} from '../../services/reads';
 import {useFrame} from '../frame/useFrame';
@@ -19,7 +19,7 @@ export function RequestsScreen({
 }: StaticScreenProps<{tribeId: string}>): ReactElement {
   const {t} = useTranslation('community');
   const tribe = useTribe(tribeId);
-  const requests = useInfiniteQuery(requestsQuery(tribeId));
+  const requests = usePagedRead(requestsQuery(tribeId));
   const answerable = !!tribe && featureAccess(tribe, 'messages') === 'full';
 
   return (

@@ -1,11 +1,11 @@
 import type {RosterEntry} from '@group-fitness/domain/api/members';
-import {useQuery} from '@tanstack/react-query';
-import {type ReactElement, useState} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {IconDisc} from '../../components/IconDisc';
 import {ListRow} from '../../components/ListRow';
 import {showToast} from '../../components/toast';
 import {useConfirmedWrite} from '../../hooks/useConfirmedWrite';
+import {useRead} from '../../hooks/useRead';
 import {
   nameStudentOfMonth,
   studentOfMonthQuery,
@@ -20,7 +20,7 @@ interface Props {
 export function StudentOfMonthRow({tribeId, readOnly}: Props): ReactElement {
   const {t} = useTranslation('community', {keyPrefix: 'studentOfMonth'});
   const [picking, setPicking] = useState(false);
-  const awarded = useQuery(studentOfMonthQuery(tribeId)).data;
+  const awarded = useRead(studentOfMonthQuery(tribeId)).data;
   const award = useConfirmedWrite(
     ({id}: RosterEntry) => nameStudentOfMonth(id),
     {
@@ -33,7 +33,6 @@ export function StudentOfMonthRow({tribeId, readOnly}: Props): ReactElement {
         confirmLabel: t('confirm'),
         destructive: false,
       }),
-      stale: ['GET /tribes/:id/student-of-the-month', 'GET /me/feed'],
       onSuccess: () => showToast(t('announced')),
     },
   );

@@ -1,6 +1,6 @@
-import {type StaticScreenProps, useNavigation} from '@react-navigation/native';
+import {useNavigation, type StaticScreenProps} from '@react-navigation/native';
 import {useMutation} from '@tanstack/react-query';
-import {type ReactElement, useEffect} from 'react';
+import {useEffect, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card} from '../../components/Card';
 import {EmptyState} from '../../components/EmptyState';
@@ -9,7 +9,6 @@ import {Screen} from '../../components/Screen';
 import {Skeleton} from '../../components/Skeleton';
 import {useMe} from '../../hooks/useMe';
 import {confirmEmail} from '../../services/accounts.api';
-import {reread} from '../../services/reread';
 import {codeOf, errorText, isTemporary} from '../../utils/apiError';
 import {useFrame} from '../frame/useFrame';
 import {UnconfirmedNotice} from './UnconfirmedNotice';
@@ -23,7 +22,6 @@ export function ConfirmEmailScreen({
   const {email, emailConfirmed} = useMe();
   const {mutate, error, isSuccess} = useMutation({
     mutationFn: confirmEmail,
-    onSettled: () => reread(['GET /me']),
   });
   useEffect(() => mutate(params.token), [mutate, params.token]);
   const carryOn = {

@@ -1,16 +1,16 @@
-import {useQuery} from '@tanstack/react-query';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Banner} from '../../components/Banner';
 import {showToast} from '../../components/toast';
 import {useMe} from '../../hooks/useMe';
+import {useRead} from '../../hooks/useRead';
 import {useWrite} from '../../hooks/useWrite';
 import {resendConfirmation, serverQuery} from '../../services/accounts.api';
 
 export function UnconfirmedNotice(): ReactElement | null {
   const {t} = useTranslation('accounts');
   const {email, emailConfirmed} = useMe();
-  const hasMail = useQuery(serverQuery).data?.mailConfigured ?? true;
+  const hasMail = useRead(serverQuery).data?.mailConfigured ?? true;
   const resend = useWrite(resendConfirmation, {
     onSuccess: () =>
       hasMail

@@ -13,7 +13,7 @@ import {TimeZoneField} from '../../components/form/TimeZoneField';
 import {Screen} from '../../components/Screen';
 import {submitWith} from '../../hooks/submitWith';
 import {useMe} from '../../hooks/useMe';
-import {reread} from '../../services/reread';
+import {useOnce} from '../../hooks/useOnce';
 import {createTribe} from '../../services/tribes.api';
 import {useFrame} from '../frame/useFrame';
 import {TribeFields, tribeSchema} from './tribeForm';
@@ -22,6 +22,7 @@ export function CreateTribeScreen(): ReactElement {
   const {t} = useTranslation('tribes');
   const navigation = useNavigation();
   const {plan, tribes} = useMe();
+  const once = useOnce();
   const needsPlan =
     tribes.some(({role}) => role === 'owner') &&
     !planIncludes(plan, 'moreTribes');
@@ -35,9 +36,9 @@ export function CreateTribeScreen(): ReactElement {
           timezone: deviceZone(),
         }}
         validationSchema={tribeSchema}
-        onSubmit={submitWith(values => createTribe(values), {
-          stale: ['GET /me'],
-          onRefusal: {plan_required: () => reread(['GET /me'])},
+        onSubmit={submitWith(values => once(id => createTribe(id, values)), {
+          // The card that points to the plans takes the form's place.
+          onRefusal: {plan_required: () => undefined},
           onSuccess: ({id}) =>
             navigation.dispatch(
               StackActions.replace('TribeAdmin', {tribeId: id, tab: 'members'}),

@@ -16,9 +16,8 @@ export function AvatarCard(): ReactElement {
   const {t} = useTranslation('publicProfile');
   const {avatarId} = useMe();
 
-  const upload = useWrite(
-    (photo: PickedPhoto) => setAvatar(photo).finally(photo.discard),
-    {stale: ['GET /me']},
+  const upload = useWrite((photo: PickedPhoto) =>
+    setAvatar(photo).finally(photo.discard),
   );
   const {pick, problem} = usePhotoPicker(
     1,
@@ -29,7 +28,6 @@ export function AvatarCard(): ReactElement {
       title: t('edit.removeQuestion'),
       confirmLabel: t('edit.removePhoto'),
     },
-    stale: ['GET /me'],
   });
 
   return (

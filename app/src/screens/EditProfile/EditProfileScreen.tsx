@@ -33,7 +33,6 @@ export function EditProfileScreen(): ReactElement {
         onSubmit={submitWith(
           values => changeMe({...values, birthday: values.birthday || null}),
           {
-            stale: ['GET /me', 'GET /me/public-profile/preview'],
             onSuccess() {
               showToast(t('edit.saved'));
               navigation.goBack();

@@ -3,28 +3,24 @@ import type {MyTribe} from '@group-fitness/domain/api/tribes';
 import {monthOf} from '@group-fitness/domain/dates';
 import {FEE_STATUSES} from '@group-fitness/domain/fees';
 import {localDate} from '@group-fitness/domain/time';
-import {useQuery} from '@tanstack/react-query';
 import {Formik} from 'formik';
-import {type ReactElement, useState} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {confirm} from '../../components/confirm';
 import {ChoiceField} from '../../components/form/ChoiceField';
 import {FieldPair} from '../../components/form/FieldPair';
+import {FormSheet} from '../../components/form/FormSheet';
 import {SelectField} from '../../components/form/SelectField';
 import {TextField} from '../../components/form/TextField';
 import {Loaded} from '../../components/Loaded';
 import {showToast} from '../../components/toast';
 import {serverNow} from '../../core/serverClock';
 import {submitWith} from '../../hooks/submitWith';
-import {
-  changeFee,
-  FEE_READS,
-  recordFee,
-  recordFeeForAll,
-} from '../../services/fees.api';
+import {useOnce} from '../../hooks/useOnce';
+import {useRead} from '../../hooks/useRead';
+import {changeFee, recordFee, recordFeeForAll} from '../../services/fees.api';
 import {rosterQuery} from '../../services/members.api';
 import {dateLabel} from '../../utils/format';
-import {FormSheet} from '../../components/form/FormSheet';
 import {DeleteFeeButton} from './feeButtons';
 import {feeSchema, inputOf, monthsAround} from './feeForm';
 
@@ -64,15 +60,20 @@ export function FeeSheet({
         },
   );
   const months = new Set([...monthsAround(thisMonth), initialValues.period]);
+  const once = useOnce();
   const save = async ({
     membershipId,
     ...input
   }: FeeInput & {membershipId: string}): Promise<string> => {
     if (membershipId === EVERYONE) {
-      const {recorded: count} = await recordFeeForAll(tribe.id, input);
+      const {recorded: count} = await once(id =>
+        recordFeeForAll(tribe.id, id, input),
+      );
       return count > 0 ? t('recorded', {count}) : t('noneRecorded');
     }
-    await (fee ? changeFee(fee.id, input) : recordFee(membershipId, input));
+    await (fee
+      ? changeFee(fee.id, input)
+      : once(id => recordFee(membershipId, id, input)));
     return t('saved');
   };
 
@@ -92,7 +93,6 @@ export function FeeSheet({
           }));
         if (agreed)
           await submitWith(save, {
-            stale: FEE_READS,
             onSuccess(outcome) {
               onClose();
               showToast(outcome);
@@ -141,7 +141,7 @@ export function FeeSheet({
 function MemberField({tribeId}: {tribeId: string}): ReactElement {
   const {t} = useTranslation('fees');
   return (
-    <Loaded query={useQuery(rosterQuery(tribeId))} rows={1}>
+    <Loaded query={useRead(rosterQuery(tribeId))} rows={1}>
       {({items}) => (
         <SelectField
           name="membershipId"

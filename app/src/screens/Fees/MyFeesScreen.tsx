@@ -1,9 +1,9 @@
-import {useInfiniteQuery} from '@tanstack/react-query';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Avatar} from '../../components/Avatar';
 import {EmptyState} from '../../components/EmptyState';
 import {ListScreen} from '../../components/ListScreen';
+import {usePagedRead} from '../../hooks/useRead';
 import {myFeesQuery} from '../../services/fees.api';
 import {itemsOf} from '../../services/reads';
 import {dateLabel} from '../../utils/format';
@@ -12,7 +12,7 @@ import {FeeRow} from './FeeRow';
 
 export function MyFeesScreen(): ReactElement {
   const {t} = useTranslation('fees');
-  const query = useInfiniteQuery(myFeesQuery);
+  const query = usePagedRead(myFeesQuery);
 
   return (
     <ListScreen

@@ -5,7 +5,7 @@ import {Button} from '../../components/Button';
 import {showToast} from '../../components/toast';
 import {useConfirmedWrite} from '../../hooks/useConfirmedWrite';
 import {useWrite} from '../../hooks/useWrite';
-import {changeFee, deleteFee, FEE_READS} from '../../services/fees.api';
+import {changeFee, deleteFee} from '../../services/fees.api';
 import {dateLabel} from '../../utils/format';
 import {inputOf} from './feeForm';
 
@@ -19,7 +19,6 @@ export function MarkPaidButton({fee}: {fee: Fee}): ReactElement {
   const mark = useWrite(
     () => changeFee(fee.id, {...inputOf(fee), status: 'paid'}),
     {
-      stale: FEE_READS,
       onSuccess: () => showToast(t('markedPaid', naming(fee))),
     },
   );
@@ -52,7 +51,6 @@ export function DeleteFeeButton({
       title: t('deleteQuestion', naming(fee)),
       confirmLabel: t('delete'),
     },
-    stale: FEE_READS,
     onSuccess() {
       onDeleted?.();
       showToast(t('deleted'));

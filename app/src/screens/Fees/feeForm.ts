@@ -1,14 +1,13 @@
 import type {Fee, FeeInput} from '@group-fitness/domain/api/fees';
 import {addMonths} from '@group-fitness/domain/dates';
 import {
-  AMOUNT_PROBLEMS,
   decimalsOf,
   editableAmount,
   FEE_NOTE,
   parseAmount,
-  UNKNOWN_CURRENCY,
 } from '@group-fitness/domain/fees';
 import {object, string} from 'yup';
+import {problemWords} from '../../utils/apiError';
 import {choiceRule, textRule} from '../../utils/fieldRules';
 
 const MONTHS_AHEAD = 12;
@@ -21,12 +20,12 @@ export const feeSchema = object({
     const amount = parseAmount(typed, decimals ?? 2);
     return (
       typeof amount === 'number' ||
-      createError({message: AMOUNT_PROBLEMS[amount]})
+      createError({message: problemWords({code: amount})})
     );
   }),
   currency: string().test(
     'known',
-    UNKNOWN_CURRENCY,
+    () => problemWords({code: 'currency'}),
     (typed = '') => decimalsOf(typed) !== undefined,
   ),
   note: textRule(FEE_NOTE),

@@ -1,14 +1,14 @@
 import {deviceZone, localDate} from '@group-fitness/domain/time';
 import {useIsFocused} from '@react-navigation/native';
-import {useInfiniteQuery, useMutation} from '@tanstack/react-query';
-import {type ReactElement, useEffect, useState} from 'react';
+import {useMutation} from '@tanstack/react-query';
+import {useEffect, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {EmptyState} from '../../components/EmptyState';
 import {ListScreen} from '../../components/ListScreen';
 import {useNow} from '../../hooks/useNow';
+import {usePagedRead} from '../../hooks/useRead';
 import {markNoticesRead, noticesQuery} from '../../services/notices.api';
 import {itemsOf} from '../../services/reads';
-import {reread} from '../../services/reread';
 import {dayLabel} from '../../utils/format';
 import {useFrame} from '../frame/useFrame';
 import {NoticeRow} from './NoticeRow';
@@ -19,16 +19,20 @@ export function InboxScreen(): ReactElement {
 
   const [zone] = useState(deviceZone);
   const today = localDate(useNow(), zone);
-  const query = useInfiniteQuery({...noticesQuery, gcTime: 0});
+  const query = usePagedRead({...noticesQuery, gcTime: 0});
   const notices = itemsOf(query.data);
 
-  // The list is not read again after this, so what was new stays marked for the visit.
+  // What was new stays marked for the visit.
+  const [newIds, setNewIds] = useState<string[]>([]);
+  const unread = (notices ?? []).filter(({read}) => !read).map(({id}) => id);
+  if (unread.some(id => !newIds.includes(id)))
+    setNewIds([...newIds, ...unread]);
+
   // A failure needs no toast: the next visit marks them.
   const {mutate: markRead} = useMutation({
     mutationFn: markNoticesRead,
-    onSuccess: () => reread(['GET /me']),
   });
-  const newestUnread = notices?.find(notice => !notice.read)?.id;
+  const [newestUnread] = unread;
   const focused = useIsFocused();
   useEffect(() => {
     if (newestUnread && focused) markRead();
@@ -43,7 +47,9 @@ export function InboxScreen(): ReactElement {
       sectionOf={({createdAt}) =>
         dayLabel(localDate(Date.parse(createdAt), zone), today)
       }
-      renderItem={notice => <NoticeRow notice={notice} />}
+      renderItem={notice => (
+        <NoticeRow notice={notice} isNew={newIds.includes(notice.id)} />
+      )}
       empty={
         <EmptyState
           icon="bell-outline"

@@ -28,7 +28,13 @@ const LOOKS: Partial<Record<Notice['kind'], {icon: IconName; tint: Tint}>> = {
   tribe_anniversary: {icon: 'party-popper', tint: 'warning'},
 };
 
-export function NoticeRow({notice}: {notice: Notice}): ReactElement {
+export function NoticeRow({
+  notice,
+  isNew,
+}: {
+  notice: Notice;
+  isNew: boolean;
+}): ReactElement {
   const {t} = useTranslation('inbox');
   const open = useOpenNotice();
 
@@ -38,7 +44,7 @@ export function NoticeRow({notice}: {notice: Notice}): ReactElement {
       title={noticeText(notice, 'title')}
       subtitle={
         <>
-          {!notice.read && (
+          {isNew && (
             <Text variant="tag" color="action">
               {t('unread')}{' '}
             </Text>

@@ -1,4 +1,5 @@
 import type {Notice} from '@group-fitness/domain/api/notices';
+import {noticeParams} from '@group-fitness/domain/notices';
 import {i18n} from '../../core/i18n';
 
 // Which blanks there are depends on the kind, which only the server's reply tells.
@@ -8,8 +9,10 @@ const translate = i18n.t as (
 ) => string;
 
 export function noticeText(
-  {kind, params}: Notice,
+  {kind, facts, params}: Notice,
   part: 'title' | 'body',
 ): string {
-  return translate(`notices:${kind}.${part}`, {replace: params});
+  return translate(`notices:${kind}.${part}`, {
+    replace: facts ? noticeParams(kind, facts) : params,
+  });
 }

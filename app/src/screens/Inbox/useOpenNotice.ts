@@ -3,19 +3,18 @@ import {NOTICES} from '@group-fitness/domain/messages/all';
 import type {NoticeSpec} from '@group-fitness/domain/messages/message';
 import {useNavigation} from '@react-navigation/native';
 import {useCallback} from 'react';
-import {useOpenTab} from '../../hooks/useOpenTab';
+import {useOpenTab, type HomeTab} from '../../hooks/useOpenTab';
 import {bringTribeIntoView} from '../JoinTribe/bringTribeIntoView';
 
 const SPECS: Record<Notice['kind'], NoticeSpec> = NOTICES;
-const TABS = {
+/** Where a notice leads that has no subject. */
+const TABS: Partial<Record<NoticeSpec['opens'], HomeTab>> = {
   today: 'Today',
-  progress: 'Progress',
-  tribe: 'Tribe',
+  class: 'Today',
   profile: 'Profile',
-  admin: 'Profile',
-} as const;
+};
 
-/** Goes to the screen that a notice is about. */
+/** Opens the very thing that a notice is about. */
 export function useOpenNotice(): (notice: Notice) => void {
   const navigation = useNavigation();
   const openTab = useOpenTab();
@@ -23,14 +22,28 @@ export function useOpenNotice(): (notice: Notice) => void {
     ({kind, tribeId, subject}) => {
       const {opens} = SPECS[kind];
       if (tribeId) bringTribeIntoView(tribeId);
-      if (kind === 'message_received') navigation.navigate('Messages');
-      else if (kind === 'request_received' && tribeId)
-        navigation.navigate('Requests', {tribeId});
-      else if (kind === 'monthly_summary' && subject)
-        navigation.navigate('Month', {month: subject});
-      else if (opens === 'admin' && tribeId)
-        navigation.navigate('TribeAdmin', {tribeId, tab: 'community'});
-      else openTab(TABS[opens]);
+      if (opens === 'message') return navigation.navigate('Messages');
+      if (opens === 'request' && tribeId)
+        return navigation.navigate('Requests', {tribeId});
+      if (subject && tribeId)
+        switch (opens) {
+          case 'class':
+            return navigation.navigate('Class', {classId: subject});
+          case 'poll':
+            return navigation.navigate('Poll', {tribeId, pollId: subject});
+          case 'album':
+            return navigation.navigate('Album', {classId: subject});
+          case 'reportedPhoto':
+            return navigation.navigate('ReportedPhoto', {
+              tribeId,
+              photoId: subject,
+            });
+          case 'offer':
+            return navigation.navigate('Offer', {tribeId});
+          case 'month':
+            return navigation.navigate('Month', {month: subject});
+        }
+      openTab(TABS[opens] ?? 'Tribe');
     },
     [navigation, openTab],
   );

@@ -17,14 +17,13 @@ export function ApplicationRow({
 }: Me['applications'][number]): ReactElement {
   const {t} = useTranslation('tribes');
   const navigation = useNavigation();
-  const dismiss = useWrite(endMembership, {stale: ['GET /me']});
+  const dismiss = useWrite(endMembership);
   const withdraw = useConfirmedWrite(endMembership, {
     question: {
       title: t('application.withdrawQuestion', {name}),
       message: t('application.withdrawHint'),
       confirmLabel: t('application.withdraw'),
     },
-    stale: ['GET /me'],
   });
   const pending = status === 'pending';
 

@@ -1,7 +1,7 @@
 import {CODE_LENGTH, tidyCode} from '@group-fitness/domain/codes';
 import type {StaticScreenProps} from '@react-navigation/native';
 import {Formik} from 'formik';
-import {type ReactElement, useState} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {object, string} from 'yup';
 import {Card} from '../../components/Card';
@@ -11,6 +11,7 @@ import {TextField} from '../../components/form/TextField';
 import {Screen} from '../../components/Screen';
 import {i18n} from '../../core/i18n';
 import {submitWith} from '../../hooks/submitWith';
+import {useOnce} from '../../hooks/useOnce';
 import type {Reply} from '../../services/http';
 import {joinTribe} from '../../services/tribes.api';
 import {useFrame} from '../frame/useFrame';
@@ -34,6 +35,8 @@ function JoinCard({
 }): ReactElement {
   const {t} = useTranslation('tribes');
   const [membership, setMembership] = useState<Reply<'POST /tribes/join'>>();
+  const once = useOnce();
+
   if (membership) {
     return (
       <Card>
@@ -48,12 +51,13 @@ function JoinCard({
       validationSchema={schema}
       onSubmit={submitWith(
         ({code}) =>
-          joinTribe({
-            code,
-            referral: ref === '1' && tidyCode(code) === tidyCode(invitedCode),
-          }),
+          once(id =>
+            joinTribe(id, {
+              code,
+              referral: ref === '1' && tidyCode(code) === tidyCode(invitedCode),
+            }),
+          ),
         {
-          stale: ['GET /me'],
           fieldOf: {code_not_found: 'code', tribe_full: 'code'},
           onSuccess: joined => setMembership(joined),
         },

@@ -6,7 +6,7 @@ import {Card} from '../../components/Card';
 import {showToast} from '../../components/toast';
 import {useConfirmedWrite} from '../../hooks/useConfirmedWrite';
 import {useOpenTab} from '../../hooks/useOpenTab';
-import {deleteTribe, TRANSFER_READS} from '../../services/leaving.api';
+import {deleteTribe} from '../../services/leaving.api';
 import {TransferControls} from './TransferControls';
 
 interface Props {
@@ -25,7 +25,6 @@ export function OwnershipCard({tribe, listed}: Props): ReactElement {
       message: t('tribe.hint'),
       confirmLabel: t('tribe.confirm'),
     },
-    stale: TRANSFER_READS,
     onSuccess() {
       showToast(t('tribe.deleted', named));
       if (!listed) openTab('Profile');

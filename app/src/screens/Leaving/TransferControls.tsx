@@ -1,19 +1,14 @@
 import type {RosterEntry} from '@group-fitness/domain/api/members';
 import type {MyTribe} from '@group-fitness/domain/api/tribes';
-import {useQuery} from '@tanstack/react-query';
-import {type ReactElement, useState} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
 import {Loaded} from '../../components/Loaded';
 import {useConfirmedWrite} from '../../hooks/useConfirmedWrite';
+import {useRead} from '../../hooks/useRead';
 import {useWrite} from '../../hooks/useWrite';
-import {
-  endOffer,
-  offerTribe,
-  TRANSFER_READS,
-  transfersQuery,
-} from '../../services/leaving.api';
+import {endOffer, offerTribe, transfersQuery} from '../../services/leaving.api';
 import {MemberPicker} from '../Members/MemberPicker';
 
 function OfferButton({tribe}: {tribe: MyTribe}): ReactElement {
@@ -28,7 +23,6 @@ function OfferButton({tribe}: {tribe: MyTribe}): ReactElement {
         confirmLabel: t('transfer.send'),
         destructive: false,
       }),
-      stale: TRANSFER_READS,
     },
   );
 
@@ -59,10 +53,10 @@ function OfferButton({tribe}: {tribe: MyTribe}): ReactElement {
 
 export function TransferControls({tribe}: {tribe: MyTribe}): ReactElement {
   const {t} = useTranslation('leaving');
-  const withdraw = useWrite(endOffer, {stale: TRANSFER_READS});
+  const withdraw = useWrite(endOffer);
 
   return (
-    <Loaded query={useQuery(transfersQuery)} rows={1}>
+    <Loaded query={useRead(transfersQuery)} rows={1}>
       {({items}) => {
         const open = items.find(({tribeId}) => tribeId === tribe.id);
         if (!open) return <OfferButton tribe={tribe} />;

@@ -1,7 +1,6 @@
 import type {Transfer} from '@group-fitness/domain/api/leaving';
 import {useNavigation} from '@react-navigation/native';
-import {useQuery} from '@tanstack/react-query';
-import {type ReactElement, type ReactNode, useState} from 'react';
+import {useState, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
@@ -10,24 +9,26 @@ import {Card} from '../../components/Card';
 import {showToast} from '../../components/toast';
 import {useConfirmedWrite} from '../../hooks/useConfirmedWrite';
 import {useMe} from '../../hooks/useMe';
+import {useRead} from '../../hooks/useRead';
 import {useWrite} from '../../hooks/useWrite';
 import {
   acceptTribe,
   endOffer,
-  TRANSFER_READS,
   transfersQuery,
 } from '../../services/leaving.api';
 
-function Offer({
+export function OfferCard({
   offer: {tribeId, tribeName: tribe, ownerName: name},
+  onAnswered,
 }: {
   offer: Transfer;
+  onAnswered?: () => void;
 }): ReactElement {
   const {t} = useTranslation(['leaving', 'plans']);
   const plan = t(`plans:names.${useMe().plan}`);
   const navigation = useNavigation();
-  const [noRoom, setNoRoom] = useState(false);
-  const decline = useWrite(endOffer, {stale: TRANSFER_READS});
+  const [overQuota, setOverQuota] = useState(false);
+  const decline = useWrite(endOffer, {onSuccess: onAnswered});
   const accept = useConfirmedWrite(acceptTribe, {
     question: {
       title: t('transfer.acceptQuestion', {tribe}),
@@ -35,19 +36,21 @@ function Offer({
       confirmLabel: t('transfer.acceptConfirm'),
       destructive: false,
     },
-    stale: TRANSFER_READS,
-    onSuccess: () => showToast(t('transfer.accepted', {tribe})),
-    onRefusal: {plan_required: () => setNoRoom(true)},
+    onSuccess() {
+      showToast(t('transfer.accepted', {tribe}));
+      onAnswered?.();
+    },
+    onRefusal: {plan_required: () => setOverQuota(true)},
   });
 
   return (
     <Card
       title={t('transfer.offered', {name, tribe})}
       subtitle={t('transfer.offeredHint')}>
-      {noRoom && (
+      {overQuota && (
         <Banner
           tint="warning"
-          message={t('transfer.noRoom')}
+          message={t('transfer.overQuota')}
           action={{
             label: t('transfer.seePlans'),
             onPress: () => navigation.navigate('Plan'),
@@ -72,8 +75,8 @@ function Offer({
 }
 
 export function TransferOffersCard(): ReactNode {
-  const {data} = useQuery(transfersQuery);
+  const {data} = useRead(transfersQuery);
   return data?.items
     .filter(({toMe}) => toMe)
-    .map(offer => <Offer key={offer.tribeId} offer={offer} />);
+    .map(offer => <OfferCard key={offer.tribeId} offer={offer} />);
 }

@@ -1,9 +1,8 @@
 import {MAGIC_LINK_MINUTES} from '@group-fitness/domain/limits';
 import {tidyEmail} from '@group-fitness/domain/text';
 import {useNavigation} from '@react-navigation/native';
-import {useQuery} from '@tanstack/react-query';
 import {Formik} from 'formik';
-import {type ReactElement, useState} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {object} from 'yup';
 import {AuthScreen} from '../../components/AuthScreen';
@@ -14,6 +13,7 @@ import {TextField} from '../../components/form/TextField';
 import {queryClient} from '../../core/queryClient';
 import {useTypedEmail} from '../../core/typedEmail';
 import {submitWith} from '../../hooks/submitWith';
+import {useRead} from '../../hooks/useRead';
 import {
   askForMagicLink,
   meQuery,
@@ -27,7 +27,7 @@ function AskForLink({purpose}: {purpose: 'signIn' | 'reset'}): ReactElement {
   const {t} = useTranslation('accounts');
   const navigation = useNavigation();
   const typedEmail = useTypedEmail();
-  const server = useQuery(serverQuery);
+  const server = useRead(serverQuery);
   const [sent, setSent] = useState<{email: string; mailConfigured: boolean}>();
   const hasMail = (sent ?? server.data)?.mailConfigured ?? true;
 

@@ -1,12 +1,12 @@
 import type {MyTribe} from '@group-fitness/domain/api/tribes';
-import {useInfiniteQuery} from '@tanstack/react-query';
-import {type ReactElement, useState} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {Loaded} from '../../components/Loaded';
 import {Rows} from '../../components/Rows';
 import {Text} from '../../components/Text';
+import {usePagedRead} from '../../hooks/useRead';
 import {feesQuery} from '../../services/fees.api';
 import {itemsOf} from '../../services/reads';
 import {dateLabel} from '../../utils/format';
@@ -25,7 +25,7 @@ interface Props {
 export function MemberFeesCard({tribe, membershipId}: Props): ReactElement {
   const {t} = useTranslation('fees');
   const [recording, setRecording] = useState(false);
-  const query = useInfiniteQuery(feesQuery(tribe.id, {membershipId}));
+  const query = usePagedRead(feesQuery(tribe.id, {membershipId}));
   const fees =
     itemsOf(query.data)?.filter(
       (fee, index) => index < LATEST_SHOWN || fee.status !== 'paid',

@@ -1,6 +1,5 @@
 import {localDate} from '@group-fitness/domain/time';
 import type {StaticScreenProps} from '@react-navigation/native';
-import {useInfiniteQuery, useQuery} from '@tanstack/react-query';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {EmptyState} from '../../components/EmptyState';
@@ -11,6 +10,7 @@ import {SectionTitle} from '../../components/SectionTitle';
 import {times} from '../../components/times';
 import {TimeTile} from '../../components/TimeTile';
 import {useTribe} from '../../hooks/useMe';
+import {usePagedRead, useRead} from '../../hooks/useRead';
 import {memberClassesQuery, memberQuery} from '../../services/members.api';
 import {itemsOf} from '../../services/reads';
 import {codeOf, isWithdrawn} from '../../utils/apiError';
@@ -27,8 +27,8 @@ export function MemberRecordScreen({route: {params}}: Props): ReactElement {
   const {t} = useTranslation('members');
   const frame = useFrame(t('record.title'));
   const tribe = useTribe(params.tribeId);
-  const record = useQuery(memberQuery(params.membershipId));
-  const history = useInfiniteQuery(memberClassesQuery(params.membershipId));
+  const record = useRead(memberQuery(params.membershipId));
+  const history = usePagedRead(memberClassesQuery(params.membershipId));
 
   if (!tribe || isWithdrawn(codeOf(record.error))) {
     return (

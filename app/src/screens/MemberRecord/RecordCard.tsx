@@ -10,7 +10,6 @@ import {Text} from '../../components/Text';
 import {showToast} from '../../components/toast';
 import {useConfirmedWrite} from '../../hooks/useConfirmedWrite';
 import type {Reply} from '../../services/http';
-import {MEMBER_READS} from '../../services/members.api';
 import {endMembership} from '../../services/tribes.api';
 import {dateLabel} from '../../utils/format';
 import {MemberRow} from '../Members/MemberRow';
@@ -38,7 +37,6 @@ export function RecordCard({tribe, member}: Props): ReactElement {
       message: t('record.removeHint'),
       confirmLabel: t('record.removeConfirm'),
     },
-    stale: [...MEMBER_READS, 'GET /tribes/:id/staff'],
     onSuccess() {
       showToast(t('record.removed', {name}));
       navigation.goBack();

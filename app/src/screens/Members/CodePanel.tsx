@@ -1,13 +1,14 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import {IconButton} from '../../components/IconButton';
 import {Text} from '../../components/Text';
-import {colors} from '../../utils/colors';
+import {themedStyles} from '../../utils/colors';
 import {radius, space} from '../../utils/sizes';
 import {useInvitation} from './useInvitation';
 
 export function CodePanel({code}: {code: string}): ReactElement {
+  const styles = useStyles();
   const {t} = useTranslation('members');
   const {copyCode} = useInvitation(code);
   return (
@@ -25,7 +26,7 @@ export function CodePanel({code}: {code: string}): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(colors => ({
   panel: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -36,4 +37,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.actionSoft,
   },
   code: {letterSpacing: 5},
-});
+}));

@@ -26,7 +26,6 @@ export function InviteCard({tribe, code}: Props): ReactElement {
       message: t('invite.replaceHint'),
       confirmLabel: t('invite.replaceConfirm'),
     },
-    stale: ['GET /me'],
     onSuccess: () => showToast(t('invite.replaced')),
   });
 

@@ -1,11 +1,11 @@
 import type {RosterEntry} from '@group-fitness/domain/api/members';
-import {useQuery} from '@tanstack/react-query';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {EmptyState} from '../../components/EmptyState';
 import {Loaded} from '../../components/Loaded';
 import {SelectSheet} from '../../components/SelectSheet';
 import {Sheet} from '../../components/Sheet';
+import {useRead} from '../../hooks/useRead';
 import {rosterQuery} from '../../services/members.api';
 
 interface Props {
@@ -24,7 +24,7 @@ export function MemberPicker({
   onClose,
 }: Props): ReactElement {
   const {t} = useTranslation('members');
-  const roster = useQuery(rosterQuery(tribeId));
+  const roster = useRead(rosterQuery(tribeId));
   const members = roster.data?.items.filter(offers) ?? [];
 
   if (members.length === 0)

@@ -1,6 +1,5 @@
 import type {MyTribe} from '@group-fitness/domain/api/tribes';
-import {useInfiniteQuery} from '@tanstack/react-query';
-import {type ReactElement, useState} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
 import {ButtonRow} from '../../components/ButtonRow';
@@ -9,11 +8,8 @@ import {Loaded} from '../../components/Loaded';
 import {Rows} from '../../components/Rows';
 import {showToast} from '../../components/toast';
 import {useConfirmedWrite} from '../../hooks/useConfirmedWrite';
-import {
-  approveAll,
-  MEMBER_READS,
-  membersQuery,
-} from '../../services/members.api';
+import {usePagedRead} from '../../hooks/useRead';
+import {approveAll, membersQuery} from '../../services/members.api';
 import {itemsOf} from '../../services/reads';
 import {PendingRow} from './PendingRow';
 
@@ -27,7 +23,7 @@ interface Props {
 
 export function PendingCard({tribe, count}: Props): ReactElement {
   const {t} = useTranslation('members');
-  const query = useInfiniteQuery(membersQuery(tribe.id, 'pending'));
+  const query = usePagedRead(membersQuery(tribe.id, 'pending'));
   const [shown, setShown] = useState(SHOWN_AT_FIRST);
   const waiting = itemsOf(query.data) ?? [];
   const showMore = (): void => {
@@ -42,7 +38,6 @@ export function PendingCard({tribe, count}: Props): ReactElement {
       confirmLabel: t('pending.approveAll'),
       destructive: false,
     },
-    stale: MEMBER_READS,
     onSuccess: ({approved, stillPending}) =>
       showToast(
         t('pending.allApproved', {total: approved}),

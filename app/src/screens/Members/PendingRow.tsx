@@ -8,11 +8,7 @@ import {ListRow} from '../../components/ListRow';
 import {showToast} from '../../components/toast';
 import {useConfirmedWrite} from '../../hooks/useConfirmedWrite';
 import {useWrite} from '../../hooks/useWrite';
-import {
-  approveMember,
-  MEMBER_READS,
-  rejectMember,
-} from '../../services/members.api';
+import {approveMember, rejectMember} from '../../services/members.api';
 import {daysAgo} from './daysAgo';
 
 interface Props {
@@ -26,7 +22,6 @@ export function PendingRow({
 }: Props): ReactElement {
   const {t} = useTranslation('members');
   const approve = useWrite(approveMember, {
-    stale: MEMBER_READS,
     onSuccess: () => showToast(t('pending.approved', {name})),
   });
   const reject = useConfirmedWrite(rejectMember, {
@@ -35,7 +30,6 @@ export function PendingRow({
       message: t('pending.rejectHint'),
       confirmLabel: t('pending.reject'),
     },
-    stale: MEMBER_READS,
     onSuccess: () => showToast(t('pending.rejected', {name})),
   });
 

@@ -1,9 +1,9 @@
 import {appLink} from '@group-fitness/domain/links';
-import {useQuery} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
 import {showToast} from '../../components/toast';
 import {clipboard} from '../../device/clipboard';
 import {share} from '../../device/share';
+import {useRead} from '../../hooks/useRead';
 import {serverQuery} from '../../services/accounts.api';
 
 interface Invitation {
@@ -16,7 +16,7 @@ interface Invitation {
 /** The ways to pass on a student's or a co-instructor's code. */
 export function useInvitation(code: string): Invitation {
   const {t} = useTranslation('members');
-  const publicUrl = useQuery(serverQuery).data?.publicUrl;
+  const publicUrl = useRead(serverQuery).data?.publicUrl;
   const link = publicUrl && appLink(publicUrl, 'invitation', code);
   const failed = (): void => showToast(t('invite.copyFailed'), {kind: 'error'});
 

@@ -1,11 +1,11 @@
 import {tidyLine} from '@group-fitness/domain/text';
 import {
-  type InfiniteData,
   keepPreviousData,
-  useInfiniteQuery,
+  type InfiniteData,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
 import {useEffect, useState} from 'react';
+import {usePagedRead} from '../../hooks/useRead';
 import {itemsOf, type PagedRead} from '../../services/reads';
 
 const TYPING_PAUSE = 250;
@@ -29,7 +29,7 @@ export function useSearchedList<
     const timer = setTimeout(() => setSearch(tidyLine(value)), TYPING_PAUSE);
     return () => clearTimeout(timer);
   }, [value]);
-  const query = useInfiniteQuery({
+  const query = usePagedRead({
     ...readFor(search),
     // Otherwise the list would collapse under the search field at each letter.
     placeholderData: keepPreviousData,

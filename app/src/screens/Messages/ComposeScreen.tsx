@@ -1,6 +1,5 @@
 import {communityLimits} from '@group-fitness/domain/community';
-import {type StaticScreenProps, useNavigation} from '@react-navigation/native';
-import {useInfiniteQuery} from '@tanstack/react-query';
+import {useNavigation, type StaticScreenProps} from '@react-navigation/native';
 import {Formik} from 'formik';
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -13,11 +12,12 @@ import {TextField} from '../../components/form/TextField';
 import {Screen} from '../../components/Screen';
 import {showToast} from '../../components/toast';
 import {submitWith} from '../../hooks/submitWith';
+import {useOnce} from '../../hooks/useOnce';
+import {usePagedRead} from '../../hooks/useRead';
 import {
-  MESSAGE_READS,
-  type MessageKind,
   requestsQuery,
   sendMessage,
+  type MessageKind,
 } from '../../services/community.api';
 import {itemsOf} from '../../services/reads';
 import {textRule} from '../../utils/fieldRules';
@@ -32,7 +32,7 @@ function QuotedRequest({
   tribeId: string;
   id: string;
 }): ReactNode {
-  const requests = itemsOf(useInfiniteQuery(requestsQuery(tribeId)).data);
+  const requests = itemsOf(usePagedRead(requestsQuery(tribeId)).data);
   const request = requests?.find(each => each.id === id);
   return request && <Quote text={request.body} />;
 }
@@ -49,6 +49,7 @@ export function ComposeScreen({
   const {kind, id, to, tribeId} = route.params;
   const {t} = useTranslation('community');
   const navigation = useNavigation();
+  const once = useOnce();
 
   return (
     <Screen {...useFrame(t(`compose.${kind}.title`))}>
@@ -56,9 +57,9 @@ export function ComposeScreen({
         initialValues={{body: ''}}
         validationSchema={object({body: textRule(communityLimits.message)})}
         onSubmit={submitWith(
-          ({body}: {body: string}) => sendMessage(kind, id, body),
+          ({body}: {body: string}) =>
+            once(messageId => sendMessage(kind, id, messageId, body)),
           {
-            stale: MESSAGE_READS,
             onSuccess() {
               showToast(t(`compose.${kind}.sent`));
               navigation.goBack();

@@ -1,10 +1,10 @@
-import {useInfiniteQuery} from '@tanstack/react-query';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card} from '../../components/Card';
 import {EmptyState} from '../../components/EmptyState';
 import {ListScreen} from '../../components/ListScreen';
 import {useMe} from '../../hooks/useMe';
+import {usePagedRead} from '../../hooks/useRead';
 import {messagesQuery} from '../../services/community.api';
 import {itemsOf} from '../../services/reads';
 import {useFrame} from '../frame/useFrame';
@@ -13,7 +13,7 @@ import {SendRequestButton, takingRequests} from './SendRequestButton';
 
 export function MessagesScreen(): ReactElement {
   const {t} = useTranslation('community');
-  const messages = useInfiniteQuery(messagesQuery);
+  const messages = usePagedRead(messagesQuery);
   const takers = takingRequests(useMe().tribes);
 
   return (

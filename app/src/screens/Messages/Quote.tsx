@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import {Text} from '../../components/Text';
-import {colors} from '../../utils/colors';
+import {themedStyles} from '../../utils/colors';
 import {radius, space} from '../../utils/sizes';
 
 interface Props {
@@ -11,6 +11,7 @@ interface Props {
 
 /** The request that an answer is about. */
 export function Quote({text, lines}: Props): ReactElement {
+  const styles = useStyles();
   return (
     <View style={styles.quote}>
       <Text color="muted" numberOfLines={lines}>
@@ -20,10 +21,10 @@ export function Quote({text, lines}: Props): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(colors => ({
   quote: {
     padding: space.md,
     borderRadius: radius.tile,
     backgroundColor: colors.tile,
   },
-});
+}));

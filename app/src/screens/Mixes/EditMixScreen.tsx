@@ -1,16 +1,17 @@
 import type {StaticScreenProps} from '@react-navigation/native';
-import {useQuery} from '@tanstack/react-query';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Loaded} from '../../components/Loaded';
 import {Screen} from '../../components/Screen';
+import {useOnce} from '../../hooks/useOnce';
+import {useRead} from '../../hooks/useRead';
 import {createMix, mixQuery, replaceMix} from '../../services/mixes.api';
 import {useFrame} from '../frame/useFrame';
 import {MixForm} from './MixForm';
 
 function SavedMixForm({id}: {id: string}): ReactElement {
   // Never from the cache: the form keeps the values that it starts with.
-  const mix = useQuery({...mixQuery(id), gcTime: 0});
+  const mix = useRead({...mixQuery(id), gcTime: 0});
   return (
     <Loaded card query={mix}>
       {saved => (
@@ -26,6 +27,7 @@ export function EditMixScreen({
   const {tribeId, mixId} = route.params;
   const {t} = useTranslation('mixes');
 
+  const once = useOnce();
   return (
     <Screen {...useFrame(t(mixId ? 'edit' : 'new'))}>
       {mixId ? (
@@ -33,7 +35,7 @@ export function EditMixScreen({
       ) : (
         <MixForm
           initial={{title: '', playlistUrl: null, tracks: []}}
-          save={mix => createMix(tribeId, mix)}
+          save={mix => once(id => createMix(tribeId, id, mix))}
         />
       )}
     </Screen>

@@ -13,7 +13,6 @@ import {SubmitButton} from '../../components/form/SubmitButton';
 import {TextField} from '../../components/form/TextField';
 import {showToast} from '../../components/toast';
 import {submitWith} from '../../hooks/submitWith';
-import {MIX_READS} from '../../services/mixes.api';
 import {textRule, wholeNumberRule} from '../../utils/fieldRules';
 import {TrackFields} from './TrackFields';
 
@@ -66,7 +65,6 @@ export function MixForm({
       initialValues={toValues(initial)}
       validationSchema={rules}
       onSubmit={submitWith((values: Values) => save(toMix(values)), {
-        stale: MIX_READS,
         onSuccess() {
           showToast(t('saved'));
           navigation.goBack();

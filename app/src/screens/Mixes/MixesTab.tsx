@@ -1,11 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
-import {useInfiniteQuery} from '@tanstack/react-query';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {EmptyState} from '../../components/EmptyState';
 import {ListScreen} from '../../components/ListScreen';
+import {usePagedRead} from '../../hooks/useRead';
 import {mixesQuery} from '../../services/mixes.api';
 import {itemsOf} from '../../services/reads';
 import type {AdminTabProps} from '../TribeAdmin/adminTabs';
@@ -17,7 +17,7 @@ export function MixesTab({
 }: AdminTabProps): ReactElement {
   const {t} = useTranslation('mixes');
   const navigation = useNavigation();
-  const mixes = useInfiniteQuery(mixesQuery(tribeId));
+  const mixes = usePagedRead(mixesQuery(tribeId));
 
   return (
     <ListScreen

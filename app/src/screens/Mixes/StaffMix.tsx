@@ -8,7 +8,7 @@ import {SwitchRow} from '../../components/SwitchRow';
 import {showToast} from '../../components/toast';
 import {useConfirmedWrite} from '../../hooks/useConfirmedWrite';
 import {useWrite} from '../../hooks/useWrite';
-import {deleteMix, MIX_READS, setMixShared} from '../../services/mixes.api';
+import {deleteMix, setMixShared} from '../../services/mixes.api';
 import {Playlist} from './Playlist';
 
 export function StaffMix({
@@ -19,16 +19,13 @@ export function StaffMix({
   onEdit: () => void;
 }): ReactElement {
   const {t} = useTranslation('mixes');
-  const sharing = useWrite((shared: boolean) => setMixShared(mix.id, shared), {
-    stale: MIX_READS,
-  });
+  const sharing = useWrite((shared: boolean) => setMixShared(mix.id, shared));
   const remove = useConfirmedWrite(deleteMix, {
     question: {
       title: t('deleteQuestion', {title: mix.title}),
       message: t('deleteHint'),
       confirmLabel: t('delete'),
     },
-    stale: MIX_READS,
     onSuccess: () => showToast(t('deleted')),
   });
 

@@ -37,7 +37,6 @@ function PasswordForm({asksCurrent}: {asksCurrent: boolean}): ReactElement {
           values =>
             setPassword(asksCurrent ? values : {password: values.password}),
           {
-            stale: ['GET /me'],
             fieldOf: {wrong_password: 'currentPassword'},
             // The link that stood in for the current password is too long ago.
             onRefusal: asksCurrent

@@ -1,10 +1,10 @@
 import type {Album, Photo} from '@group-fitness/domain/api/photos';
-import {type ReactElement, type ReactNode, useState} from 'react';
+import {useState, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Card} from '../../components/Card';
 import {Text} from '../../components/Text';
-import {colors} from '../../utils/colors';
+import {themedStyles} from '../../utils/colors';
 import {dotted} from '../../utils/format';
 import {radius, space} from '../../utils/sizes';
 import {AlbumHead} from './AlbumHead';
@@ -16,6 +16,7 @@ import {ReportAndBlockPhoto} from './ReportAndBlockPhoto';
 const IN_A_ROW = 3;
 
 export function AlbumCard({album}: {album: Album}): ReactNode {
+  const styles = useStyles();
   const {t} = useTranslation('photos');
   const photos = useUnexpired(album.photos);
   const [openId, setOpenId] = useState<string>();
@@ -76,7 +77,7 @@ export function AlbumCard({album}: {album: Album}): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(colors => ({
   wide: {aspectRatio: 3 / 2, borderRadius: radius.panel},
   row: {flexDirection: 'row', gap: space.sm},
   other: {flex: 1, aspectRatio: 4 / 3},
@@ -85,4 +86,4 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     backgroundColor: colors.scrim,
   },
-});
+}));

@@ -1,12 +1,12 @@
 import type {MyTribe} from '@group-fitness/domain/api/tribes';
 import {PHOTO_HOURS, POSTING_HOURS} from '@group-fitness/domain/photos';
-import {useQuery} from '@tanstack/react-query';
 import {Fragment, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card} from '../../components/Card';
 import {Divider} from '../../components/Divider';
 import {EmptyState} from '../../components/EmptyState';
 import {Loaded} from '../../components/Loaded';
+import {useRead} from '../../hooks/useRead';
 import {staffAlbumsQuery} from '../../services/photos.api';
 import {reportedFirst} from './reportedFirst';
 import {StaffAlbumSection} from './StaffAlbumSection';
@@ -19,8 +19,8 @@ interface Props {
 /** Recent classes, to post to, and their photos, to delete or decide on. */
 export function PhotoAdmin({tribe, readOnly}: Props): ReactElement {
   const {t} = useTranslation('photos');
-  // The list also changes as classes start, which no event announces.
-  const query = useQuery({...staffAlbumsQuery(tribe.id), staleTime: 0});
+  // The list also changes as classes start, and may be opened just after one has.
+  const query = useRead({...staffAlbumsQuery(tribe.id), staleTime: 0});
 
   return (
     <Card

@@ -1,9 +1,9 @@
 import {featureAccess} from '@group-fitness/domain/plans';
-import {useQuery} from '@tanstack/react-query';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Banner} from '../../components/Banner';
 import {useMe} from '../../hooks/useMe';
+import {useRead} from '../../hooks/useRead';
 import {myAlbumsQuery} from '../../services/photos.api';
 import {AlbumCard} from './AlbumCard';
 
@@ -11,7 +11,7 @@ import {AlbumCard} from './AlbumCard';
 export function PhotoFeed({tribeId}: {tribeId?: string}): ReactNode {
   const {t} = useTranslation(['photos', 'common']);
   const tribes = useMe().tribes.filter(({id}) => !tribeId || id === tribeId);
-  const {data, isError, refetch} = useQuery(myAlbumsQuery);
+  const {data, isError, refetch} = useRead(myAlbumsQuery);
 
   if (
     !data &&

@@ -2,15 +2,15 @@ import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   Image,
-  type StyleProp,
   StyleSheet,
   View,
+  type StyleProp,
   type ViewStyle,
 } from 'react-native';
 import {Icon} from '../../components/Icon';
 import {Touchable} from '../../components/Touchable';
 import type {PhotoAddress} from '../../services/photos.api';
-import {colors} from '../../utils/colors';
+import {themedStyles} from '../../utils/colors';
 import {radius} from '../../utils/sizes';
 import {usePhotoUri} from './usePhotoUri';
 
@@ -30,6 +30,7 @@ export function PhotoTile({
   children,
   ...address
 }: Props): ReactElement {
+  const styles = useStyles();
   const {t} = useTranslation('photos');
   const {uri, retry} = usePhotoUri(address, 'small');
 
@@ -54,6 +55,7 @@ export function PhotoTile({
 
 /** Stands for a photo that is not mine to see. */
 export function LockedTile({style}: Pick<Props, 'style'>): ReactElement {
+  const styles = useStyles();
   return (
     <View style={[styles.tile, style]}>
       <Icon name="lock" color="outline" />
@@ -61,7 +63,7 @@ export function LockedTile({style}: Pick<Props, 'style'>): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(colors => ({
   tile: {
     alignItems: 'center',
     justifyContent: 'center',
@@ -69,4 +71,4 @@ const styles = StyleSheet.create({
     borderRadius: radius.tile,
     backgroundColor: colors.page,
   },
-});
+}));

@@ -1,7 +1,7 @@
 import type {Photo} from '@group-fitness/domain/api/photos';
-import {type ReactElement, type ReactNode, useEffect} from 'react';
+import {useEffect, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {ConfirmHost} from '../../components/confirm';
@@ -10,7 +10,7 @@ import {Overlay} from '../../components/Overlay';
 import {Stack} from '../../components/Stack';
 import {Text} from '../../components/Text';
 import {ToastHost} from '../../components/toast';
-import {colors} from '../../utils/colors';
+import {themedStyles} from '../../utils/colors';
 import {space, TOUCH_TARGET} from '../../utils/sizes';
 import {TimeLeftBadge} from './expiry';
 import {ZoomablePhoto} from './ZoomablePhoto';
@@ -46,6 +46,7 @@ function OpenViewer({
   onShow,
   actionsFor,
 }: Props & {photo: Photo}): ReactElement {
+  const styles = useStyles();
   const {t} = useTranslation(['photos', 'common']);
   const {top, bottom} = useSafeAreaInsets();
   const index = photos.indexOf(photo);
@@ -112,7 +113,7 @@ function OpenViewer({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(colors => ({
   viewer: {flex: 1, backgroundColor: colors.header},
   bar: {
     flexDirection: 'row',
@@ -122,4 +123,4 @@ const styles = StyleSheet.create({
   },
   grow: {flex: 1},
   side: {width: TOUCH_TARGET},
-});
+}));

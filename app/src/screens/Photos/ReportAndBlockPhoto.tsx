@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {showToast} from '../../components/toast';
 import {useConfirmedWrite} from '../../hooks/useConfirmedWrite';
 import {useMe} from '../../hooks/useMe';
-import {PHOTO_READS, reportPhoto} from '../../services/photos.api';
+import {reportPhoto} from '../../services/photos.api';
 import {useBlock} from '../BlockedPeople/useBlock';
 import {ViewerButton} from './ViewerButton';
 
@@ -17,7 +17,6 @@ export function ReportAndBlockPhoto({photo}: {photo: Photo}): ReactElement {
       message: t('report.hint'),
       confirmLabel: t('report.confirm'),
     },
-    stale: PHOTO_READS,
     onSuccess: () => showToast(t('report.done')),
   });
   const block = useBlock();

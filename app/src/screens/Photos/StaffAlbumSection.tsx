@@ -1,6 +1,6 @@
 import type {StaffAlbum} from '@group-fitness/domain/api/photos';
 import {useNavigation} from '@react-navigation/native';
-import {type ReactElement, useState} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
 import {Stack} from '../../components/Stack';
@@ -8,7 +8,7 @@ import {Text} from '../../components/Text';
 import {times} from '../../components/times';
 import {showToast} from '../../components/toast';
 import {useConfirmedWrite} from '../../hooks/useConfirmedWrite';
-import {deletePhoto, PHOTO_READS} from '../../services/photos.api';
+import {deletePhoto} from '../../services/photos.api';
 import {AlbumHead} from './AlbumHead';
 import {useUnexpired} from './expiry';
 import {PhotoViewer} from './PhotoViewer';
@@ -34,7 +34,6 @@ export function StaffAlbumSection({album, readOnly}: Props): ReactElement {
       message: t('admin.deleteHint'),
       confirmLabel: t('admin.deleteConfirm'),
     },
-    stale: PHOTO_READS,
     onSuccess: () => showToast(t('admin.deleted')),
   });
 

@@ -7,7 +7,7 @@ import {IconButton} from '../../components/IconButton';
 import {ListRow} from '../../components/ListRow';
 import {showToast} from '../../components/toast';
 import {useWrite} from '../../hooks/useWrite';
-import {PHOTO_READS, showPhotoAgain} from '../../services/photos.api';
+import {showPhotoAgain} from '../../services/photos.api';
 import {useTimeLeft} from './expiry';
 import {LockedTile, PhotoTile} from './PhotoTile';
 
@@ -32,7 +32,6 @@ export function StaffPhotoRow({
   const {t} = useTranslation('photos');
   const timeLeft = useTimeLeft(photo);
   const showAgain = useWrite(() => showPhotoAgain(tribeId, photo.id), {
-    stale: PHOTO_READS,
     onSuccess: () => showToast(t('admin.shownAgain')),
   });
   const {report} = photo;

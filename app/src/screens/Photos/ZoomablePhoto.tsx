@@ -5,7 +5,7 @@ import {ActivityIndicator, Image, StyleSheet, View} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import {Button} from '../../components/Button';
-import {colors} from '../../utils/colors';
+import {useColors} from '../../utils/colors';
 import {usePhotoUri} from './usePhotoUri';
 import {useZoom} from './useZoom';
 
@@ -22,6 +22,7 @@ export function ZoomablePhoto({
   label,
   onSwipe,
 }: Props): ReactElement {
+  const colors = useColors();
   const {t} = useTranslation(['photos', 'common']);
   const address = {photoId: photo.id, staffOf};
   const full = usePhotoUri(address, 'full');

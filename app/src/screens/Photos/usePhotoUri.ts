@@ -1,8 +1,8 @@
 import type {PhotoSize} from '@group-fitness/domain/photos';
 import {useIsFocused} from '@react-navigation/native';
-import {useQuery} from '@tanstack/react-query';
 import {useImageUri} from '../../hooks/useImageUri';
-import {type PhotoAddress, photoBytesQuery} from '../../services/photos.api';
+import {useRead} from '../../hooks/useRead';
+import {photoBytesQuery, type PhotoAddress} from '../../services/photos.api';
 
 interface PhotoUri {
   uri: string | undefined;
@@ -13,7 +13,7 @@ interface PhotoUri {
 export function usePhotoUri(address: PhotoAddress, size: PhotoSize): PhotoUri {
   // Fetching a photo makes the check-in final, so a tab in the background must not do it.
   const enabled = useIsFocused();
-  const {data, isError, refetch} = useQuery({
+  const {data, isError, refetch} = useRead({
     ...photoBytesQuery(address, size),
     enabled,
   });

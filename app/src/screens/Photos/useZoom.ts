@@ -40,10 +40,10 @@ export function useZoom(
   /** Brings the picture's edges back to the stage's. */
   const settle = (toZoom: number): void => {
     'worklet';
-    const room = stage.get();
-    const size = Math.min(room.width / width, room.height / height) * toZoom;
-    const spareX = Math.max(0, (width * size - room.width) / 2);
-    const spareY = Math.max(0, (height * size - room.height) / 2);
+    const frame = stage.get();
+    const size = Math.min(frame.width / width, frame.height / height) * toZoom;
+    const spareX = Math.max(0, (width * size - frame.width) / 2);
+    const spareY = Math.max(0, (height * size - frame.height) / 2);
     x.set(withTiming(clamp(x.get(), -spareX, spareX)));
     y.set(withTiming(clamp(y.get(), -spareY, spareY)));
   };

@@ -1,7 +1,6 @@
 import type {Subscription} from '@group-fitness/domain/api/billing';
 import {PLANS} from '@group-fitness/domain/plans';
 import {localDate} from '@group-fitness/domain/time';
-import {useQuery} from '@tanstack/react-query';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Banner} from '../../components/Banner';
@@ -10,14 +9,13 @@ import {Loaded} from '../../components/Loaded';
 import {Screen} from '../../components/Screen';
 import {storeAdapters} from '../../device/billing';
 import {useMe} from '../../hooks/useMe';
+import {useRead} from '../../hooks/useRead';
 import {billingQuery} from '../../services/billing.api';
 import {dateLabel} from '../../utils/format';
 import {useFrame} from '../frame/useFrame';
 import {PlanCard} from './PlanCard';
 import {Offer, RestoreButton} from './purchases';
-import {testStore, TestStoreSheet} from './testStore';
 
-const adapters = {...storeAdapters, test: testStore};
 const TINTS = {
   active: 'success',
   grace: 'warning',
@@ -27,9 +25,9 @@ const TINTS = {
 export function PlanScreen(): ReactElement {
   const {t} = useTranslation('plans');
   const me = useMe();
-  const query = useQuery(billingQuery);
-  const store = query.data?.stores.find(name => adapters[name]);
-  const billing = store && adapters[store]?.(me.id);
+  const query = useRead(billingQuery);
+  const store = query.data?.stores.find(name => storeAdapters[name]);
+  const billing = store && storeAdapters[store]?.(me.id);
 
   return (
     <Screen {...useFrame(t('title'))}>
@@ -47,9 +45,6 @@ export function PlanScreen(): ReactElement {
             <>
               {latest && <SubscriptionBanner {...latest} />}
               {!billing && <Banner tint="info" message={t('noStore')} />}
-              {store === 'test' && (
-                <Banner tint="info" message={t('testStore.notice')} />
-              )}
             </>
           )}
         </Loaded>
@@ -66,7 +61,6 @@ export function PlanScreen(): ReactElement {
           <RestoreButton billing={billing} />
         </Card>
       )}
-      <TestStoreSheet />
     </Screen>
   );
 }

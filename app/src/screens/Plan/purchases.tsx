@@ -1,7 +1,6 @@
 import type {Receipt} from '@group-fitness/domain/api/billing';
 import {planOfProduct} from '@group-fitness/domain/billing';
 import type {PaidPlan} from '@group-fitness/domain/plans';
-import {useQuery} from '@tanstack/react-query';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
@@ -10,11 +9,11 @@ import {Text} from '../../components/Text';
 import {showToast} from '../../components/toast';
 import {i18n} from '../../core/i18n';
 import type {Billing} from '../../device/billing';
+import {useRead} from '../../hooks/useRead';
 import {useWrite} from '../../hooks/useWrite';
 import {sendReceipt} from '../../services/billing.api';
 
 const AFTER_PURCHASE = {
-  stale: ['GET /me', 'GET /me/billing'],
   onRefusal: {
     offline: () => showToast(i18n.t('plans:unconfirmed'), {kind: 'error'}),
   },
@@ -39,7 +38,7 @@ export function Offer({
   plan: PaidPlan;
 }): ReactElement {
   const {t} = useTranslation('plans');
-  const products = useQuery({
+  const products = useRead({
     queryKey: ['storeProducts'],
     queryFn: () => billing.products(),
   });

@@ -4,7 +4,7 @@ import {
 } from '@group-fitness/domain/community';
 import {addDays} from '@group-fitness/domain/dates';
 import {localDate} from '@group-fitness/domain/time';
-import {type StaticScreenProps, useNavigation} from '@react-navigation/native';
+import {useNavigation, type StaticScreenProps} from '@react-navigation/native';
 import {Formik} from 'formik';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -22,7 +22,8 @@ import {showToast} from '../../components/toast';
 import {serverNow} from '../../core/serverClock';
 import {submitWith} from '../../hooks/submitWith';
 import {useTribe} from '../../hooks/useMe';
-import {POLL_READS, startPoll} from '../../services/community.api';
+import {useOnce} from '../../hooks/useOnce';
+import {startPoll} from '../../services/community.api';
 import {dateRule, textRule, timeRule} from '../../utils/fieldRules';
 import {useFrame} from '../frame/useFrame';
 
@@ -42,6 +43,7 @@ export function NewPollScreen({
   const {tribeId} = route.params;
   const {t} = useTranslation('community');
   const navigation = useNavigation();
+  const once = useOnce();
   const today = localDate(serverNow(), useTribe(tribeId)?.timezone ?? 'UTC');
   const days = {min: today, max: addDays(today, LONGEST_POLL_DAYS - 1)};
 
@@ -62,13 +64,14 @@ export function NewPollScreen({
         })}
         onSubmit={submitWith(
           ({date, time, choices, ...poll}: Values) =>
-            startPoll(tribeId, {
-              ...poll,
-              options: choices,
-              localClose: `${date}T${time}`,
-            }),
+            once(id =>
+              startPoll(tribeId, id, {
+                ...poll,
+                options: choices,
+                localClose: `${date}T${time}`,
+              }),
+            ),
           {
-            stale: POLL_READS,
             fieldOf: {localClose: 'time'},
             onSuccess() {
               showToast(t('polls.started'));

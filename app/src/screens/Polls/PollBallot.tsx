@@ -14,7 +14,7 @@ import {Text} from '../../components/Text';
 import {times} from '../../components/times';
 import {useNow} from '../../hooks/useNow';
 import {useWrite} from '../../hooks/useWrite';
-import {POLL_READS, vote} from '../../services/community.api';
+import {vote} from '../../services/community.api';
 import {dotted} from '../../utils/format';
 import {space} from '../../utils/sizes';
 
@@ -33,9 +33,7 @@ export function PollBallot({
   const {t} = useTranslation('community');
   const open = isPollOpen(Date.parse(closesAt), useNow());
   const takesVotes = open && planIncludes(tribe.plan, 'polls');
-  const cast = useWrite((index: number) => vote(id, index), {
-    stale: POLL_READS,
-  });
+  const cast = useWrite((index: number) => vote(id, index));
   const chosen = cast.isPending ? cast.variables : myVote;
   const total = votes?.reduce((sum, count) => sum + count, 0) ?? 0;
 

@@ -1,6 +1,5 @@
 import {planIncludes} from '@group-fitness/domain/plans';
-import {type StaticScreenProps, useNavigation} from '@react-navigation/native';
-import {useInfiniteQuery} from '@tanstack/react-query';
+import {useNavigation, type StaticScreenProps} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
@@ -10,7 +9,8 @@ import {ListScreen} from '../../components/ListScreen';
 import {showToast} from '../../components/toast';
 import {useConfirmedWrite} from '../../hooks/useConfirmedWrite';
 import {useTribe} from '../../hooks/useMe';
-import {deletePoll, POLL_READS, pollsQuery} from '../../services/community.api';
+import {usePagedRead} from '../../hooks/useRead';
+import {deletePoll, pollsQuery} from '../../services/community.api';
 import {itemsOf} from '../../services/reads';
 import {useFrame} from '../frame/useFrame';
 import {PollBallot} from './PollBallot';
@@ -22,14 +22,13 @@ export function PollsScreen({
   const {t} = useTranslation('community');
   const navigation = useNavigation();
   const tribe = useTribe(tribeId);
-  const polls = useInfiniteQuery(pollsQuery(tribeId));
+  const polls = usePagedRead(pollsQuery(tribeId));
   const remove = useConfirmedWrite(deletePoll, {
     question: {
       title: t('polls.deleteQuestion'),
       message: t('polls.deleteHint'),
       confirmLabel: t('polls.delete'),
     },
-    stale: POLL_READS,
     onSuccess: () => showToast(t('polls.deleted')),
   });
 

@@ -54,7 +54,10 @@ export function Composer({session, posted, onDone}: Props): ReactElement {
     <>
       <Card
         title={t('post.photos')}
-        subtitle={t('post.room', {count: posted, max: MAX_PHOTOS_PER_CLASS})}>
+        subtitle={t('post.slotsLeft', {
+          count: posted,
+          max: MAX_PHOTOS_PER_CLASS,
+        })}>
         {drafts.map((draft, index) => (
           <DraftRow
             key={draft.id}
@@ -75,7 +78,7 @@ export function Composer({session, posted, onDone}: Props): ReactElement {
           <Banner tint="warning" message={codeText(refusal)} />
         ) : (
           <PickButtons
-            room={MAX_PHOTOS_PER_CLASS - posted - drafts.length}
+            slotsLeft={MAX_PHOTOS_PER_CLASS - posted - drafts.length}
             disabled={send.isPending}
             onPicked={add}
           />

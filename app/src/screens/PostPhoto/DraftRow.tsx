@@ -8,7 +8,7 @@ import {ProgressBar} from '../../components/ProgressBar';
 import {Stack} from '../../components/Stack';
 import {Text} from '../../components/Text';
 import {codeText} from '../../utils/apiError';
-import {colors} from '../../utils/colors';
+import {themedStyles} from '../../utils/colors';
 import {radius, space} from '../../utils/sizes';
 import type {Draft} from './useDrafts';
 
@@ -25,6 +25,7 @@ export function DraftRow({
   locked,
   onRemove,
 }: Props): ReactElement {
+  const styles = useStyles();
   const {t} = useTranslation('photos');
 
   return (
@@ -64,7 +65,7 @@ export function DraftRow({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(colors => ({
   row: {flexDirection: 'row', alignItems: 'center', gap: space.md},
   preview: {
     width: '38%',
@@ -76,4 +77,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.page,
   },
   words: {flex: 1},
-});
+}));

@@ -7,14 +7,18 @@ import {usePhotoPicker} from './usePhotoPicker';
 
 interface Props {
   /** How many more the class can take. */
-  room: number;
+  slotsLeft: number;
   disabled: boolean;
   onPicked: (photos: PickedPhoto[]) => void;
 }
 
-export function PickButtons({room, disabled, onPicked}: Props): ReactElement {
+export function PickButtons({
+  slotsLeft,
+  disabled,
+  onPicked,
+}: Props): ReactElement {
   const {t} = useTranslation('photos');
-  const {pick, picking, problem} = usePhotoPicker(room, onPicked);
+  const {pick, picking, problem} = usePhotoPicker(slotsLeft, onPicked);
 
   return (
     <>
@@ -27,7 +31,7 @@ export function PickButtons({room, disabled, onPicked}: Props): ReactElement {
             icon={source === 'library' ? 'image-multiple' : 'camera'}
             label={t(`post.${source}`)}
             busy={picking === source}
-            disabled={disabled || room <= 0}
+            disabled={disabled || slotsLeft <= 0}
             onPress={() => pick(source)}
           />
         ))}

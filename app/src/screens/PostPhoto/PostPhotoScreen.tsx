@@ -1,17 +1,15 @@
 import {PHOTO_HOURS} from '@group-fitness/domain/photos';
 import type {StaticScreenProps} from '@react-navigation/native';
-import {useQuery} from '@tanstack/react-query';
-import {type ReactElement, useEffect} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Banner} from '../../components/Banner';
 import {Card} from '../../components/Card';
 import {Loaded} from '../../components/Loaded';
 import {Screen} from '../../components/Screen';
 import {Text} from '../../components/Text';
+import {useRead} from '../../hooks/useRead';
 import {classQuery} from '../../services/classes.api';
-import {onLiveEvent} from '../../services/live/events';
 import {audienceQuery} from '../../services/photos.api';
-import {rereadSoon} from '../../services/reread';
 import {useFrame} from '../frame/useFrame';
 import {AlbumHead} from '../Photos/AlbumHead';
 import {Composer} from './Composer';
@@ -22,16 +20,9 @@ export function PostPhotoScreen({
   const {t} = useTranslation('photos');
   const {classId} = route.params;
   const frame = useFrame(t('post.title'));
-  const sessionRead = useQuery(classQuery(classId));
-  const audienceRead = useQuery({...audienceQuery(classId), staleTime: 0});
-  useEffect(
-    () =>
-      onLiveEvent(event => {
-        if ('classId' in event && event.classId === classId)
-          rereadSoon('GET /classes/:id/photo-audience');
-      }),
-    [classId],
-  );
+  const sessionRead = useRead(classQuery(classId));
+  const audienceRead = useRead({...audienceQuery(classId), staleTime: 0});
+
   const both = {
     data: sessionRead.data &&
       audienceRead.data && {session: sessionRead.data, ...audienceRead.data},

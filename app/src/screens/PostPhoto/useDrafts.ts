@@ -1,9 +1,8 @@
 import {useEffect, useRef, useState} from 'react';
 import {newId} from '../../device/newId';
 import type {PickedPhoto} from '../../device/photoPicker';
-import {PHOTO_READS, postPhoto} from '../../services/photos.api';
-import {reread} from '../../services/reread';
-import {codeOf, type FailureCode, isTemporary} from '../../utils/apiError';
+import {postPhoto} from '../../services/photos.api';
+import {codeOf, isTemporary, type FailureCode} from '../../utils/apiError';
 
 export interface Draft {
   /** Kept across retries, so that the server takes the photo once. */
@@ -83,7 +82,7 @@ export function useDrafts(classId: string): Drafts {
           if (isTemporary(failure)) break;
         }
       }
-      void reread(PHOTO_READS);
+
       return posted;
     },
   };

@@ -18,7 +18,6 @@ export function MyTribeRow({tribe}: {tribe: MyTribe}): ReactElement {
       message: t('mine.leaveHint'),
       confirmLabel: t('mine.leave'),
     },
-    stale: ['GET /me'],
     onSuccess: () => showToast(t('mine.left', {name})),
   });
 

@@ -16,9 +16,7 @@ function Preference({
 }): ReactElement {
   const {t} = useTranslation('moderation');
   const saved = useMe()[name];
-  const change = useWrite((on: boolean) => changeMe({[name]: on}), {
-    stale: ['GET /me', 'GET /me/feed'],
-  });
+  const change = useWrite((on: boolean) => changeMe({[name]: on}));
 
   return (
     <SwitchRow

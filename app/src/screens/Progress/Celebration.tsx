@@ -1,8 +1,8 @@
 import {isMet} from '@group-fitness/domain/streak';
 import type {TrophyCode} from '@group-fitness/domain/trophies';
-import {type ReactElement, type ReactNode, useEffect, useState} from 'react';
+import {useEffect, useState, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -12,7 +12,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {announce} from '../../components/announce';
 import {Text} from '../../components/Text';
 import type {MyProgress} from '../../hooks/useProgress';
-import {colors} from '../../utils/colors';
+import {themedStyles} from '../../utils/colors';
 import {radius, space} from '../../utils/sizes';
 import {TrophyArt} from './TrophyArt';
 
@@ -62,6 +62,7 @@ interface CheerProps {
 }
 
 function Cheer({art, title, detail}: CheerProps): ReactElement {
+  const styles = useStyles();
   const {bottom} = useSafeAreaInsets();
   const scale = useSharedValue(0.6);
   const popping = useAnimatedStyle(() => ({transform: [{scale: scale.get()}]}));
@@ -85,7 +86,7 @@ function Cheer({art, title, detail}: CheerProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(colors => ({
   layer: {
     position: 'absolute',
     left: space.xl,
@@ -104,4 +105,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.header,
   },
   words: {flexShrink: 1},
-});
+}));

@@ -19,11 +19,8 @@ export function WeeklyGoalCard(): ReactElement {
   const {t} = useTranslation('progress');
   const me = useMe();
   const week = useProgress().data?.week;
-  const change = useWrite(
-    (weeklyGoal: number) => inTurn(() => changeMe({weeklyGoal})),
-    {
-      stale: ['GET /me', 'GET /me/progress'],
-    },
+  const change = useWrite((weeklyGoal: number) =>
+    inTurn(() => changeMe({weeklyGoal})),
   );
   const goal = change.isPending ? change.variables : me.weeklyGoal;
 

@@ -1,9 +1,9 @@
 import type {Entry} from '@group-fitness/domain/api/progress';
 import {monthOf, weekOf} from '@group-fitness/domain/dates';
 import type {Goal} from '@group-fitness/domain/streak';
-import {useQuery} from '@tanstack/react-query';
 import type {LoadState} from '../../components/loadState';
 import {useEntries} from '../../hooks/useEntries';
+import {useRead} from '../../hooks/useRead';
 import {monthQuery, progressQuery} from '../../services/progress.api';
 
 /**
@@ -13,10 +13,10 @@ import {monthQuery, progressQuery} from '../../services/progress.api';
 export function useWeeksFrom(
   date: string,
 ): LoadState & {data: {entries: Entry[]; goals: Goal[]} | undefined} {
-  const progress = useQuery(progressQuery);
+  const progress = useRead(progressQuery);
   const recent = progress.data?.recent;
   const isOlder = recent !== undefined && weekOf(date) < recent.fromWeek;
-  const older = useQuery({...monthQuery(monthOf(date)), enabled: isOlder});
+  const older = useRead({...monthQuery(monthOf(date)), enabled: isOlder});
   const source = isOlder ? older.data : recent;
   const entries = useEntries(source?.entries);
   const {error, refetch} = isOlder ? older : progress;

@@ -8,7 +8,7 @@ import {Stack} from '../../components/Stack';
 import {Text} from '../../components/Text';
 import {showToast} from '../../components/toast';
 import {useConfirmedWrite} from '../../hooks/useConfirmedWrite';
-import {PROFILE_READS, replaceLink} from '../../services/publicProfile.api';
+import {replaceLink} from '../../services/publicProfile.api';
 import {ShareLinkButton} from './ShareLinkButton';
 import {useProfileLink} from './useProfileLink';
 
@@ -21,7 +21,6 @@ export function LinkCard({url}: {url: string}): ReactElement {
       message: t('replaceHint'),
       confirmLabel: t('replace'),
     },
-    stale: PROFILE_READS,
     onSuccess: () => showToast(t('replaced')),
   });
 

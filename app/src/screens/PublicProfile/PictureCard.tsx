@@ -1,5 +1,4 @@
 import {PICTURE_SIZE} from '@group-fitness/domain/publicProfile';
-import {useQuery} from '@tanstack/react-query';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Image, StyleSheet} from 'react-native';
@@ -9,11 +8,11 @@ import {Loaded} from '../../components/Loaded';
 import {showToast} from '../../components/toast';
 import {share} from '../../device/share';
 import {useImageUri} from '../../hooks/useImageUri';
+import {useRead} from '../../hooks/useRead';
 import {useWrite} from '../../hooks/useWrite';
 import {
   fetchPicture,
   imageQuery,
-  PROFILE_READS,
   refreshFigures,
 } from '../../services/publicProfile.api';
 import {radius} from '../../utils/sizes';
@@ -30,10 +29,9 @@ async function sharePicture() {
 /** `version` changes with whatever the picture shows. */
 export function PictureCard({version}: {version: string}): ReactElement {
   const {t} = useTranslation('publicProfile');
-  const query = useQuery(imageQuery('GET /me/public-profile/picture', version));
+  const query = useRead(imageQuery('GET /me/public-profile/picture', version));
   const uri = useImageUri(query.data, 'image/png');
   const send = useWrite(sharePicture, {
-    stale: PROFILE_READS,
     onSuccess: outcome => outcome === 'saved' && showToast(t('pictureSaved')),
   });
 

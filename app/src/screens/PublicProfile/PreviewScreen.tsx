@@ -1,10 +1,10 @@
-import {useQuery} from '@tanstack/react-query';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card} from '../../components/Card';
 import {EmptyState} from '../../components/EmptyState';
 import {Loaded} from '../../components/Loaded';
 import {Screen} from '../../components/Screen';
+import {useRead} from '../../hooks/useRead';
 import {
   previewQuery,
   publicProfileQuery,
@@ -17,7 +17,7 @@ import {StrangerCard} from './StrangerCard';
 function Preview({url}: {url: string}): ReactElement {
   return (
     <>
-      <Loaded card query={useQuery(previewQuery)}>
+      <Loaded card query={useRead(previewQuery)}>
         {view => (
           <>
             <StrangerCard view={view} url={url} />
@@ -34,7 +34,7 @@ export function PreviewScreen(): ReactElement {
   const {t} = useTranslation('publicProfile');
   return (
     <Screen {...useFrame(t('title'))}>
-      <Loaded card query={useQuery(publicProfileQuery)}>
+      <Loaded card query={useRead(publicProfileQuery)}>
         {({url, available}) =>
           url === null ? (
             <Card>

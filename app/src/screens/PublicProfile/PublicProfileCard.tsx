@@ -1,12 +1,10 @@
 import type {MyPublicProfile} from '@group-fitness/domain/api/publicProfile';
-import {planIncludes} from '@group-fitness/domain/plans';
 import {
   PROFILE_PARTS,
   type ProfileSwitches,
 } from '@group-fitness/domain/publicProfile';
 import {useNavigation} from '@react-navigation/native';
-import {useQuery} from '@tanstack/react-query';
-import {type ReactElement, useEffect} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
@@ -16,14 +14,12 @@ import {Loaded} from '../../components/Loaded';
 import {Rows} from '../../components/Rows';
 import {SwitchRow} from '../../components/SwitchRow';
 import {Text} from '../../components/Text';
-import {useMe} from '../../hooks/useMe';
+import {useRead} from '../../hooks/useRead';
 import {useWrite} from '../../hooks/useWrite';
 import {
-  PROFILE_READS,
   publicProfileQuery,
   saveSwitches,
 } from '../../services/publicProfile.api';
-import {reread} from '../../services/reread';
 import {takingTurns} from '../../utils/turns';
 import {ShareLinkButton} from './ShareLinkButton';
 
@@ -34,9 +30,8 @@ function Switches({profile}: {profile: MyPublicProfile}): ReactElement {
   const {t} = useTranslation('publicProfile');
   const navigation = useNavigation();
   const {available, url} = profile;
-  const save = useWrite(
-    (switches: ProfileSwitches) => inTurn(() => saveSwitches(switches)),
-    {stale: PROFILE_READS},
+  const save = useWrite((switches: ProfileSwitches) =>
+    inTurn(() => saveSwitches(switches)),
   );
   const shown = save.isPending ? save.variables : profile;
   const row = (name: keyof ProfileSwitches, hint?: string): ReactElement => (
@@ -85,16 +80,7 @@ function Switches({profile}: {profile: MyPublicProfile}): ReactElement {
 
 export function PublicProfileCard(): ReactElement {
   const {t} = useTranslation('publicProfile');
-  const query = useQuery(publicProfileQuery);
-  const {plan, tribes} = useMe();
-  const plans = [plan, ...tribes.map(tribe => tribe.plan)];
-  const available = plans.some(each => planIncludes(each, 'publicProfile'));
-  // Joining a tribe or buying a plan shows first in `me`.
-  const outdated =
-    query.data !== undefined && query.data.available !== available;
-  useEffect(() => {
-    if (outdated) void reread(PROFILE_READS);
-  }, [outdated]);
+  const query = useRead(publicProfileQuery);
 
   return (
     <Card title={t('title')}>

@@ -11,7 +11,7 @@ import {TileGrid} from '../../components/TileGrid';
 import {showToast} from '../../components/toast';
 import {useWrite} from '../../hooks/useWrite';
 import type {Reply} from '../../services/http';
-import {PROFILE_READS, refreshFigures} from '../../services/publicProfile.api';
+import {refreshFigures} from '../../services/publicProfile.api';
 import {MyAvatar} from '../EditProfile/MyAvatar';
 import {MonthFigures} from '../Progress/MonthFigures';
 import {TrophyTile} from '../Progress/TrophyTile';
@@ -28,7 +28,6 @@ export function StrangerCard({
 }: Props): ReactElement {
   const {t} = useTranslation('publicProfile');
   const refresh = useWrite(refreshFigures, {
-    stale: PROFILE_READS,
     onSuccess: () => showToast(t('updated')),
   });
 

@@ -17,7 +17,7 @@ export function StreakFigure({current, best}: Props): ReactElement {
   return (
     <View accessible>
       <Stack row centered gap="xs">
-        <Icon name="fire" size={44} color="amber" />
+        <Icon name="fire" size={44} color="reward" />
         <Text variant="title" color="action" style={styles.number}>
           {current}
         </Text>

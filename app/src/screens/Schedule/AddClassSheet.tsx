@@ -2,14 +2,14 @@ import type {ClassSession} from '@group-fitness/domain/api/schedule';
 import type {MyTribe} from '@group-fitness/domain/api/tribes';
 import {localDate} from '@group-fitness/domain/time';
 import {Formik} from 'formik';
-import {type ReactElement, useState} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FormSheet} from '../../components/form/FormSheet';
 import {SwitchField} from '../../components/form/SwitchField';
 import {showToast} from '../../components/toast';
 import {serverNow} from '../../core/serverClock';
 import {submitWith} from '../../hooks/submitWith';
-import {CLASS_READS} from '../../services/classes.api';
+import {useOnce} from '../../hooks/useOnce';
 import {addClass} from '../../services/schedule.api';
 import {zonePlace} from '../../utils/format';
 import {ClassFields} from './ClassFields';
@@ -32,6 +32,7 @@ export function AddClassSheet({
   onClose,
 }: Props): ReactElement {
   const {t} = useTranslation('schedule');
+  const once = useOnce();
   const [initial] = useState({
     discipline: like?.discipline ?? tribe.disciplines[0] ?? '',
     date,
@@ -47,12 +48,13 @@ export function AddClassSheet({
       validationSchema={newClassSchema(localDate(serverNow(), tribe.timezone))}
       onSubmit={submitWith(
         values =>
-          addClass(tribe.id, {
-            ...detailsOf(values),
-            repeatWeekly: values.repeatWeekly,
-          }),
+          once(id =>
+            addClass(tribe.id, id, {
+              ...detailsOf(values),
+              repeatWeekly: values.repeatWeekly,
+            }),
+          ),
         {
-          stale: CLASS_READS,
           fieldOf: {localStart: 'date'},
           onSuccess(session) {
             onSaved(session);

@@ -2,7 +2,7 @@ import type {
   ClassSession,
   SeriesScope,
 } from '@group-fitness/domain/api/schedule';
-import {type ReactElement, useState} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
@@ -12,7 +12,6 @@ import {Text} from '../../components/Text';
 import {times} from '../../components/times';
 import {showToast} from '../../components/toast';
 import {useWrite} from '../../hooks/useWrite';
-import {CLASS_READS} from '../../services/classes.api';
 import {cancelClass} from '../../services/schedule.api';
 import {useScopes} from './useScopes';
 
@@ -26,7 +25,6 @@ export function CancelClassSheet({session, onClose}: Props): ReactElement {
   const scopes = useScopes();
   const [scope, setScope] = useState<SeriesScope>('this');
   const cancel = useWrite(() => cancelClass(session.id, scope), {
-    stale: CLASS_READS,
     onSuccess() {
       onClose();
       showToast(t(scope === 'this' ? 'cancel.done' : 'cancel.doneFollowing'));

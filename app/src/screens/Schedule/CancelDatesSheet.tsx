@@ -3,11 +3,11 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {lazy, object} from 'yup';
 import {confirm} from '../../components/confirm';
-import {FormSheet} from '../../components/form/FormSheet';
 import {DateTimeField} from '../../components/form/DateTimeField';
+import {FormSheet} from '../../components/form/FormSheet';
 import {showToast} from '../../components/toast';
 import {submitWith} from '../../hooks/submitWith';
-import {CLASS_READS} from '../../services/classes.api';
+import {useOnce} from '../../hooks/useOnce';
 import {cancelDates} from '../../services/schedule.api';
 import {dateRule} from '../../utils/fieldRules';
 import {dateLabel} from '../../utils/format';
@@ -28,10 +28,11 @@ export function CancelDatesSheet({
   onClose,
 }: Props): ReactElement {
   const {t} = useTranslation('schedule');
+  const once = useOnce();
   const cancel = submitWith(
-    (range: {from: string; to: string}) => cancelDates(tribeId, range),
+    (range: {from: string; to: string}) =>
+      once(id => cancelDates(tribeId, id, range)),
     {
-      stale: CLASS_READS,
       onSuccess({cancelled: count}) {
         onClose();
         if (count > 0) showToast(t('dates.done', {count}));

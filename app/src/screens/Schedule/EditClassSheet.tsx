@@ -5,12 +5,11 @@ import type {
 import {Formik} from 'formik';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {FormSheet} from '../../components/form/FormSheet';
 import {ChoiceField} from '../../components/form/ChoiceField';
+import {FormSheet} from '../../components/form/FormSheet';
 import {Text} from '../../components/Text';
 import {showToast} from '../../components/toast';
 import {submitWith} from '../../hooks/submitWith';
-import {CLASS_READS} from '../../services/classes.api';
 import {changeClass} from '../../services/schedule.api';
 import {zonePlace} from '../../utils/format';
 import {ClassFields} from './ClassFields';
@@ -44,7 +43,6 @@ export function EditClassSheet({
             scope: values.scope,
           }),
         {
-          stale: CLASS_READS,
           fieldOf: {localStart: 'date'},
           onSuccess(saved) {
             onSaved(saved);

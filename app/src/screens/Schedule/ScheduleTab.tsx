@@ -3,8 +3,7 @@ import {monthOf} from '@group-fitness/domain/dates';
 import {hasAuthority} from '@group-fitness/domain/permissions';
 import {localDate} from '@group-fitness/domain/time';
 import {useNavigation} from '@react-navigation/native';
-import {useQuery} from '@tanstack/react-query';
-import {type ReactElement, useState} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
@@ -13,6 +12,7 @@ import {Loaded} from '../../components/Loaded';
 import {Rows} from '../../components/Rows';
 import {Screen} from '../../components/Screen';
 import {useNow} from '../../hooks/useNow';
+import {useRead} from '../../hooks/useRead';
 import {myClassesQuery} from '../../services/classes.api';
 import {monthClassesQuery} from '../../services/schedule.api';
 import {dayLabel} from '../../utils/format';
@@ -35,9 +35,9 @@ export function ScheduleTab({tribe, frame}: AdminTabProps): ReactElement {
   const today = localDate(useNow(), tribe.timezone);
   const [date, setDate] = useState(today);
   const [task, setTask] = useState<Task>();
-  const query = useQuery(monthClassesQuery(tribe, monthOf(date)));
+  const query = useRead(monthClassesQuery(tribe, monthOf(date)));
   // The days around today are always on the phone, so they show at once and offline.
-  const nearby = useQuery(myClassesQuery).data?.items ?? [];
+  const nearby = useRead(myClassesQuery).data?.items ?? [];
   const classes =
     query.data?.items ?? nearby.filter(({tribeId}) => tribeId === tribe.id);
   const ofDay = classes.filter(session => dateOf(session) === date);

@@ -1,9 +1,9 @@
-import {useQuery} from '@tanstack/react-query';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Banner} from '../../components/Banner';
 import {useKeptLink} from '../../core/keptLink';
 import {useSignedIn} from '../../core/signedIn';
+import {useRead} from '../../hooks/useRead';
 import {countUnsent} from '../../services/queue/items';
 
 /** Why the person is here, and what is waiting for them. */
@@ -11,7 +11,7 @@ export function SignInNotices(): ReactElement {
   const {t} = useTranslation('accounts');
   const expired = useSignedIn(state => state.expired);
   const {link} = useKeptLink();
-  const {data: count = 0} = useQuery({
+  const {data: count = 0} = useRead({
     queryKey: ['unsent'],
     queryFn: countUnsent,
     gcTime: 0,

@@ -1,7 +1,7 @@
 import type {Coinstructor} from '@group-fitness/domain/api/staff';
 import type {Permissions} from '@group-fitness/domain/permissions';
 import type {Plan} from '@group-fitness/domain/plans';
-import {type ReactElement, useState} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Avatar} from '../../components/Avatar';
 import {Button} from '../../components/Button';
@@ -10,7 +10,6 @@ import {ListRow} from '../../components/ListRow';
 import {showToast} from '../../components/toast';
 import {useConfirmedWrite} from '../../hooks/useConfirmedWrite';
 import {useWrite} from '../../hooks/useWrite';
-import {MEMBER_READS} from '../../services/members.api';
 import {makeStudent, setPermissions} from '../../services/staff.api';
 import {takingTurns} from '../../utils/turns';
 import {FlagSwitches} from './FlagSwitches';
@@ -25,11 +24,8 @@ export function CoinstructorCard({
   const {t} = useTranslation('members');
   // Each save carries all five flags, so quick toggles must arrive in order.
   const [inTurn] = useState(takingTurns);
-  const save = useWrite(
-    (flags: Permissions) => inTurn(() => setPermissions(id, flags)),
-    {
-      stale: ['GET /tribes/:id/staff'],
-    },
+  const save = useWrite((flags: Permissions) =>
+    inTurn(() => setPermissions(id, flags)),
   );
   const [unsaved, setUnsaved] = useState<Permissions>();
   const change = (flags: Permissions): void => {
@@ -43,7 +39,6 @@ export function CoinstructorCard({
       message: t('staff.demoteHint'),
       confirmLabel: t('staff.demote'),
     },
-    stale: ['GET /tribes/:id/staff', ...MEMBER_READS],
     onSuccess: () => showToast(t('staff.demoted', {name})),
   });
 

@@ -1,10 +1,11 @@
 import type {MyTribe} from '@group-fitness/domain/api/tribes';
 import {STAFF_INVITE_DAYS} from '@group-fitness/domain/limits';
 import {permissionsWhere} from '@group-fitness/domain/permissions';
-import {type ReactElement, useState} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
 import {Sheet} from '../../components/Sheet';
+import {useOnce} from '../../hooks/useOnce';
 import {useWrite} from '../../hooks/useWrite';
 import {inviteStaff} from '../../services/staff.api';
 import {FlagSwitches} from './FlagSwitches';
@@ -19,10 +20,13 @@ export function InviteStaffSheet({tribe, onClose}: Props): ReactElement {
   const [permissions, setPermissions] = useState(() =>
     permissionsWhere(flag => flag === 'attendance'),
   );
-  const invite = useWrite(() => inviteStaff(tribe.id, permissions), {
-    stale: ['GET /tribes/:id/staff'],
-    onSuccess: onClose,
-  });
+  const once = useOnce();
+  const invite = useWrite(
+    () => once(id => inviteStaff(tribe.id, id, permissions)),
+    {
+      onSuccess: onClose,
+    },
+  );
   return (
     <Sheet
       visible

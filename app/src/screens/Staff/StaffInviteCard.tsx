@@ -32,7 +32,6 @@ export function StaffInviteCard({
       message: t('staff.withdrawHint', {code}),
       confirmLabel: t('staff.withdraw'),
     },
-    stale: ['GET /tribes/:id/staff'],
     onSuccess: () => showToast(t('staff.withdrawn')),
   });
   const flags = PERMISSIONS.filter(flag => permissions[flag]).map(flag =>

@@ -1,11 +1,11 @@
-import {useQuery} from '@tanstack/react-query';
-import {type ReactElement, useState} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {EmptyState} from '../../components/EmptyState';
 import {Loaded} from '../../components/Loaded';
 import {Screen} from '../../components/Screen';
+import {useRead} from '../../hooks/useRead';
 import {staffQuery} from '../../services/staff.api';
 import type {AdminTabProps} from '../TribeAdmin/adminTabs';
 import {CoinstructorCard} from './CoinstructorCard';
@@ -14,7 +14,7 @@ import {StaffInviteCard} from './StaffInviteCard';
 
 export function StaffTab({tribe, frame}: AdminTabProps): ReactElement {
   const {t} = useTranslation('members');
-  const query = useQuery(staffQuery(tribe.id));
+  const query = useRead(staffQuery(tribe.id));
   const [inviting, setInviting] = useState(false);
 
   return (

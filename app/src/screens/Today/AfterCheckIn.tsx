@@ -1,30 +1,35 @@
 import type {ClassSession} from '@group-fitness/domain/api/schedule';
-import {type Reaction, REACTIONS} from '@group-fitness/domain/checkIn';
+import {canUndo, REACTIONS, type Reaction} from '@group-fitness/domain/checkIn';
+import {classTimes} from '@group-fitness/domain/schedule';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import {Button} from '../../components/Button';
 import {Stack} from '../../components/Stack';
 import {Text} from '../../components/Text';
 import {times} from '../../components/times';
 import {showToast} from '../../components/toast';
 import {Touchable} from '../../components/Touchable';
+import {useNow} from '../../hooks/useNow';
 import {followWrite} from '../../hooks/writeOutcome';
-import {type MyCheckIn, undoCheckIn} from '../../services/checkIns';
+import {undoCheckIn, type MyCheckIn} from '../../services/checkIns';
 import {enqueue} from '../../services/queue/queue';
-import {colors} from '../../utils/colors';
+import {themedStyles} from '../../utils/colors';
 import {fonts} from '../../utils/fonts';
 import {radius, scaled, space} from '../../utils/sizes';
 
 /** The emoji row, where the tap stands, and Undo. */
 export function AfterCheckIn({
-  session: {id: classId, discipline, timezone},
+  session,
   mine,
 }: {
   session: ClassSession;
   mine: MyCheckIn;
 }): ReactElement {
+  const styles = useStyles();
   const {t} = useTranslation('today');
+  const {id: classId, discipline, timezone} = session;
+  const now = useNow();
   const react = (emoji: Reaction): Promise<void> =>
     followWrite(enqueue('reaction', {classId, emoji}));
   const undo = (): Promise<void> =>
@@ -61,7 +66,7 @@ export function AfterCheckIn({
             ? t('savedHint')
             : t('checkedInHint', {time: times.time(mine.at, timezone)})}
         </Text>
-        {mine.undoable && (
+        {canUndo(mine, classTimes(session), now, now) && (
           <Button
             variant="text"
             label={t('undo')}
@@ -74,7 +79,7 @@ export function AfterCheckIn({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(colors => ({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -95,4 +100,4 @@ const styles = StyleSheet.create({
   },
   face: {fontFamily: fonts.emoji},
   chosen: {borderColor: colors.action, backgroundColor: colors.actionSoft},
-});
+}));

@@ -51,7 +51,7 @@ export const ClassRow = memo(function ClassRow({
           t('place.full'),
           waitingCount > 0 && t('place.waiting', {count: waitingCount}),
         );
-  const standing = {
+  const myPlace = {
     booked: dotted(
       t('place.booked'),
       reminder
@@ -76,7 +76,7 @@ export const ClassRow = memo(function ClassRow({
       title={discipline}
       titleColor={cancelled ? 'muted' : undefined}
       subtitle={dotted(
-        !cancelled && standing,
+        !cancelled && myPlace,
         room,
         tribeName,
         zonedTime !== clock && zonedTime,

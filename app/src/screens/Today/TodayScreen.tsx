@@ -1,5 +1,4 @@
 import {localDate} from '@group-fitness/domain/time';
-import {useQuery} from '@tanstack/react-query';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
@@ -9,6 +8,7 @@ import {SectionTitle} from '../../components/SectionTitle';
 import {Text} from '../../components/Text';
 import {useMe, useSelectedTribe} from '../../hooks/useMe';
 import {useNow} from '../../hooks/useNow';
+import {useRead} from '../../hooks/useRead';
 import {myClassesQuery} from '../../services/classes.api';
 import {useReminderState} from '../../services/reminders';
 import {dayLabel} from '../../utils/format';
@@ -37,7 +37,7 @@ export function TodayScreen(): ReactElement {
   const {tribes} = useMe();
   const selected = useSelectedTribe();
   const now = useNow();
-  const query = useQuery(myClassesQuery);
+  const query = useRead(myClassesQuery);
   const reminds = useReminderState(
     ({settings, permission}) =>
       settings?.beforeClass && permission === 'granted',

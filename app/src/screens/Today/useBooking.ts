@@ -46,7 +46,6 @@ export function useBooking(
     if (isCutOff()) return showToast(codeText('offline'), {kind: 'error'});
     setUnderWay(step);
     await followWrite(WRITES[step](id), {
-      stale: ['GET /me/classes'],
       onSuccess: () =>
         step === 'book' && onBooked
           ? onBooked(session)

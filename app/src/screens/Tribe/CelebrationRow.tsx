@@ -25,12 +25,13 @@ export function CelebrationRow({
   kind,
   name,
   detail,
+  facts,
   caption,
 }: Props): ReactElement {
-  const {t} = useTranslation('community');
-  // A newer server may name a trophy that this build has no art for.
-  const trophy =
-    kind === 'trophy' && TROPHIES.find(({title}) => title === detail);
+  const {t} = useTranslation(['community', 'progress']);
+  // A newer server may name a trophy that this build has no art or words for.
+  const trophy = TROPHIES.find(({code}) => code === facts.trophy);
+  const title = trophy ? t(`progress:trophies.${trophy.code}`) : detail;
 
   return (
     <ListRow
@@ -45,7 +46,7 @@ export function CelebrationRow({
       subtitle={
         <>
           <Text variant="tag" color={tints[DISCS[kind].tint].ink}>
-            {t(`celebration.${kind}`, {count: Number(detail), detail})}
+            {t(`celebration.${kind}`, {count: facts.count ?? 0, title})}
           </Text>
           {` · ${caption}`}
         </>

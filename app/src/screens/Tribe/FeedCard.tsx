@@ -23,9 +23,11 @@ function FeedPost({
   if (poll) return <PollBallot poll={poll} tribe={tribe} source={source} />;
   if (mix) return <Playlist mix={mix} source={source} />;
   if (!celebration) return null;
-  const {kind, name, detail} = celebration;
+  const {kind, name, facts} = celebration;
   if (kind === 'studentOfMonth')
-    return <StudentOfMonth name={name} month={detail} source={source} />;
+    return (
+      <StudentOfMonth name={name} month={facts.month ?? ''} source={source} />
+    );
   const day = dateLabel(localDate(Date.parse(shownAt), tribe.timezone));
   return (
     <CelebrationRow

@@ -1,9 +1,8 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
 import {Stack} from '../../components/Stack';
 import {Text} from '../../components/Text';
-import {colors} from '../../utils/colors';
+import {themedStyles} from '../../utils/colors';
 import {dateLabel, dotted} from '../../utils/format';
 import {radius, space} from '../../utils/sizes';
 import {TrophyArt} from '../Progress/TrophyArt';
@@ -16,6 +15,7 @@ interface Props {
 }
 
 export function StudentOfMonth({name, month, source}: Props): ReactElement {
+  const styles = useStyles();
   const {t} = useTranslation('community');
 
   return (
@@ -31,7 +31,7 @@ export function StudentOfMonth({name, month, source}: Props): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(colors => ({
   panel: {
     marginTop: space.sm,
     marginBottom: space.xs,
@@ -40,4 +40,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.warningSoft,
   },
   name: {maxWidth: '100%'},
-});
+}));

@@ -1,10 +1,10 @@
-import {useInfiniteQuery} from '@tanstack/react-query';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {EmptyState} from '../../components/EmptyState';
 import {ListScreen} from '../../components/ListScreen';
 import {Screen} from '../../components/Screen';
 import {useMe, useSelectedTribe} from '../../hooks/useMe';
+import {usePagedRead} from '../../hooks/useRead';
 import {feedQuery} from '../../services/community.api';
 import {itemsOf} from '../../services/reads';
 import {homeFrame} from '../frame/useFrame';
@@ -18,7 +18,7 @@ export function TribeScreen(): ReactElement {
   const {t} = useTranslation('community');
   const {tribes} = useMe();
   const selected = useSelectedTribe();
-  const feed = useInfiniteQuery(feedQuery(selected?.id));
+  const feed = usePagedRead(feedQuery(selected?.id));
   const posts = itemsOf(feed.data);
 
   if (tribes.length === 0)

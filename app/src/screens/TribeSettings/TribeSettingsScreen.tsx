@@ -38,7 +38,6 @@ export function TribeSettingsScreen({
         initialValues={{name: tribe.name, disciplines: tribe.disciplines}}
         validationSchema={tribeSchema}
         onSubmit={submitWith(values => changeTribe(tribe.id, values), {
-          stale: ['GET /me'],
           onSuccess() {
             showToast(t('settings.saved'));
             navigation.goBack();

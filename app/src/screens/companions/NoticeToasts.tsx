@@ -1,11 +1,10 @@
 import type {Notice} from '@group-fitness/domain/api/notices';
 import {useNavigation} from '@react-navigation/native';
-import {type ReactNode, useEffect} from 'react';
+import {useEffect, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {showToast} from '../../components/toast';
 import {useSignedIn} from '../../core/signedIn';
 import {localPush} from '../../services/push/localPush';
-import {rereadSoon} from '../../services/reread';
 import {noticeText} from '../Inbox/noticeText';
 import {useOpenNotice} from '../Inbox/useOpenNotice';
 
@@ -22,7 +21,7 @@ export function NoticeToasts(): ReactNode {
       const total = arrived.length;
       const latest = arrived.splice(0).pop();
       if (!latest) return;
-      rereadSoon('GET /me/notices');
+
       const title = noticeText(latest, 'title');
       if (total === 1) {
         showToast(title, {

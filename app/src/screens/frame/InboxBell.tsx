@@ -1,14 +1,15 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import {IconButton} from '../../components/IconButton';
 import {Text} from '../../components/Text';
 import {useMe} from '../../hooks/useMe';
-import {colors} from '../../utils/colors';
+import {themedStyles} from '../../utils/colors';
 import {radius} from '../../utils/sizes';
 
 export function InboxBell(): ReactElement {
+  const styles = useStyles();
   const {t} = useTranslation('shell');
   const navigation = useNavigation();
   const count = useMe().unreadNotices;
@@ -32,7 +33,7 @@ export function InboxBell(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(colors => ({
   count: {
     position: 'absolute',
     top: 3,
@@ -40,7 +41,7 @@ const styles = StyleSheet.create({
     minWidth: 18,
     paddingHorizontal: 4,
     borderRadius: radius.pill,
-    backgroundColor: colors.amber,
+    backgroundColor: colors.reward,
     pointerEvents: 'none',
   },
-});
+}));

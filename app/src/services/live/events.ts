@@ -1,6 +1,11 @@
 import type {ClassEvent, LiveEvent} from '@group-fitness/domain/api/live';
+import {
+  READS_OF_A_CLASS,
+  READS_WITH_COUNTS,
+  readsOf,
+} from '@group-fitness/domain/topics';
 import {queryClient} from '../../core/queryClient';
-import {CLASS_READS, myClassesQuery, patchClass} from '../classes.api';
+import {patchClass} from '../classes.api';
 import {rereadSoon} from '../reread';
 
 /** `connected` follows each (re)connection, when events may have been missed. */
@@ -16,20 +21,12 @@ export function onLiveEvent(listener: (event: HeardEvent) => void): () => void {
 
 function applyClassEvent(event: ClassEvent): void {
   const {type, tribeId, classId, ...counts} = event;
-  const mine = queryClient
-    .getQueryData(myClassesQuery.queryKey)
-    ?.items.find(({id}) => id === classId);
-  patchClass(classId, counts);
-  rereadSoon(['GET /classes/:id/attendance', {id: classId}]);
 
-  // Counts cannot tell my place in the line, nor when a class was cancelled.
-  const needsMore =
-    type === 'class.cancelled' ||
-    (type === 'booking.changed' && mine?.myBooking === 'waitlisted');
-  if (needsMore) CLASS_READS.forEach(route => rereadSoon(route));
+  patchClass(classId, counts);
+  READS_OF_A_CLASS.forEach(route => rereadSoon([route, {id: classId}]));
 
   // An answer already on its way may be older than this event.
-  const underWay = CLASS_READS.flatMap(route =>
+  const underWay = READS_WITH_COUNTS.flatMap(route =>
     queryClient
       .getQueryCache()
       .findAll({queryKey: [route], fetchStatus: 'fetching'}),
@@ -45,7 +42,8 @@ export function handleEvent(event: HeardEvent): void {
   if (event.type === 'connected') rereadSoon();
   else if (event.type === 'stale')
     event.routes.forEach(route => rereadSoon(route));
-  else if (event.type === 'notice') rereadSoon('GET /me');
+  else if (event.type === 'notice')
+    readsOf(['inbox']).forEach(route => rereadSoon(route));
   else if ('classId' in event) applyClassEvent(event);
   listeners.forEach(listener => listener(event));
 }

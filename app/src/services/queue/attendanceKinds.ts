@@ -1,6 +1,6 @@
 import type {ClassSession} from '@group-fitness/domain/api/schedule';
 import type {Reaction} from '@group-fitness/domain/checkIn';
-import {ENTRY_READS} from './entryReads';
+import {readsOf} from '@group-fitness/domain/topics';
 import type {QueueKind} from './kind';
 
 interface CheckInTap {
@@ -22,7 +22,7 @@ const checkIn: QueueKind<CheckInTap> = {
       body: {id, at},
     }),
   deliveredCodes: ['already_checked_in', 'check_in_undone'],
-  rereads: () => ENTRY_READS,
+  shownOver: () => readsOf(['progress']),
 };
 
 /** `id` names the tap that is taken back. */
@@ -32,7 +32,7 @@ const undoCheckIn: QueueKind<Omit<CheckInTap, 'class'>> = {
       params: {id: classId},
       body: {id, at},
     }),
-  rereads: () => ENTRY_READS,
+  shownOver: () => readsOf(['progress']),
 };
 
 const reaction: QueueKind<{classId: string; emoji: Reaction}> = {
@@ -43,7 +43,7 @@ const reaction: QueueKind<{classId: string; emoji: Reaction}> = {
     }),
   // Without its check-in or its tribe, a reaction has nothing left to say.
   deliveredCodes: ['not_checked_in', 'not_found'],
-  rereads: () => [],
+  shownOver: () => [],
 };
 
 export interface RollChange {
@@ -63,10 +63,7 @@ const rollChange: QueueKind<RollChange> = {
       body: {id, userId, action, reason, at},
     }),
   deliveredCodes: ['already_checked_in', 'not_checked_in'],
-  rereads: ({classId: id}) => [
-    ['GET /classes/:id/attendance', {id}],
-    ['GET /classes/:id/attendance-changes', {id}],
-  ],
+  shownOver: ({classId: id}) => readsOf(['roll']).map(route => [route, {id}]),
 };
 
 export const attendanceKinds = {checkIn, undoCheckIn, reaction, rollChange};

@@ -1,14 +1,14 @@
 // Each item is its own entry on disk, so that two tabs never overwrite each other's.
 import {create} from 'zustand';
 import {disk} from '../../core/disk';
+import {upgraded} from '../../core/upgrade';
 import type {FailureCode} from '../../utils/apiError';
 import {takingTurns} from '../../utils/turns';
 import {attendanceKinds} from './attendanceKinds';
 import type {QueueKind} from './kind';
 import {progressKinds} from './progressKinds';
+import {QUEUE_UPGRADES, type StoredItem} from './upgrades';
 
-/** An item of another version stays on disk for the build that can read it. */
-export const QUEUE_VERSION = 1;
 const PREFIX = 'queue.';
 
 const kinds = {...attendanceKinds, ...progressKinds};
@@ -48,11 +48,11 @@ export function kindOf(item: QueueItem): QueueKind<unknown> {
   return kinds[item.kind] as QueueKind<unknown>;
 }
 
+/** An item from a newer build stays on disk for that build. */
 async function readItems(prefix: string): Promise<QueueItem[]> {
-  const stored = await disk.readUnder<QueueItem>(prefix);
-  return stored.filter(
-    ({version, kind}) => version === QUEUE_VERSION && kind in kinds,
-  );
+  return (await disk.readUnder<StoredItem>(prefix))
+    .map(stored => upgraded(stored, QUEUE_UPGRADES))
+    .filter((item): item is QueueItem => !!item && item.kind in kinds);
 }
 
 function show(

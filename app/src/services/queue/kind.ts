@@ -8,6 +8,6 @@ export interface QueueKind<Payload> {
   send: (payload: Payload, request: Request) => Promise<unknown>;
   /** Refusals that mean the server has it already. */
   deliveredCodes?: readonly ErrorCode[];
-  /** What must be read again, besides my classes, before the item is dropped. */
-  rereads: (payload: Payload) => readonly Stale[];
+  /** The reads, besides my classes, that screens lay the item over. It is dropped once they hold its result. */
+  shownOver: (payload: Payload) => readonly Stale[];
 }

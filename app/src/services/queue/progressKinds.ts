@@ -1,5 +1,5 @@
 import type {Workout} from '@group-fitness/domain/api/progress';
-import {ENTRY_READS} from './entryReads';
+import {readsOf} from '@group-fitness/domain/topics';
 import type {QueueKind} from './kind';
 
 interface EnteredWorkout extends Workout {
@@ -9,19 +9,19 @@ interface EnteredWorkout extends Workout {
 
 const workout: QueueKind<EnteredWorkout> = {
   send: (body, request) => request('POST /workouts', {body}),
-  rereads: () => ENTRY_READS,
+  shownOver: () => readsOf(['progress']),
 };
 
 const workoutEdit: QueueKind<EnteredWorkout> = {
   send: ({id, ...body}, request) =>
     request('PUT /workouts/:id', {params: {id}, body}),
-  rereads: () => ENTRY_READS,
+  shownOver: () => readsOf(['progress']),
 };
 
 const workoutDeletion: QueueKind<{id: string}> = {
   send: ({id}, request) => request('DELETE /workouts/:id', {params: {id}}),
   deliveredCodes: ['not_found'],
-  rereads: () => ENTRY_READS,
+  shownOver: () => readsOf(['progress']),
 };
 
 export const progressKinds = {workout, workoutEdit, workoutDeletion};

@@ -1,14 +1,15 @@
 import {notifyManager} from '@tanstack/react-query';
 import {queryClient} from '../../core/queryClient';
-import {type Account, currentAccount} from '../../core/signedIn';
+import {currentAccount, type Account} from '../../core/signedIn';
+import {versionAfter} from '../../core/upgrade';
 import {crashReports} from '../../device/crashReports';
 import {newId} from '../../device/newId';
 import {withSendingLock} from '../../device/sendingLock';
 import {
   ApiError,
   codeOf,
-  type FailureCode,
   isTemporary,
+  type FailureCode,
 } from '../../utils/apiError';
 import {backoff, takingTurns} from '../../utils/turns';
 import {myClassesQuery} from '../classes.api';
@@ -16,16 +17,16 @@ import {requestAs} from '../http';
 import {rereadToDisk} from '../reread';
 import {
   dropItem,
-  type KindName,
   kindOf,
   loadItems,
-  type Outcome,
-  type PayloadOf,
-  QUEUE_VERSION,
-  type QueueItem,
   saveItem,
   useQueueItems,
+  type KindName,
+  type Outcome,
+  type PayloadOf,
+  type QueueItem,
 } from './items';
+import {QUEUE_UPGRADES} from './upgrades';
 
 /** These say nothing about the item itself. */
 const TRY_LATER: FailureCode[] = [
@@ -78,7 +79,7 @@ async function dropDelivered(account: Account): Promise<void> {
   queryClient.getQueryCache().build(queryClient, classes).setOptions(classes);
   await rereadToDisk([
     'GET /me/classes',
-    ...delivered.flatMap(item => kindOf(item).rereads(item.payload)),
+    ...delivered.flatMap(item => kindOf(item).shownOver(item.payload)),
   ]);
   // Screens hear of the cache a moment later, and would show neither.
   await new Promise<void>(resolve => notifyManager.schedule(resolve));
@@ -112,7 +113,7 @@ export async function enqueue<Kind extends KindName>(
   const latest = useQueueItems.getState().items.at(-1)?.order ?? 0;
   lastOrder = Math.max(Date.now(), latest + 1, lastOrder + 1);
   const item = {
-    version: QUEUE_VERSION,
+    version: versionAfter(QUEUE_UPGRADES),
     id: newId(),
     accountId: account.id,
     order: lastOrder,

@@ -1,4 +1,5 @@
 import {NOTICES} from '@group-fitness/domain/messages/all';
+import {PROBLEMS} from '@group-fitness/domain/messages/problems';
 import accounts from './accounts';
 import attendance from './attendance';
 import calendar from './calendar';
@@ -44,4 +45,5 @@ export const en = {
   today,
   tribes,
   notices: NOTICES,
+  problems: PROBLEMS,
 };

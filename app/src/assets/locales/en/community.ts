@@ -16,8 +16,8 @@ export default {
     anniversary_other: '{{count}} years in the tribe',
     tribeAnniversary_one: 'A year together',
     tribeAnniversary_other: '{{count}} years together',
-    streak: '{{detail}} weeks in a row',
-    trophy: 'Trophy: {{detail}}',
+    streak: '{{count}} weeks in a row',
+    trophy: 'Trophy: {{title}}',
   },
   polls: {
     title: 'Polls',

@@ -8,5 +8,7 @@ export default {
   ...fromServer,
   offline: 'No connection. Try again when you have signal.',
   not_saved: 'This phone could not save that. Free some space and try again.',
+  saved_earlier:
+    'This was already saved, without your last changes. Close this form to see it.',
   unexpected: 'Something went wrong. Try again.',
 } as const;

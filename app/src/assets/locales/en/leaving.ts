@@ -18,7 +18,7 @@ export default {
     acceptConfirm: 'Take over',
     decline: 'Decline',
     accepted: 'You now own {{tribe}}',
-    noRoom: 'Your plan has no room for this tribe or its members.',
+    overQuota: 'Your plan has no room for this tribe or its members.',
     seePlans: 'See plans',
   },
   tribe: {

@@ -56,7 +56,7 @@ export default {
     unwilling_one: 'Prefers not to be in photos',
     unwilling_other: 'Prefer not to be in photos',
     photos: 'Photos',
-    room: '{{count}} of {{max}} posted for this class',
+    slotsLeft: '{{count}} of {{max}} posted for this class',
     empty: 'Choose or take a photo',
     emptyHint: 'You can look it over here before you post it.',
     library: 'Library',

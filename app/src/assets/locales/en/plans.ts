@@ -48,12 +48,4 @@ export default {
   nothingToRestore: 'The store has no running subscription for you.',
   noStore:
     'Plans cannot be bought in this version of the app. Ask whoever runs your server to grant one.',
-  testStore: {
-    title: 'Test store',
-    notice: 'This server uses a test store. Nothing is charged.',
-    hint: 'Choose how the store answers.',
-    price: '0.00',
-    approve: 'Approve payment',
-    refuse: 'Refuse payment',
-  },
 } as const;

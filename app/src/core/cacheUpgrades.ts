@@ -1,0 +1,35 @@
+import {TROPHIES} from '@group-fitness/domain/trophies';
+import type {Query, QueryKey} from '@tanstack/react-query';
+import type {Upgrade} from './upgrade';
+
+export interface SavedRead {
+  version: number;
+  queryKey: QueryKey;
+  meta: Query['meta'];
+  data: unknown;
+  updatedAt: number;
+}
+
+interface FeedInWords {
+  pages: {
+    items: {celebration?: {kind: string; detail: string; facts?: object}}[];
+  }[];
+}
+
+/** Version 1 kept a celebration's facts only as text. */
+const celebrationFacts: Upgrade<SavedRead> = saved => {
+  if (saved.queryKey[0] !== 'GET /me/feed') return saved;
+  for (const {items} of (saved.data as FeedInWords).pages)
+    for (const {celebration} of items) {
+      if (!celebration) continue;
+      const {kind, detail} = celebration;
+      celebration.facts = {
+        trophy: {trophy: TROPHIES.find(({title}) => title === detail)?.code},
+        studentOfMonth: {month: detail},
+      }[kind] ?? {count: Number(detail)};
+    }
+  return saved;
+};
+
+/** Add a step when a saved reply changes shape, so that the app still opens without signal after an update. */
+export const CACHE_UPGRADES = [celebrationFacts];
