@@ -5,21 +5,14 @@ import importX from 'eslint-plugin-import-x';
 import reactHooks from 'eslint-plugin-react-hooks';
 import globals from 'globals';
 import ts from 'typescript-eslint';
+import {folderRule} from './scripts/folderOrder.js';
 
 const TESTS = ['**/*.test.{ts,tsx}'];
 const SOURCE = [
   '{app,domain,server}/src/**/*.{ts,tsx}',
-  'app/web/**/*.{ts,tsx}',
+  'app/{web,demo}/**/*.{ts,tsx}',
   'server/demo/**/*.ts',
 ];
-
-/** Zones that let each folder import only those listed after it. */
-const oneWay = (root, folders) =>
-  folders.slice(1).map((folder, above) => ({
-    target: `${root}/${folder}`,
-    from: folders.slice(0, above + 1).map(higher => `${root}/${higher}`),
-    message: `Imports run one way: ${folders.join(' > ')}.`,
-  }));
 
 const onlyTimeUsesMoment = {
   group: ['moment', 'moment-timezone'],
@@ -81,27 +74,38 @@ export default ts.config(
         {patterns: [onlyTimeUsesMoment]},
       ],
       'import-x/no-cycle': ['error', {ignoreExternal: true}],
-      'import-x/no-restricted-paths': [
+      'import-x/no-restricted-paths': folderRule,
+    },
+  },
+  {
+    files: ['server/src/**/*.ts'],
+    ignores: [...TESTS, 'server/src/features/booking/rows.ts'],
+    rules: {
+      'no-restricted-syntax': [
         'error',
         {
-          basePath: import.meta.dirname,
-          zones: [
-            ...oneWay('app/src', [
-              'navigation',
-              'screens',
-              'hooks',
-              'services',
-              'core',
-              'components',
-              'device',
-              'utils',
-              'assets',
-            ]),
-            ...oneWay('server/src', ['features', 'platform']),
-            {target: 'domain', from: ['app/src', 'server']},
-            {target: 'app', from: 'server'},
-            {target: 'server', from: 'app'},
-          ],
+          selector:
+            'CallExpression[callee.property.name=/^(insertInto|updateTable|deleteFrom)$/][arguments.0.value="bookings"]',
+          message: 'Only booking/rows.ts writes bookings.',
+        },
+      ],
+    },
+  },
+  {
+    files: ['app/src/{screens,widgets,components}/**/*.{ts,tsx}'],
+    // Every screen shares what WithMe reads, and the socket keeps it fresh.
+    ignores: [...TESTS, '**/WithMe.tsx'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          name: '@tanstack/react-query',
+          importNames: ['useQuery', 'useInfiniteQuery'],
+          message: 'Use useRead, which reads again when the screen returns.',
+        },
+        {
+          name: '@group-fitness/domain/palette',
+          message: 'Use useColors or themedStyles.',
         },
       ],
     },

@@ -2,7 +2,7 @@ import {defaultExclude, defineConfig} from 'vitest/config';
 
 export default defineConfig({
   test: {
-    include: ['{domain,server}/**/*.test.ts'],
+    include: ['{domain,server,scripts}/**/*.test.ts'],
     // Some faults belong to one database, and the full disk needs Linux's prlimit.
     exclude: [
       ...defaultExclude,

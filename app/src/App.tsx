@@ -4,8 +4,8 @@ import {I18nextProvider} from 'react-i18next';
 import {Platform, StatusBar, StyleSheet} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
-import {ConfirmHost} from './components/confirm';
-import {ToastHost} from './components/toast';
+import {ConfirmHost} from './components/overlays/confirm';
+import {ToastHost} from './components/overlays/toast';
 import {i18n} from './core/i18n';
 import {restoreKeptLink} from './core/keptLink';
 import {queryClient} from './core/queryClient';
@@ -13,10 +13,10 @@ import {useSignedIn} from './core/signedIn';
 import {crashReports} from './device/crashReports';
 import {KeyboardRoot} from './device/keyboard';
 import {AppNavigation} from './navigation/AppNavigation';
-import {ErrorBoundary} from './screens/frame/ErrorBoundary';
 import {restoreSignIn} from './services/signIn';
 import {stayInSync} from './services/stayInSync';
 import {watchDevice} from './services/watchDevice';
+import {ErrorBoundary} from './widgets/frame/ErrorBoundary';
 
 crashReports.start();
 

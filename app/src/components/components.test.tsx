@@ -1,15 +1,15 @@
+import '../../test/english';
 import {act, render, screen, userEvent} from '@testing-library/react-native';
 import {AccessibilityInfo} from 'react-native';
-import '../../test/english';
 import {ApiError} from '../utils/apiError';
-import {Button} from './Button';
-import {confirm, ConfirmHost} from './confirm';
-import {GoalRing} from './GoalRing';
-import {Loaded} from './Loaded';
-import {MonthCalendar} from './MonthCalendar';
-import {Sheet} from './Sheet';
-import {Text} from './Text';
-import {showToast, ToastHost} from './toast';
+import {Text} from './basics/Text';
+import {GoalRing} from './charts/GoalRing';
+import {Button} from './controls/Button';
+import {MonthCalendar} from './controls/MonthCalendar';
+import {Loaded} from './layout/Loaded';
+import {confirm, ConfirmHost} from './overlays/confirm';
+import {Sheet} from './overlays/Sheet';
+import {showToast, ToastHost} from './overlays/toast';
 
 const wrapper = ({children}) => (
   <>

@@ -1,4 +1,4 @@
-import {showToast} from '../components/toast';
+import {showToast} from '../components/overlays/toast';
 import {i18n} from '../core/i18n';
 import {clipboard} from '../device/clipboard';
 import {share} from '../device/share';

@@ -1,5 +1,5 @@
-import {confirm} from '../components/confirm';
-import type {Question} from '../components/ConfirmDialog';
+import {confirm} from '../components/overlays/confirm';
+import type {Question} from '../components/overlays/ConfirmDialog';
 import {useWrite} from './useWrite';
 import type {WriteOptions} from './writeOutcome';
 

@@ -9,7 +9,7 @@ import {
 import {localDate, MINUTE} from '@group-fitness/domain/time';
 import {trophiesReached, type TrophyCode} from '@group-fitness/domain/trophies';
 import {useMemo} from 'react';
-import type {LoadState} from '../components/loadState';
+import type {LoadState} from '../components/layout/loadState';
 import {progressQuery} from '../services/progress.api';
 import {useEntries} from './useEntries';
 import {useMe} from './useMe';

@@ -1,4 +1,4 @@
-import {showToast} from '../components/toast';
+import {showToast} from '../components/overlays/toast';
 import {crashReports} from '../device/crashReports';
 import {withRereads} from '../services/request';
 import {codeOf, codeText, type FailureCode} from '../utils/apiError';

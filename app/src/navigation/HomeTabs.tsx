@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {TabBar} from '../components/TabBar';
+import {TabBar} from '../components/layout/TabBar';
 import type {HomeTab} from '../hooks/useOpenTab';
-import {ErrorBoundary} from '../screens/frame/ErrorBoundary';
+import {ErrorBoundary} from '../widgets/frame/ErrorBoundary';
 import {homeTabs} from './routes';
 import {createTabNavigator, type TabBarProps} from './tabNavigator';
 

@@ -1,8 +1,8 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useSignedIn} from '../core/signedIn';
-import {ErrorBoundary} from '../screens/frame/ErrorBoundary';
-import {WithMe} from '../screens/frame/WithMe';
-import {Companions} from './Companions';
+import {ErrorBoundary} from '../widgets/frame/ErrorBoundary';
+import {WithMe} from '../widgets/frame/WithMe';
+import {Companions} from './companions/Companions';
 import {HomeTabs} from './HomeTabs';
 import {openScreens, signedInScreens, signedOutScreens} from './routes';
 

@@ -1,52 +1,52 @@
 // Every screen and its deep link. A path must not start with one that the
 // server answers itself: api, healthz, p, calendar or about.
 import {appLinks} from '@group-fitness/domain/links';
-import {AlbumScreen} from '../screens/Album/AlbumScreen';
-import {AttendanceReportScreen} from '../screens/AttendanceReport/AttendanceReportScreen';
-import {BlockedPeopleScreen} from '../screens/BlockedPeople/BlockedPeopleScreen';
-import {CalendarFeedScreen} from '../screens/CalendarFeed/CalendarFeedScreen';
-import {ClassScreen} from '../screens/Class/ClassScreen';
-import {ClassAttendanceScreen} from '../screens/ClassAttendance/ClassAttendanceScreen';
-import {RequestsScreen} from '../screens/Community/RequestsScreen';
-import {ConfirmEmailScreen} from '../screens/ConfirmEmail/ConfirmEmailScreen';
-import {CreateTribeScreen} from '../screens/CreateTribe/CreateTribeScreen';
-import {EditProfileScreen} from '../screens/EditProfile/EditProfileScreen';
-import {MyFeesScreen} from '../screens/Fees/MyFeesScreen';
-import {InboxScreen} from '../screens/Inbox/InboxScreen';
-import {JoinTribeScreen} from '../screens/JoinTribe/JoinTribeScreen';
-import {DeleteAccountScreen} from '../screens/Leaving/DeleteAccountScreen';
-import {EditWorkoutScreen} from '../screens/LogWorkout/EditWorkoutScreen';
-import {LogWorkoutScreen} from '../screens/LogWorkout/LogWorkoutScreen';
 import {
   EmailLinkScreen,
   ForgotPasswordScreen,
-} from '../screens/MagicLink/AskForLinkScreen';
-import {MagicLinkScreen} from '../screens/MagicLink/MagicLinkScreen';
-import {MemberRecordScreen} from '../screens/MemberRecord/MemberRecordScreen';
-import {ComposeScreen} from '../screens/Messages/ComposeScreen';
-import {MessagesScreen} from '../screens/Messages/MessagesScreen';
-import {EditMixScreen} from '../screens/Mixes/EditMixScreen';
-import {OfferScreen} from '../screens/Offer/OfferScreen';
+} from '../screens/account/AskForLink/AskForLinkScreen';
+import {ConfirmEmailScreen} from '../screens/account/ConfirmEmail/ConfirmEmailScreen';
+import {DeleteAccountScreen} from '../screens/account/DeleteAccount/DeleteAccountScreen';
+import {InboxScreen} from '../screens/account/Inbox/InboxScreen';
+import {MagicLinkScreen} from '../screens/account/MagicLink/MagicLinkScreen';
 import {
   ChangePasswordScreen,
   NewPasswordScreen,
-} from '../screens/Password/PasswordScreen';
-import {PlanScreen} from '../screens/Plan/PlanScreen';
-import {PollScreen} from '../screens/Poll/PollScreen';
-import {NewPollScreen} from '../screens/Polls/NewPollScreen';
-import {PollsScreen} from '../screens/Polls/PollsScreen';
-import {PostPhotoScreen} from '../screens/PostPhoto/PostPhotoScreen';
-import {ProfileScreen} from '../screens/Profile/ProfileScreen';
-import {MonthScreen} from '../screens/Progress/MonthScreen';
-import {ProgressScreen} from '../screens/Progress/ProgressScreen';
-import {PreviewScreen} from '../screens/PublicProfile/PreviewScreen';
-import {ReportedPhotoScreen} from '../screens/ReportedPhoto/ReportedPhotoScreen';
-import {SignInScreen} from '../screens/SignIn/SignInScreen';
-import {SignUpScreen} from '../screens/SignUp/SignUpScreen';
-import {TodayScreen} from '../screens/Today/TodayScreen';
-import {TribeScreen} from '../screens/Tribe/TribeScreen';
-import {TribeAdminScreen} from '../screens/TribeAdmin/TribeAdminScreen';
-import {TribeSettingsScreen} from '../screens/TribeSettings/TribeSettingsScreen';
+} from '../screens/account/Password/PasswordScreen';
+import {PlanScreen} from '../screens/account/Plan/PlanScreen';
+import {SignInScreen} from '../screens/account/SignIn/SignInScreen';
+import {SignUpScreen} from '../screens/account/SignUp/SignUpScreen';
+import {AttendanceReportScreen} from '../screens/admin/AttendanceReport/AttendanceReportScreen';
+import {ClassAttendanceScreen} from '../screens/admin/ClassAttendance/ClassAttendanceScreen';
+import {CreateTribeScreen} from '../screens/admin/CreateTribe/CreateTribeScreen';
+import {EditMixScreen} from '../screens/admin/EditMix/EditMixScreen';
+import {MemberRecordScreen} from '../screens/admin/MemberRecord/MemberRecordScreen';
+import {NewPollScreen} from '../screens/admin/NewPoll/NewPollScreen';
+import {PollsScreen} from '../screens/admin/Polls/PollsScreen';
+import {PostPhotoScreen} from '../screens/admin/PostPhoto/PostPhotoScreen';
+import {ReportedPhotoScreen} from '../screens/admin/ReportedPhoto/ReportedPhotoScreen';
+import {RequestsScreen} from '../screens/admin/Requests/RequestsScreen';
+import {TribeAdminScreen} from '../screens/admin/TribeAdmin/TribeAdminScreen';
+import {TribeSettingsScreen} from '../screens/admin/TribeSettings/TribeSettingsScreen';
+import {CalendarFeedScreen} from '../screens/profile/CalendarFeed/CalendarFeedScreen';
+import {EditProfileScreen} from '../screens/profile/EditProfile/EditProfileScreen';
+import {OfferScreen} from '../screens/profile/Offer/OfferScreen';
+import {ProfileScreen} from '../screens/profile/Profile/ProfileScreen';
+import {PreviewScreen} from '../screens/profile/PublicProfile/PreviewScreen';
+import {MonthScreen} from '../screens/progress/Month/MonthScreen';
+import {ProgressScreen} from '../screens/progress/Progress/ProgressScreen';
+import {EditWorkoutScreen} from '../screens/progress/Workout/EditWorkoutScreen';
+import {LogWorkoutScreen} from '../screens/progress/Workout/LogWorkoutScreen';
+import {ClassScreen} from '../screens/today/Class/ClassScreen';
+import {TodayScreen} from '../screens/today/Today/TodayScreen';
+import {AlbumScreen} from '../screens/tribe/Album/AlbumScreen';
+import {BlockedPeopleScreen} from '../screens/tribe/BlockedPeople/BlockedPeopleScreen';
+import {ComposeScreen} from '../screens/tribe/Compose/ComposeScreen';
+import {JoinTribeScreen} from '../screens/tribe/JoinTribe/JoinTribeScreen';
+import {MessagesScreen} from '../screens/tribe/Messages/MessagesScreen';
+import {MyFeesScreen} from '../screens/tribe/MyFees/MyFeesScreen';
+import {PollScreen} from '../screens/tribe/Poll/PollScreen';
+import {TribeScreen} from '../screens/tribe/Tribe/TribeScreen';
 
 export const homeTabs = {
   Today: {screen: TodayScreen, linking: ''},

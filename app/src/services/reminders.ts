@@ -1,6 +1,6 @@
 import type {Reminder, ReminderSettings} from '@group-fitness/domain/reminders';
 import {create} from 'zustand';
-import {times} from '../components/times';
+import {times} from '../components/basics/times';
 import {disk} from '../core/disk';
 import {i18n} from '../core/i18n';
 import {useClockOffset} from '../core/serverClock';

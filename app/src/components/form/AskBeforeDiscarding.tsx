@@ -1,5 +1,5 @@
 import {useFormikContext} from 'formik';
-import {useAskBeforeLeaving} from '../discard';
+import {useAskBeforeLeaving} from '../overlays/discard';
 
 /** Put it inside a screen's form, so that going back does not lose what was typed without a question. */
 export function AskBeforeDiscarding(): null {

@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {type Choice, ChoiceGroup} from '../ChoiceGroup';
+import {type Choice, ChoiceGroup} from '../controls/ChoiceGroup';
 import {FieldFrame} from './FieldFrame';
 import {type FieldProps, useFormField} from './useFormField';
 

@@ -3,8 +3,8 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {DateTimeInput} from '../../device/DateTimeInput';
 import {useEnlarged} from '../../device/fontScale';
-import {IconButton} from '../IconButton';
-import {useInputStyles} from '../inputStyles';
+import {IconButton} from '../controls/IconButton';
+import {useInputStyles} from '../controls/inputStyles';
 import {FieldFrame} from './FieldFrame';
 import {useFormField, type FieldProps} from './useFormField';
 

@@ -1,7 +1,7 @@
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ChoiceGroup} from '../ChoiceGroup';
-import {Input} from '../Input';
+import {ChoiceGroup} from '../controls/ChoiceGroup';
+import {Input} from '../controls/Input';
 import {FieldFrame} from './FieldFrame';
 import {useCommonDisciplines} from './useCommonDisciplines';
 import {type FieldProps, useFormField} from './useFormField';

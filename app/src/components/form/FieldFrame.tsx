@@ -1,6 +1,6 @@
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Text} from '../Text';
+import {Text} from '../basics/Text';
 
 interface Props {
   label: string;

@@ -1,8 +1,8 @@
 import {useFormikContext} from 'formik';
 import {type ReactElement, useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
-import {announce} from '../announce';
-import {Banner} from '../Banner';
+import {announce} from '../basics/announce';
+import {Banner} from '../layout/Banner';
 
 /**
  * Goes just above the submit button. Shows the form's `status`, or else points

@@ -6,8 +6,8 @@ import {
   useImperativeHandle,
   useRef,
 } from 'react';
-import {confirmDiscard} from '../discard';
-import {Sheet} from '../Sheet';
+import {confirmDiscard} from '../overlays/discard';
+import {Sheet} from '../overlays/Sheet';
 import {FormError} from './FormError';
 import {SubmitButton} from './SubmitButton';
 

@@ -2,11 +2,11 @@ import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {space} from '../../utils/sizes';
-import {Icon} from '../Icon';
-import {useInputStyles} from '../inputStyles';
-import {SelectSheet, type SelectOption} from '../SelectSheet';
-import {Text} from '../Text';
-import {Touchable} from '../Touchable';
+import {Icon} from '../basics/Icon';
+import {Text} from '../basics/Text';
+import {useInputStyles} from '../controls/inputStyles';
+import {Touchable} from '../controls/Touchable';
+import {SelectSheet, type SelectOption} from '../overlays/SelectSheet';
 import {FieldFrame} from './FieldFrame';
 import {useFormField, type FieldProps} from './useFormField';
 

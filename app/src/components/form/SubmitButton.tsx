@@ -1,6 +1,6 @@
 import {useFormikContext} from 'formik';
 import type {ReactElement} from 'react';
-import {Button, type ButtonProps} from '../Button';
+import {Button, type ButtonProps} from '../controls/Button';
 
 interface Props extends Omit<ButtonProps, 'onPress' | 'busy'> {
   /** The form saves on the phone, so drawing a spinner would only delay the result. */

@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {SwitchRow} from '../SwitchRow';
+import {SwitchRow} from '../controls/SwitchRow';
 import {type FieldProps, useFormField} from './useFormField';
 
 export function SwitchField({name, label, hint}: FieldProps): ReactElement {

@@ -2,8 +2,8 @@ import {useFormikContext} from 'formik';
 import {type ReactElement, useId, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {TextInputProps} from 'react-native';
-import {IconButton} from '../IconButton';
-import {Input, type InputProps} from '../Input';
+import {IconButton} from '../controls/IconButton';
+import {Input, type InputProps} from '../controls/Input';
 import {FieldFrame} from './FieldFrame';
 import {type FieldProps, useFormField} from './useFormField';
 

@@ -1,0 +1,107 @@
+import type {Fee} from '@group-fitness/domain/api/fees';
+import {useState, type ReactElement, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Avatar} from '../../../../components/basics/Avatar';
+import {Button} from '../../../../components/controls/Button';
+import {ChoiceGroup} from '../../../../components/controls/ChoiceGroup';
+import {SearchField} from '../../../../components/controls/SearchField';
+import {Card} from '../../../../components/layout/Card';
+import {EmptyState} from '../../../../components/layout/EmptyState';
+import {ListScreen} from '../../../../components/layout/ListScreen';
+import {feesQuery} from '../../../../services/fees.api';
+import {dateLabel} from '../../../../utils/format';
+import type {AdminTabProps} from '../../../../widgets/admin/adminTabs';
+import {
+  DeleteFeeButton,
+  MarkPaidButton,
+} from '../../../../widgets/fees/feeButtons';
+import {FeeRow} from '../../../../widgets/fees/FeeRow';
+import {FeeSheet} from '../../../../widgets/fees/FeeSheet';
+import {useSearchedList} from '../../../../widgets/members/useSearchedList';
+
+const FILTERS = ['all', 'overdue', 'pending', 'paid'] as const;
+
+export function FeesTab({tribe, frame, readOnly}: AdminTabProps): ReactElement {
+  const {t} = useTranslation(['fees', 'common']);
+  const [filter, setFilter] = useState<(typeof FILTERS)[number]>('all');
+  const [editing, setEditing] = useState<{fee?: Fee; like?: Fee}>();
+  const {
+    query,
+    items: fees,
+    search,
+    field,
+  } = useSearchedList(search =>
+    feesQuery(tribe.id, {
+      status: filter === 'all' ? undefined : filter,
+      search,
+    }),
+  );
+  const action = (fee: Fee): ReactNode =>
+    readOnly ? (
+      <DeleteFeeButton fee={fee} size="small" />
+    ) : (
+      fee.status !== 'paid' && <MarkPaidButton fee={fee} />
+    );
+
+  return (
+    <>
+      <ListScreen
+        {...frame}
+        above={
+          <Card title={t('title')} subtitle={t('hint')}>
+            {!readOnly && (
+              <Button
+                icon="plus"
+                label={t('record')}
+                onPress={() => setEditing({like: fees?.[0]})}
+              />
+            )}
+            <SearchField label={t('search')} {...field} />
+            <ChoiceGroup
+              label={t('show')}
+              options={FILTERS.map(value => ({
+                value,
+                label: value === 'all' ? t('all') : t(`statuses.${value}`),
+              }))}
+              value={filter}
+              onChange={setFilter}
+            />
+          </Card>
+        }
+        query={query}
+        items={fees}
+        keyOf={fee => fee.id}
+        sectionOf={fee => dateLabel(fee.period, 'month')}
+        renderItem={fee => (
+          <FeeRow
+            fee={fee}
+            title={fee.name}
+            leading={<Avatar name={fee.name} />}
+            trailing={action(fee)}
+            onPress={readOnly ? undefined : () => setEditing({fee})}
+          />
+        )}
+        empty={
+          search ? (
+            <EmptyState icon="magnify" title={t('common:noMatches')} />
+          ) : (
+            <EmptyState
+              icon="receipt-text-outline"
+              title={t(`empty.${filter}`)}
+              message={
+                readOnly || filter !== 'all' ? undefined : t('emptyHint')
+              }
+            />
+          )
+        }
+      />
+      {editing && (
+        <FeeSheet
+          tribe={tribe}
+          {...editing}
+          onClose={() => setEditing(undefined)}
+        />
+      )}
+    </>
+  );
+}
