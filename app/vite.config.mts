@@ -3,7 +3,7 @@ import path from 'node:path';
 import react from '@vitejs/plugin-react';
 import {defineConfig, normalizePath, type Plugin} from 'vite';
 import {VitePWA} from 'vite-plugin-pwa';
-import {LIGHT} from '../domain/src/palette';
+import {LIGHT} from '../domain/src/palette.ts';
 import {precompress} from './web/plugins/precompress.mjs';
 import {subsetFonts} from './web/plugins/subsetFonts.mjs';
 import {worklets} from './web/plugins/worklets.mjs';

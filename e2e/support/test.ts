@@ -14,10 +14,10 @@ export const test = base.extend({
   /** The shipped app, or with `test.use` the demo's, which has the test store. */
   build: ['dist', {option: true}],
 
-  world: async ({build}, use) => {
-    const webApp = fileURLToPath(
-      new URL(`../../app/${build}`, import.meta.url),
-    );
+  webApp: ({build}, use) =>
+    use(fileURLToPath(new URL(`../../app/${build}`, import.meta.url))),
+
+  world: async ({webApp}, use) => {
     const world = await startWorld({webApp, ticking: true});
     await use(world);
     await world.close();

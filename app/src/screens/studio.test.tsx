@@ -159,5 +159,6 @@ test('a notice is shown once, and stays in the inbox', async () => {
     expect((await call(student, 'GET /me')).unreadNotices).toBe(0),
   );
   await press(/Class cancelled/);
-  await screen.findByRole('tab', {name: 'Today', selected: true});
+  await screen.findByRole('heading', {name: 'Thursday 11 March 2027'});
+  await screen.findByText('Cancelled');
 });

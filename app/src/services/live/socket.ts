@@ -4,7 +4,6 @@ import type {
   ServerMessage,
 } from '@group-fitness/domain/api/live';
 import {CLOSE_UNAUTHORIZED, LIVE_PATH} from '@group-fitness/domain/protocol';
-import WebSocket from 'ws';
 import {useConnection} from '../../core/connection';
 import {expireToken} from '../../core/signedIn';
 import {serverUrl} from '../../device/serverUrl';

@@ -31,6 +31,7 @@ import {myClassesQuery} from '../classes.api';
 import {restoreSignIn} from '../signIn';
 import {useQueueItems} from './items';
 import {enqueue, flushQueue} from './queue';
+import {QUEUE_UPGRADES} from './upgrades';
 
 let studio, session;
 
@@ -200,4 +201,36 @@ test("nothing of A remains for B, and A's queue waits for A", async () => {
   await signInAs(studio.student);
   await emptied();
   expect(await roll(session)).toMatchObject([{userId: studio.student.id}]);
+});
+
+test('after an update an older tap is upgraded and sent, and a newer item waits for its build', async () => {
+  signal.set('airplane');
+  const at = await tap(session);
+  await killApp();
+  const fromNewer = `queue.${studio.student.id}.newer`;
+  await AsyncStorage.setItem(
+    fromNewer,
+    JSON.stringify({
+      version: 99,
+      id: 'newer',
+      kind: 'checkIn',
+      state: 'waiting',
+    }),
+  );
+
+  const earlier = toIso(Date.parse(at) - MINUTE);
+  QUEUE_UPGRADES.push(item => ({
+    ...item,
+    payload: {...item.payload, at: earlier},
+  }));
+  try {
+    await openApp();
+    expect(states()).toEqual(['waiting']);
+    signal.set('good');
+    await emptied();
+  } finally {
+    QUEUE_UPGRADES.pop();
+  }
+  expect(await roll(session)).toMatchObject([{at: earlier}]);
+  expect(await AsyncStorage.getItem(fromNewer)).not.toBeNull();
 });
