@@ -36,14 +36,15 @@ const EVERY_QUARTER_HOUR: WatchedRoute[] = [
   'GET /memberships/:id',
 ];
 
-/** Whether an answer that was right at `since` may have run out by `now`. */
+/** Whether an answer that was right at `since` may have run out by `now`. Quarter hours count from `lag` after them. */
 export function ranOut<R extends WatchedRoute>(
   route: R,
   answer: OutputOf<R, 'response'>,
   since: number,
   now: number,
+  lag = 0,
 ): boolean {
-  const lastQuarter = now - (now % QUARTER_HOUR);
+  const lastQuarter = now - ((now - lag) % QUARTER_HOUR);
   return [
     ...(DEADLINES[route]?.(answer) ?? []).map(Date.parse),
     ...(EVERY_QUARTER_HOUR.includes(route) ? [lastQuarter] : []),

@@ -17,12 +17,7 @@ import {useConnection} from '../core/connection';
 import {noteServerTime} from '../core/serverClock';
 import {currentAccount, expireToken, type Account} from '../core/signedIn';
 import {serverUrl} from '../device/serverUrl';
-import {
-  ApiError,
-  codeOf,
-  isTemporary,
-  type FailureCode,
-} from '../utils/apiError';
+import {ApiError, codeOf, isTemporary} from '../utils/apiError';
 import {backoff, pause} from '../utils/turns';
 
 const TIMEOUT = 12_000;
@@ -139,12 +134,6 @@ async function sendOnce(
   return response.status === 204 ? undefined : response.data;
 }
 
-/** What a removal is answered when it has already happened. */
-function meansRemoved(route: Route, code: FailureCode): boolean {
-  if (route === 'DELETE /me') return code === 'unauthorized';
-  return route.startsWith('DELETE ') && code === 'not_found';
-}
-
 /** Calls any route, and again with backoff while the failure is temporary. */
 export async function send(
   route: Route,
@@ -161,7 +150,9 @@ export async function send(
       return reply;
     } catch (error) {
       const code = codeOf(error);
-      if (failures > 0 && meansRemoved(route, code)) return undefined;
+      // The try whose reply was lost has removed it.
+      if (failures > 0 && code === 'not_found' && route.startsWith('DELETE '))
+        return undefined;
       if (code === 'unauthorized' && account) expireToken(account.token);
       const {hasNetwork} = useConnection.getState();
       const mayRetry = !input.neverRetry && hasNetwork && failures < RETRIES;

@@ -13,6 +13,11 @@ export const REST_BETWEEN_REREADS = 400;
 
 const cache = queryClient.getQueryCache();
 const coalesce = coalescing(REST_BETWEEN_REREADS);
+// A rush of votes or check-ins outdates whole routes on many phones at once.
+const coalesceAndSlow = coalescing(
+  REST_BETWEEN_REREADS,
+  8 * REST_BETWEEN_REREADS,
+);
 
 const keyOf = (stale: Stale): QueryKey =>
   typeof stale === 'string' ? [stale] : stale;
@@ -47,7 +52,8 @@ export function rereadEverything(): Promise<void> {
 /** For events: a burst makes few requests, and one always follows the last event. */
 export function rereadSoon(stale?: Stale): void {
   const key = stale ? keyOf(stale) : [];
-  coalesce(hashKey(key), () => invalidate(key));
+  const soon = typeof stale === 'string' ? coalesceAndSlow : coalesce;
+  soon(hashKey(key), () => invalidate(key));
 }
 
 const FETCHERS = {one: fetchOne, allPages: fetchAllPages};

@@ -1,5 +1,6 @@
 import type {WatchedRoute} from '@group-fitness/domain/api/routes';
 import {ranOut} from '@group-fitness/domain/deadlines';
+import {MINUTE} from '@group-fitness/domain/time';
 import {queryClient} from '../core/queryClient';
 import {serverNow} from '../core/serverClock';
 import type {Stop} from '../core/stopAll';
@@ -11,6 +12,8 @@ const MARGIN = 1500;
 
 /** Reads again what the clock has outdated: a poll that closed, a photo that expired, a month that ended. */
 export function watchClock(): Stop {
+  // Classes start on the quarter hour, when phones must not all ask at once.
+  const lag = Math.floor(Math.random() * MINUTE);
   let since = serverNow() - MARGIN;
   const timer = setInterval(() => {
     const now = serverNow() - MARGIN;
@@ -21,7 +24,9 @@ export function watchClock(): Stop {
       ];
       const data = state.data as {pages?: unknown[]} | undefined;
       const answers = data ? (data.pages ?? [data]) : [];
-      if (answers.some(answer => ranOut(route, answer as never, since, now)))
+      if (
+        answers.some(answer => ranOut(route, answer as never, since, now, lag))
+      )
         rereadSoon([route, params]);
     }
     since = now;

@@ -26,16 +26,20 @@ export function backoff(earlierFailures: number): number {
 /**
  * Makes a function that runs a task at once, and then once more for all the
  * calls with that key that came during the task or the rest after it.
+ * While calls keep coming, the rest doubles up to `longestRestMs`.
  */
 export function coalescing(
   restMs: number,
+  longestRestMs = restMs,
 ): (key: string, task: () => Promise<unknown>) => void {
   const next = new Map<string, (() => Promise<unknown>) | undefined>();
   async function drain(key: string): Promise<void> {
+    let rest = restMs;
     for (let task = next.get(key); task; task = next.get(key)) {
       next.set(key, undefined);
       await Promise.allSettled([task()]);
-      await pause(restMs);
+      await pause(rest);
+      rest = Math.min(2 * rest, longestRestMs);
     }
     next.delete(key);
   }

@@ -140,3 +140,11 @@ test('a refusal leaves the id free; a repeat says whether it differed, and reviv
     '404 not_found',
   );
 });
+
+test('knowing the password does not pass for a repeat of setting it', async () => {
+  const {ana} = await openStudio();
+  const guess = {password: ana.password, currentPassword: 'a guess'};
+  expect(await ana.outcome('PUT', '/me/password', guess)).toBe(
+    '403 wrong_password',
+  );
+});

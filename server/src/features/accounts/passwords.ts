@@ -1,5 +1,6 @@
 import type {OutputOf} from '@group-fitness/domain/api/routes';
 import {problem} from '@group-fitness/domain/messages/problems';
+import {MINUTE} from '@group-fitness/domain/time';
 import {hash, verify} from '@node-rs/argon2';
 import type {Caller} from '../../platform/access/caller';
 import {throttle, throttleGuess} from '../../platform/access/throttle';
@@ -15,6 +16,8 @@ const SIGN_UPS_PER_ADDRESS = 5000;
 const WRONG_PER_ADDRESS = 2000;
 const WRONG_PER_ACCOUNT = 100;
 const WRONG_PER_ACCOUNT_AND_ADDRESS = 10;
+
+const REPEAT_WITHIN = 2 * MINUTE;
 
 let decoyHash: Promise<string> | undefined;
 
@@ -91,25 +94,27 @@ export async function setPassword(
   const current = await services.read.db
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
-    .select(['passwordHash', 'mayResetUntil'])
+    .select(['passwordHash', 'mayResetUntil', 'passwordSetAt'])
     .where('tokenHash', '=', caller.tokenHash)
     .executeTakeFirst();
   if (current?.passwordHash && services.clock() >= current.mayResetUntil) {
-    const proof = await throttleGuess(
+    // A repeat carries a current password that no longer is. Only the sign-in that just set the new one may find that out.
+    if (
+      services.clock() < current.passwordSetAt + REPEAT_WITHIN &&
+      (await matches(current.passwordHash, password))
+    )
+      return;
+    if (currentPassword === undefined)
+      throw invalidInput({currentPassword: problem('currentPassword')});
+    const right = await throttleGuess(
       services,
       [[`password ${caller.id}`, WRONG_PER_ACCOUNT_AND_ADDRESS]],
-      async () => {
-        const {passwordHash} = current;
-        if (currentPassword && (await matches(passwordHash, currentPassword)))
-          return 'current';
-        return (await matches(passwordHash, password)) ? 'repeat' : undefined;
-      },
+      async () =>
+        (await matches(current.passwordHash, currentPassword))
+          ? true
+          : undefined,
     );
-    if (proof === 'repeat') return;
-    if (!proof)
-      throw currentPassword === undefined
-        ? invalidInput({currentPassword: problem('currentPassword')})
-        : new Refusal('wrong_password');
+    if (!right) throw new Refusal('wrong_password');
   }
   const passwordHash = await hash(password);
   await services.write(async tx => {
@@ -120,7 +125,7 @@ export async function setPassword(
       .execute();
     const stillSignedIn = await tx.db
       .updateTable('sessions')
-      .set({mayResetUntil: 0})
+      .set({mayResetUntil: 0, passwordSetAt: tx.now})
       .where('tokenHash', '=', caller.tokenHash)
       .returning('userId')
       .executeTakeFirst();

@@ -5,6 +5,7 @@ import {problem} from '@group-fitness/domain/messages/problems';
 import {searchKey} from '@group-fitness/domain/text';
 import {localDate} from '@group-fitness/domain/time';
 import type {Caller} from '../../platform/access/caller';
+import {lockUser} from '../../platform/database/locks';
 import type {Transaction} from '../../platform/database/transaction';
 import {toFlag} from '../../platform/database/values';
 import {invalidInput, Refusal} from '../../platform/refusal';
@@ -56,6 +57,7 @@ export async function updateUser(
   const {name, birthday, weeklyGoal, prefersNoPhotos, celebrated} = changes;
   if (Object.keys(changes).length === 0) return;
   refuseFutureBirthday(birthday, tx.now, caller.homeZone);
+  const before = await lockUser(tx, caller.id);
   await tx.db
     .updateTable('users')
     .set({
@@ -71,7 +73,8 @@ export async function updateUser(
     .execute();
   if (weeklyGoal !== undefined) await changeGoal(tx, caller, weeklyGoal);
   tx.changed('account', {userIds: [caller.id]});
-  if (name !== undefined) await announceName(tx, caller.id);
+  if (name !== undefined && name !== before.name)
+    await announceName(tx, caller.id);
   if (prefersNoPhotos === undefined && celebrated === undefined) return;
   for (const tribeId of await tribesKnowing(tx, caller.id)) {
     if (prefersNoPhotos !== undefined) tx.changed('photoWishes', {tribeId});

@@ -11,6 +11,7 @@ import {statement, type Slots} from '../../platform/database/statement';
 import type {Tables} from '../../platform/database/tables/all';
 import type {Transaction} from '../../platform/database/transaction';
 import {orNotFound, Refusal} from '../../platform/refusal';
+import {withdrawNotices} from '../notices/notify';
 import {addBooking, booking, takePlace, updateBookings} from './rows';
 import {announceBookings, settleBookings} from './waitlist';
 
@@ -95,6 +96,11 @@ async function decide(
       throw new Refusal('not_found');
   } else if (held.status !== status) {
     await updateBookings(tx, booking.and(key), {status, role});
+    await withdrawNotices(tx, {
+      kind: 'place_free',
+      subject: row.id,
+      userId: member.userId,
+    });
   }
   await settleBookings(tx, row);
   return {changed: held?.status !== status};

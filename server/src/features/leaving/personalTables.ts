@@ -41,7 +41,7 @@ export const PERSONAL_TABLES: {
   sessions: {
     whose,
     shown: ['userId'],
-    instants: ['lastUsedAt', 'mayResetUntil'],
+    instants: ['lastUsedAt', 'mayResetUntil', 'passwordSetAt'],
     withheld: ['tokenHash'],
   },
   privateLinks: {whose, shown: ['userId', 'kind'], withheld: ['token']},

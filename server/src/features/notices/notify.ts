@@ -1,4 +1,5 @@
 import {randomUUID} from 'node:crypto';
+import type {NoticeFacts} from '@group-fitness/domain/api/notices';
 import {NOTICES, type NoticeKind} from '@group-fitness/domain/messages/all';
 import {fill, type NoticeSpec} from '@group-fitness/domain/messages/message';
 import type {StoredFacts} from '@group-fitness/domain/notices';
@@ -64,9 +65,10 @@ export async function notify<Kind extends NoticeKind>(
 type OneOrAny<Value> = Value | Value[];
 
 interface Withdrawn {
+  id?: OneOrAny<string>;
   kind?: OneOrAny<NoticeKind>;
   userId?: OneOrAny<string>;
-  subject?: OneOrAny<string>;
+  subject?: string;
   tribeId?: string;
   aboutUserId?: string;
 }
@@ -90,4 +92,28 @@ export async function withdrawNotices(
   tx.changed('inbox', {
     userIds: [...new Set(withdrawn.map(({userId}) => userId))],
   });
+}
+
+/** Takes back the notices that tell of no class but these. */
+export async function withdrawClassNotices(
+  tx: Transaction,
+  kinds: NoticeKind[],
+  classIds: string[],
+): Promise<void> {
+  const isAmong = new Set(classIds);
+  for (const subjects of inBatches(classIds)) {
+    const found = await tx.db
+      .selectFrom('notices')
+      .select(['id', 'facts'])
+      .where('kind', 'in', kinds)
+      .where('subject', 'in', subjects)
+      .execute();
+    const outdated = found.filter(({facts}) =>
+      (JSON.parse(facts) as NoticeFacts).classes?.every(({id}) =>
+        isAmong.has(id),
+      ),
+    );
+    for (const id of inBatches(outdated.map(notice => notice.id)))
+      await withdrawNotices(tx, {id});
+  }
 }

@@ -71,8 +71,12 @@ const stopsBeingTrue = {
   ],
   'photos_posted, when the last one is deleted': [
     'ben',
-    ({owner, tribe, photo}) =>
-      owner.delete(`/tribes/${tribe.id}/photos/${photo.id}`),
+    ({owner, tribe, photo, reported}) =>
+      Promise.all(
+        [photo, reported].map(({id}) =>
+          owner.delete(`/tribes/${tribe.id}/photos/${id}`),
+        ),
+      ),
   ],
   'photos_posted, when they expire': [
     'ben',
@@ -113,4 +117,38 @@ test('word of a place goes when the place is taken, given up or cancelled', asyn
   expect(await noticesOf(cai, 'place_free')).toHaveLength(1);
   await owner.post(`/classes/${full.id}/cancel`);
   expect(await noticesOf(cai, 'place_free')).toEqual([]);
+});
+
+test('word of a free place goes when its only reader takes it', async () => {
+  const {world, ana, ben, cai, full} = await openStudio();
+  await cai.delete(`/classes/${full.id}/waitlist`);
+  world.advance(4 * HOUR);
+  await ana.delete(`/classes/${full.id}/booking`);
+  expect(await noticesOf(ben, 'place_free')).toHaveLength(1);
+  await ben.post(`/classes/${full.id}/booking`);
+  expect(await noticesOf(ben, 'place_free')).toEqual([]);
+});
+
+test('word of a change goes once a later one replaces all of it', async () => {
+  const {owner, tribe, ana, weekly} = await openStudio();
+  const {items} = await ana.get(`/tribes/${tribe.id}/classes`);
+  await ana.post(`/classes/${items.at(-1).id}/booking`);
+  const edit = (room, scope) =>
+    owner.patch(`/classes/${weekly.id}`, {room, scope});
+  const told = async () =>
+    (await noticesOf(ana, 'class_changed'))
+      .map(({facts}) => facts.classes.map(({room}) => room).join(''))
+      .sort();
+  await edit('A', 'following');
+  await edit('B', 'this');
+  await edit('C', 'this');
+  expect(await told()).toEqual(['AA', 'C']);
+  await owner.post(`/classes/${weekly.id}/cancel`, {scope: 'following'});
+  expect(await told()).toEqual([]);
+});
+
+test('word of photos outlasts a report, which staff may yet overrule', async () => {
+  const {ana, ben, photo} = await openStudio();
+  await ana.post(`/photos/${photo.id}/report`);
+  expect(await noticesOf(ben, 'photos_posted')).toHaveLength(1);
 });

@@ -50,7 +50,7 @@ export function photosOpenTo(
     .where('photos.postedBy', 'not in', blockedBy(db, userId));
 }
 
-/** Whether a class has a photo that its audience can see. */
+/** A reported photo counts, since staff may show it again. */
 export async function hasPhotos(
   {db}: Reader,
   classId: string,
@@ -59,7 +59,7 @@ export async function hasPhotos(
   const photo = await livePhotos(db, now)
     .select('id')
     .where('classId', '=', classId)
-    .where('reportedAt', 'is', null)
+
     .executeTakeFirst();
   return photo !== undefined;
 }

@@ -12,7 +12,7 @@ import type {Transaction} from '../../platform/database/transaction';
 import {inBatches} from '../../platform/database/values';
 import {invalidInput} from '../../platform/refusal';
 import {announceClass, classFacts} from '../classes/announce';
-import {notify, withdrawNotices} from '../notices/notify';
+import {notify, withdrawClassNotices} from '../notices/notify';
 import {lockScope, peopleAffected} from './affected';
 import {requirePlausibleStart} from './create';
 import {layOutSeries} from './series';
@@ -35,11 +35,11 @@ async function cancelClasses(
     cancelled.push(...rows);
   }
   const notOver = cancelled.filter(row => endOf(row) > tx.now);
-  for (const subject of inBatches(notOver.map(({id}) => id)))
-    await withdrawNotices(tx, {
-      kind: ['waitlist_promoted', 'place_free'],
-      subject,
-    });
+  await withdrawClassNotices(
+    tx,
+    ['class_changed', 'waitlist_promoted', 'place_free'],
+    notOver.map(({id}) => id),
+  );
   for (const {userIds, classes} of await peopleAffected(tx, notOver)) {
     await notify(
       tx,

@@ -15,7 +15,7 @@ import {Refusal} from '../../platform/refusal';
 import {renameCheckIns} from '../attendance/rows';
 import {followClass} from '../booking/follow';
 import {classFacts} from '../classes/announce';
-import {notify} from '../notices/notify';
+import {notify, withdrawClassNotices} from '../notices/notify';
 import {lockScope, peopleAffected} from './affected';
 import {requirePlausibleStart} from './create';
 import {layOutSeries, startOfOccurrence} from './series';
@@ -101,9 +101,13 @@ export async function editClass(
   if (seriesId)
     await changeSeries(tx, tribe, seriesId, changes, firstLocalStart);
 
-  for (const {userIds, classes} of await peopleAffected(tx, [
-    ...wasBefore.keys(),
-  ])) {
+  const changed = [...wasBefore.keys()];
+  await withdrawClassNotices(
+    tx,
+    ['class_changed'],
+    changed.map(({id}) => id),
+  );
+  for (const {userIds, classes} of await peopleAffected(tx, changed)) {
     await notify(
       tx,
       {userIds, tribeId, subject: classes[0]?.id},

@@ -13,6 +13,7 @@ import {leaving} from './012-leaving';
 import {doneWrites} from './013-doneWrites';
 import {commandSignals} from './014-commandSignals';
 import {facts} from './015-facts';
+import {passwordSetAt} from './016-passwordSetAt';
 import type {Migration} from './ddl';
 
 /** Applied in this order. A released migration never changes: add another. */
@@ -32,4 +33,5 @@ export const migrations: Record<string, Migration> = {
   '013-doneWrites': doneWrites,
   '014-commandSignals': commandSignals,
   '015-facts': facts,
+  '016-passwordSetAt': passwordSetAt,
 };

@@ -29,6 +29,8 @@ export interface AccountTables {
     lastUsedAt: number;
     /** Until then, having come by magic link stands in for the current password. */
     mayResetUntil: number;
+    /** When this sign-in last set the password; 0 if it never has. */
+    passwordSetAt: Generated<number>;
   };
   mailedLinks: {
     tokenHash: string;
