@@ -22,11 +22,10 @@ function runnerFor(client: pg.PoolClient): RunQuery {
       stream.cork();
       process.nextTick(() => stream.uncork());
     }
-    const {rows, rowCount} = await client.query<never>({
-      text: sql,
-      values: parameters as unknown[],
-      name,
-    });
+    const {rows, rowCount} = await client.query<never>(
+      {text: sql, name},
+      parameters as unknown[],
+    );
     return {rows, numAffectedRows: BigInt(rowCount ?? 0)};
   };
 }

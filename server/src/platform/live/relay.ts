@@ -9,7 +9,8 @@ import {inBatches} from '../database/values';
 import type {Services} from '../services';
 
 const CHANNEL = 'signals';
-/** A notification holds 8,000 bytes. */
+/** A notification holds 8,000 bytes, and signals are ASCII. */
+const MAX_PAYLOAD = 7800;
 const PEOPLE_PER_MESSAGE = 100;
 const RETRY_AFTER = 1000;
 
@@ -25,6 +26,20 @@ function partsOf(signal: Signal): Signal[] {
   return 'userIds' in signal.to
     ? inHundreds(signal.to.userIds).map(userIds => ({...signal, to: {userIds}}))
     : [signal];
+}
+
+/** Each notification costs every server a wake-up, so signals that wait together share one, a line each. */
+function packed(prefix: string, lines: string[]): string[] {
+  const payloads = [];
+  let payload = prefix;
+  for (const line of lines) {
+    if (payload.length + line.length > MAX_PAYLOAD) {
+      payloads.push(payload);
+      payload = prefix;
+    }
+    payload += `\n${line}`;
+  }
+  return [...payloads, payload];
 }
 
 /** Returns the function that stops it. */
@@ -44,12 +59,12 @@ export async function relaySignals(
     try {
       await read.run({
         sql: `select pg_notify('${CHANNEL}', unnest($1::text[]))`,
-        parameters: [unsent.splice(0)],
+        parameters: [packed(prefix, unsent.splice(0))],
       });
     } catch (err) {
       log.error({err}, 'signals not relayed');
       // The other servers are told to look again, as soon as they can be told.
-      unsent.splice(0, Infinity, prefix + JSON.stringify({kind: 'missed'}));
+      unsent.splice(0, Infinity, JSON.stringify({kind: 'missed'}));
       setTimeout(sendSoon, RETRY_AFTER).unref();
     }
   }
@@ -60,9 +75,11 @@ export async function relaySignals(
 
   function hear({payload}: pg.Notification): void {
     if (!payload || payload.startsWith(prefix)) return;
-    const signal = JSON.parse(payload.slice(prefix.length)) as Signal;
-    heard.add(signal);
-    bus.publish(signal);
+    for (const line of payload.split('\n').slice(1)) {
+      const signal = JSON.parse(line) as Signal;
+      heard.add(signal);
+      bus.publish(signal);
+    }
   }
 
   async function listen(): Promise<void> {
@@ -88,8 +105,7 @@ export async function relaySignals(
   await listen();
   bus.subscribe(signal => {
     if (heard.has(signal)) return;
-    for (const part of partsOf(signal))
-      unsent.push(prefix + JSON.stringify(part));
+    for (const part of partsOf(signal)) unsent.push(JSON.stringify(part));
     sendSoon();
   });
 
