@@ -12,7 +12,7 @@ import {toFlag} from '../../platform/database/values';
 import {orNotFound} from '../../platform/refusal';
 
 export type BookingStatus = Tables['bookings']['status'];
-type Booking = Pick<Tables['bookings'], 'classId' | 'userId' | 'status'>;
+type Booking = Pick<Tables['bookings'], 'classId' | 'userId'>;
 
 /** For building the conditions that these take. */
 export const booking = expressionBuilder<Tables, 'bookings'>();
@@ -64,7 +64,7 @@ const insertBooking = statement((db, values: Slots<NewBooking>) =>
         .where('memberships.status', '=', 'active'),
     )
     .onConflict(conflict => conflict.doNothing())
-    .returning(['classId', 'userId', 'status']),
+    .returning(['classId', 'userId']),
 );
 
 /** False if they hold one already, or their membership has changed. */
@@ -96,7 +96,7 @@ export async function updateBookings(
     .updateTable('bookings')
     .set({...changes, isStaff: role && toFlag(!takesPlace(role))})
     .where(which)
-    .returning(['classId', 'userId', 'status'])
+    .returning(['classId', 'userId'])
     .execute();
   return tellHolders(tx, updated);
 }
@@ -108,7 +108,7 @@ export async function deleteBookings(
   const deleted = await tx.db
     .deleteFrom('bookings')
     .where(which)
-    .returning(['classId', 'userId', 'status'])
+    .returning(['classId', 'userId'])
     .execute();
   return tellHolders(tx, deleted);
 }

@@ -63,9 +63,8 @@ async function countFrom(
   };
 
   const totals = runningTotals(history);
-  await tx.inOrder(
-    ...totals.map(row => saveTotals.step({userId, countedAt: tx.now, ...row})),
-  );
+  for (const row of totals)
+    tx.sendAlong(saveTotals.step({userId, countedAt: tx.now, ...row}));
 
   const latest = totals.at(-1);
   const won = (latest ? trophiesReached(latest, ofMonths) : []).filter(

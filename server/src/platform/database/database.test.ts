@@ -114,6 +114,29 @@ test('steps sent together run in the order given', async ({world}) => {
   expect([before, after]).toEqual([[], [{key: 'a'}]]);
 });
 
+test('a step that is sent along runs before the next query, and can still fail the commit', async ({
+  world,
+}) => {
+  const {read, write, bus} = world.services;
+  const announced = [];
+  bus.subscribe(signal => announced.push(...signal.userIds));
+  const insert = statement((db, {key}) =>
+    db.insertInto('throttles').values({key, count: 1, resetsAt: 0}),
+  );
+  const insertBoth = (first, last) =>
+    write(async tx => {
+      tx.sendAlong(insert.step({key: first}));
+      expect(await storedKeys(tx)).toContain(first);
+      tx.accessChanged(first);
+      tx.sendAlong(insert.step({key: last}));
+    });
+
+  await insertBoth('a', 'b');
+  await expect(insertBoth('c', 'b')).rejects.toThrow(/unique/i);
+  expect(await storedKeys(read)).toEqual(['a', 'b']);
+  expect(announced).toEqual(['a']);
+});
+
 test('a statement cannot compute with a slot, or run without a value', async ({
   world,
 }) => {

@@ -25,8 +25,8 @@ export function createDatabase(
   return {
     read: new QueryRunner(engine.name, engine.read),
     async write(work) {
-      const {result, signals} = await engine.transact(async run => {
-        const fence = new Fence(run);
+      const {result, signals} = await engine.transact(async (run, unsent) => {
+        const fence = new Fence(run, unsent);
         const tx = new Transaction(engine.name, fence, clock());
         return {
           result: await fence.around(() => work(tx)),

@@ -16,9 +16,9 @@ export interface Engine {
   name: EngineName;
   /** Sees committed rows only. */
   read: RunQuery;
-  /** Resolves once the commit is on disk. */
+  /** Resolves once the commit is on disk. What `work` leaves in `unsent` runs last, in the commit's round trip. */
   transact: <Result>(
-    work: (run: RunQuery) => Promise<Result>,
+    work: (run: RunQuery, unsent: Query[]) => Promise<Result>,
   ) => Promise<Result>;
   /** A transaction that may change tables, before anything else runs. Dropping one never deletes the rows that refer to it. */
   alter: (work: (run: RunQuery) => Promise<void>) => Promise<void>;

@@ -12,7 +12,11 @@ export class Fence {
   private nextLook?: NodeJS.Immediate;
   private abandon?: (reason: Error) => void;
 
-  constructor(private readonly send: RunQuery) {}
+  constructor(
+    private readonly send: RunQuery,
+    /** These go ahead of the next query, or of the commit. */
+    readonly unsent: Query[],
+  ) {}
 
   /** Settles as `work` does, or fails as soon as it breaks a rule. */
   async around<Result>(work: () => Promise<Result>): Promise<Result> {
@@ -41,7 +45,11 @@ export class Fence {
     if (this.failure) throw this.failure;
     this.busy = true;
     try {
-      return await Promise.all(queries.map(query => this.send(query)));
+      const ahead = this.unsent.splice(0);
+      const answers = await Promise.all(
+        [...ahead, ...queries].map(query => this.send(query)),
+      );
+      return answers.slice(ahead.length);
     } catch (error) {
       throw (this.failure ??= error as Error);
     } finally {

@@ -86,18 +86,20 @@ export function openPostgres(url: string): Engine {
   pool.on('error', ignore).on('connect', client => client.on('error', ignore));
 
   async function transact<Result>(
-    work: (run: RunQuery) => Promise<Result>,
+    work: (run: RunQuery, unsent: Query[]) => Promise<Result>,
     attempt = 1,
   ): Promise<Result> {
     const client = await pool.connect();
     let broken = false;
     try {
       const run = runnerFor(client);
+      const unsent: Query[] = [];
       const [, result] = await Promise.all([
         run({sql: 'begin', parameters: []}),
-        work(run),
+        work(run, unsent),
       ]);
-      await client.query('commit');
+      // After a failed statement, PostgreSQL takes a commit for a rollback.
+      await Promise.all([...unsent, {sql: 'commit', parameters: []}].map(run));
       return result;
     } catch (error) {
       await client.query('rollback').catch(() => (broken = true));

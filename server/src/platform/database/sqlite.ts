@@ -112,7 +112,12 @@ function groupCommits(
   return work =>
     new Promise((resolve, reject) => {
       waiting.push({
-        attempt: () => work(runInside).then(result => () => resolve(result)),
+        async attempt() {
+          const unsent: Query[] = [];
+          const result = await work(runInside, unsent);
+          for (const query of unsent) await runInside(query);
+          return () => resolve(result);
+        },
         reject,
       });
       if (!draining) void drain();

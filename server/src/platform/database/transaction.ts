@@ -40,6 +40,11 @@ export class Transaction extends QueryRunner {
     ) as Results;
   }
 
+  /** For a write whose answer nothing needs: it runs before whatever comes next, and takes no round trip of its own. */
+  sendAlong(step: Step<unknown>): void {
+    this.fence.unsent.push(step.query(this.engine));
+  }
+
   publish(to: Audience, event: LiveEvent): void {
     this.signals.push({kind: 'event', to, event});
   }

@@ -136,7 +136,7 @@ export function serveApi(
               entry.route,
               handle,
               call,
-              parse(onceFields, request.body).id,
+              request.body ? parse(onceFields, request.body).id : undefined,
             ));
         if (entry.produces) reply.type(entry.produces);
         return reply.send(answer);

@@ -106,7 +106,7 @@ export async function doOnce(
       return null;
     const answer = await first(tx, call);
     if (again === 'sameAnswer' && answer !== undefined)
-      await keepAnswer(tx, {id, answer: JSON.stringify(answer)});
+      tx.sendAlong(keepAnswer.step({id, answer: JSON.stringify(answer)}));
     return {answer};
   }).catch(refuseTakenKey);
   return fresh ? fresh.answer : repeat((await findDone(read, {id}))[0]);
