@@ -218,10 +218,10 @@ test('after an update an older tap is upgraded and sent, and a newer item waits 
     }),
   );
 
-  const earlier = toIso(Date.parse(at) - MINUTE);
+  const later = toIso(Date.parse(at) + MINUTE);
   QUEUE_UPGRADES.push(item => ({
     ...item,
-    payload: {...item.payload, at: earlier},
+    payload: {...item.payload, at: later},
   }));
   try {
     await openApp();
@@ -231,6 +231,6 @@ test('after an update an older tap is upgraded and sent, and a newer item waits 
   } finally {
     QUEUE_UPGRADES.pop();
   }
-  expect(await roll(session)).toMatchObject([{at: earlier}]);
+  expect(await roll(session)).toMatchObject([{at: later}]);
   expect(await AsyncStorage.getItem(fromNewer)).not.toBeNull();
 });
