@@ -6,6 +6,7 @@ import {
   press,
   test,
   waitUntilInstalled,
+  tap,
 } from './support/test';
 
 test('a student waits for a place, gets it, picks between two open classes and undoes a tap', async ({
@@ -119,8 +120,8 @@ test('an instructor calls the roll with no signal, and confirms a late walk-in o
   await waitUntilInstalled(olga);
   await olga.context().setOffline(true);
   await olga.reload();
-  await olga.getByRole('button', {name: /Tribe admin/}).click();
-  await olga.getByRole('tab', {name: 'Attendance'}).click();
+  await tap(olga.getByRole('button', {name: /Tribe admin/}));
+  await tap(olga.getByRole('tab', {name: 'Attendance'}));
   await expect(button(olga, 'Post class photo')).toBeVisible();
   await press(olga, 'Add Luis Soto');
   await olga.getByRole('textbox', {name: 'Reason'}).fill(' ');
@@ -129,7 +130,7 @@ test('an instructor calls the roll with no signal, and confirms a late walk-in o
   await olga.getByRole('textbox', {name: 'Reason'}).fill('Flat battery');
   await press(olga, 'Add to class');
   await press(olga, 'Add someone');
-  await olga.getByRole('radio', {name: 'Jon Ortiz'}).click();
+  await tap(olga.getByRole('radio', {name: 'Jon Ortiz'}));
   await press(olga, 'Add to class');
   await press(olga, 'Remove Marta Rey');
   await press(olga, 'Remove from class');
@@ -153,7 +154,7 @@ test('an instructor calls the roll with no signal, and confirms a late walk-in o
   await press(olga, 'Choose a class');
   await press(olga, 'Earlier');
   await expect(olga.getByRole('radio', {name: /Yoga/})).toBeVisible();
-  await olga.getByRole('radio', {name: /Yoga/}).click();
+  await tap(olga.getByRole('radio', {name: /Yoga/}));
   await expect(olga.getByText('synced late')).toBeVisible();
   await press(olga, 'Confirm that Jon Ortiz was there');
   await expect(button(olga, 'Confirm that Jon Ortiz was there')).toBeHidden();

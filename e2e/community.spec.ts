@@ -6,18 +6,17 @@ import {
   press,
   shown,
   test,
+  tap,
 } from './support/test';
 
-const openRow = (page, name) => page.getByRole('button', {name}).click();
+const openRow = (page, name) => tap(page.getByRole('button', {name}));
 
 test('a poll, a mix, the student of the month and a birthday reach the feed', async ({
   world,
   phones,
 }) => {
   const tribe = await world.createTribe({plan: 'elite'});
-  const ana = await tribe.addStudent(
-    await world.signUp('Ana Ruiz', {birthday: '1990-03-09'}),
-  );
+  const ana = await tribe.addStudent('Ana Ruiz');
   await (
     await world.signUp()
   ).post('/tribes/join', {code: tribe.inviteCode, referral: true});
@@ -36,7 +35,7 @@ test('a poll, a mix, the student of the month and a birthday reach the feed', as
   await expect(shown(owner, '0 joined, 1 waiting for approval')).toBeVisible();
 
   await openRow(owner, /Student of the month.*Ben Ito/);
-  await owner.getByRole('radio', {name: 'Ana Ruiz'}).click();
+  await tap(owner.getByRole('radio', {name: 'Ana Ruiz'}));
   await expect(shown(owner, 'This replaces Ben Ito')).toBeVisible();
   await press(owner, 'Announce');
   await expect(
@@ -53,11 +52,11 @@ test('a poll, a mix, the student of the month and a birthday reach the feed', as
   await fill(owner, 'Option 2', 'Sunday');
   await press(owner, 'Start poll');
   await expect(shown(student, 'Vote to see the results.')).toBeVisible();
-  await student.getByRole('radio', {name: /Saturday/}).click();
+  await tap(student.getByRole('radio', {name: /Saturday/}));
   await expect(
     student.getByRole('radio', {name: /Saturday.*1 vote/}),
   ).toBeChecked();
-  await student.getByRole('radio', {name: /Sunday/}).click();
+  await tap(student.getByRole('radio', {name: /Sunday/}));
   await expect(
     owner.getByRole('radio', {name: /Sunday.*1 vote/}),
   ).toBeVisible();
@@ -77,7 +76,7 @@ test('a poll, a mix, the student of the month and a birthday reach the feed', as
     await fill(owner, `Track ${index + 1}: Title`, title);
   }
   await press(owner, 'Save mix');
-  await owner.getByRole('switch', {name: 'Share with the tribe'}).click();
+  await tap(owner.getByRole('switch', {name: 'Share with the tribe'}));
   await expect(shown(student, '1. Cool-down')).toBeVisible();
   await press(owner, 'Edit mix');
   await press(owner, 'Move track 2 up');
@@ -90,11 +89,11 @@ test('a poll, a mix, the student of the month and a birthday reach the feed', as
     'Friday heat\nhttps://example.com/friday',
   );
 
-  await world.runJobs();
+  await ana.patch('/me', {birthday: '1990-03-09'});
   await expect(shown(student, /Ana Ruiz\s*Happy birthday!/)).toBeVisible();
 
   await student.goto('/profile');
-  await student.getByRole('switch', {name: /Celebrate me/}).click();
+  await tap(student.getByRole('switch', {name: /Celebrate me/}));
   await expect
     .poll(async () =>
       (await tribe.owner.get('/me/feed')).items.filter(
@@ -132,7 +131,7 @@ test('a request is answered, and a message is reported and its sender blocked', 
 
   await press(owner, 'Back');
   await openRow(owner, /Send a message/);
-  await owner.getByRole('radio', {name: 'Ana Ruiz'}).click();
+  await tap(owner.getByRole('radio', {name: 'Ana Ruiz'}));
   await fill(owner, 'Your message', 'We missed you last week.');
   await press(owner, 'Send');
   await press(student, /^Inbox/);
@@ -140,13 +139,12 @@ test('a request is answered, and a message is reported and its sender blocked', 
   await expect(shown(student, 'Yes, from Thursday.')).toBeVisible();
   await expect(shown(student, 'We missed you last week.')).toBeVisible();
 
-  await student
-    .getByRole('button', {name: /^Report this message/})
-    .first()
-    .click();
+  await tap(
+    student.getByRole('button', {name: /^Report this message/}).first(),
+  );
   await press(student, 'Report');
   await expect(shown(student, 'Reported. Thank you.')).toBeVisible();
-  await student.getByRole('button', {name: 'Block Olga Owner'}).first().click();
+  await tap(student.getByRole('button', {name: 'Block Olga Owner'}).first());
   await press(student, 'Block');
   await expect(shown(student, 'We missed you last week.')).toBeHidden();
 

@@ -9,6 +9,7 @@ import {
   press,
   test,
   waitUntilInstalled,
+  tap,
 } from './support/test';
 
 async function signUp(phones, name) {
@@ -28,7 +29,7 @@ test('an instructor creates a tribe, and a student joins with its code and is ap
   const olga = await signUp(phones, 'Olga');
   await press(olga, 'Create a tribe');
   await olga.getByLabel('Tribe name').fill('Salsa Norte');
-  await olga.getByRole('checkbox', {name: 'Yoga'}).click();
+  await tap(olga.getByRole('checkbox', {name: 'Yoga'}));
   await press(olga, 'Create tribe');
   await expect(olga.getByRole('heading', {name: 'Tribe admin'})).toBeVisible();
   const code = await olga.getByText(/^[A-Z0-9]{6}$/).innerText();
@@ -90,7 +91,7 @@ test('a class fills up, and one tap checks in once and reaches the live list', a
   await press(ana, 'Check in');
   await expect(olga.getByLabel(/^1\W+checked in/)).toBeVisible();
   await expect(olga.getByText('first class')).toBeVisible();
-  await ana.getByRole('radio', {name: 'On fire'}).click();
+  await tap(ana.getByRole('radio', {name: 'On fire'}));
   await expect(olga.getByLabel('On fire: 1')).toBeVisible();
   await expectAccessible(ana);
 

@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import {button, expect, press, test} from './support/test';
+import {button, expect, press, test, tap} from './support/test';
 
 /** Copies a real student's rows, since 2,000 sign-ups would take minutes. */
 async function copyStudent(world, student, count) {
@@ -68,7 +68,7 @@ test('2,000 members load a page at a time, and only those in view are drawn', as
   expect(pageSizes.size).toBeLessThan(10);
 
   await page.getByRole('searchbox').fill(' ZOË ');
-  await page.getByRole('button', {name: /^Zoë Last/}).click();
+  await tap(page.getByRole('button', {name: /^Zoë Last/}));
   await expect(button(page, 'Remove from tribe')).toBeVisible();
 });
 

@@ -12,6 +12,7 @@ import {
   shown,
   test,
   waitUntilInstalled,
+  tap,
 } from './support/test';
 
 const tiles = page => page.getByRole('button', {name: /^Photo \d+ of \d+, /});
@@ -58,19 +59,17 @@ test('a class photo is seen by an attendee, not by a non-attendee, and is gone a
   await marta.post(`/classes/${session.id}/check-ins`);
 
   const attendee = await phones.open(marta, '/profile');
-  await attendee
-    .getByRole('switch', {name: 'I prefer not to be in photos'})
-    .click();
+  await tap(
+    attendee.getByRole('switch', {name: 'I prefer not to be in photos'}),
+  );
   await expect
     .poll(async () => (await marta.get('/me')).prefersNoPhotos)
     .toBe(true);
-  await attendee.getByRole('tab', {name: 'Tribe'}).click();
+  await tap(attendee.getByRole('tab', {name: 'Tribe'}));
   const absent = await phones.open(luis, '/tribe');
 
   const owner = await phones.open(tribe.owner, `/admin/${tribe.id}/community`);
-  await owner
-    .getByRole('button', {name: /^Post photo to Dance fitness/})
-    .click();
+  await tap(owner.getByRole('button', {name: /^Post photo to Dance fitness/}));
   await expect(owner.getByText('Prefers not to be in photos')).toBeVisible();
   await choose(
     owner,
@@ -171,7 +170,7 @@ test('an attendee swipes, pinches and reports, and staff decide', async ({
     });
   }
 
-  await tiles(page).first().click();
+  await tap(tiles(page).first());
   const viewer = page.getByRole('dialog', {name: 'Dance fitness'});
   await expect(drawn(viewer)).toHaveAttribute('alt', 'Photo 1 of 2');
   await drag([320, 60]);
@@ -198,9 +197,9 @@ test('an attendee swipes, pinches and reports, and staff decide', async ({
   await press(staff, 'Show again');
   await expect(tiles(page)).toHaveCount(2);
 
-  await tiles(page).last().click();
+  await tap(tiles(page).last());
   await report();
-  await staff.getByRole('button', {name: /^Delete photo 2 of/}).click();
+  await tap(staff.getByRole('button', {name: /^Delete photo 2 of/}));
   await press(staff, 'Delete photo');
   await expect(staff.getByText('Photo 1 of 1')).toBeVisible();
   await expect.poll(() => storedPhotos(world)).toEqual({rows: 1, files: 2});

@@ -1,5 +1,5 @@
 import {readFile} from 'node:fs/promises';
-import {expect, expectAccessible, press, test} from './support/test';
+import {expect, expectAccessible, press, test, tap} from './support/test';
 
 test.use({build: 'demo/dist'});
 
@@ -38,11 +38,11 @@ test("last month's pending fee is overdue, and a co-instructor with fees off has
   const page = await phones.open(tribe.owner, `/admin/${tribe.id}/fees`);
   await press(page, 'Record a fee');
   await press(page, 'Member: Choose');
-  await page.getByRole('radio', {name: 'Ana Muñoz'}).click();
+  await tap(page.getByRole('radio', {name: 'Ana Muñoz'}));
   await page.getByRole('textbox', {name: 'Amount'}).fill('1,234');
   await page.getByRole('textbox', {name: 'Currency'}).fill('eur');
   await press(page, 'Month: March 2027');
-  await page.getByRole('radio', {name: 'February 2027'}).click();
+  await tap(page.getByRole('radio', {name: 'February 2027'}));
   await press(page, 'Save');
   await expect(
     page.getByText('could mean thousands or decimals').first(),

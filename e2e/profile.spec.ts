@@ -1,8 +1,8 @@
 import {readFile} from 'node:fs/promises';
 import sharp from 'sharp';
-import {expect, press, test} from './support/test';
+import {expect, press, test, tap} from './support/test';
 
-const flip = (page, name) => page.getByRole('switch', {name}).click();
+const flip = (page, name) => tap(page.getByRole('switch', {name}));
 
 test('a student shares a public profile, hides a part and turns it off', async ({
   world,
@@ -19,7 +19,7 @@ test('a student shares a public profile, hides a part and turns it off', async (
   const page = await phones.open(student, '/profile', {
     permissions: ['clipboard-read', 'clipboard-write'],
   });
-  await page.getByRole('button', {name: student.email}).click();
+  await tap(page.getByRole('button', {name: student.email}));
   const choosing = page.waitForEvent('filechooser');
   await press(page, 'Choose photo');
   const buffer = await sharp({
@@ -104,7 +104,7 @@ test('an owner hands over a tribe and deletes their account, and the heir closes
 
   await press(page, 'Delete account');
   await press(page, 'Transfer tribe');
-  await page.getByText('Jon Ortiz').click();
+  await tap(page.getByText('Jon Ortiz'));
   await press(page, 'Send offer');
   await expect(page.getByText('Waiting for Jon Ortiz')).toBeVisible();
 

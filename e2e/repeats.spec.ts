@@ -6,6 +6,7 @@ import {
   shown,
   test,
   waitUntilInstalled,
+  tap,
 } from './support/test';
 
 /** The next POSTs reach the server, and their replies never come back. */
@@ -29,7 +30,7 @@ const FORMS = {
     async enter(page) {
       await press(page, 'Add a class');
       await fill(page, 'Start time', '18:00');
-      await page.getByRole('switch', {name: /^Repeat weekly/}).click();
+      await tap(page.getByRole('switch', {name: /^Repeat weekly/}));
     },
     save: 'Add class',
   },
@@ -39,7 +40,7 @@ const FORMS = {
     async enter(page) {
       await press(page, 'Record a fee');
       await press(page, 'Member: Choose');
-      await page.getByRole('radio', {name: 'Olga Owner'}).click();
+      await tap(page.getByRole('radio', {name: 'Olga Owner'}));
       await fill(page, 'Amount', '45');
       await fill(page, 'Currency', 'EUR');
     },
@@ -71,7 +72,7 @@ const FORMS = {
     path: () => '/new-tribe',
     async enter(page) {
       await page.getByRole('textbox').first().fill('Spin Sur');
-      await page.getByRole('checkbox', {name: 'Yoga'}).click();
+      await tap(page.getByRole('checkbox', {name: 'Yoga'}));
     },
     save: 'Create tribe',
   },
@@ -139,7 +140,7 @@ test('two tabs share one queue, and each entry is sent once', async ({
   const context = first.context();
   const second = await context.newPage();
   await second.goto('/log-workout');
-  await second.getByRole('radio', {name: 'Running'}).click();
+  await tap(second.getByRole('radio', {name: 'Running'}));
   await expect(button(first, 'Check in')).toBeEnabled();
 
   await context.setOffline(true);

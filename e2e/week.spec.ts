@@ -8,11 +8,12 @@ import {
   press,
   shown,
   test,
+  tap,
 } from './support/test';
 
 async function addClass(page, discipline, fields, {weekly = false} = {}) {
   await press(page, 'Add a class');
-  await page.getByRole('radio', {name: discipline}).click();
+  await tap(page.getByRole('radio', {name: discipline}));
   for (const [name, value] of Object.entries(fields))
     await fill(page, name, value);
   if (weekly) await press(page, 'Repeat weekly', 'switch');
@@ -37,7 +38,7 @@ test('a week with an owner, a co-instructor and three students', async ({
     [ana, bea, cai] = students;
     await expect(button(olga, 'Approve Cai Wen')).toBeVisible();
     await press(olga, 'Approve all');
-    await button(olga.getByRole('dialog'), 'Approve all').click();
+    await tap(button(olga.getByRole('dialog'), 'Approve all'));
     await expect(shown(olga, '4 of 500')).toBeVisible();
 
     await openTab(olga, 'Staff');
@@ -51,7 +52,7 @@ test('a week with an owner, a co-instructor and three students', async ({
     await dov.goto(admin);
     await expect(control(dov, 'tab', 'Attendance')).toBeVisible();
     await expect(control(dov, 'tab', 'Schedule')).toHaveCount(0);
-    await olga.getByRole('switch', {name: 'Schedule'}).click();
+    await tap(olga.getByRole('switch', {name: 'Schedule'}));
     await expect(control(dov, 'tab', 'Schedule')).toBeVisible();
   });
 
@@ -120,9 +121,7 @@ test('a week with an owner, a co-instructor and three students', async ({
 
   await test.step('a cancelled class, and a holiday', async () => {
     await bea.reload();
-    await button(bea, /^Book Yoga/)
-      .first()
-      .click();
+    await tap(button(bea, /^Book Yoga/).first());
     await expect(button(bea, /^Cancel Yoga/)).toBeVisible();
     await press(olga, /^Thursday 11 March/);
     await press(olga, /^Cancel Yoga/);

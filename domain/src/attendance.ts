@@ -1,4 +1,6 @@
+import {checkInWindow} from './checkIn';
 import {daysBetween} from './dates';
+import type {ClassTimes} from './schedule';
 import {DAY, MINUTE} from './time';
 
 /** Days without a check-in after which a member is at risk, and then "back". */
@@ -20,6 +22,14 @@ export function isAtRisk(
 
 export function syncedLate(tap: {at: number; receivedAt: number}): boolean {
   return tap.receivedAt - tap.at > SYNCED_LATE_AFTER;
+}
+
+/** Staff added them after the window, so nobody knows when they came. */
+export function wasAddedLater(
+  {source, at}: {source: 'self' | 'manual'; at: number},
+  times: Omit<ClassTimes, 'cancelledAt'>,
+): boolean {
+  return source === 'manual' && at >= checkInWindow(times).closesAt;
 }
 
 export interface ArrivalMarks {

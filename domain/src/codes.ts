@@ -7,12 +7,37 @@ export const CODE_LENGTH = 6;
 
 const IN_LINK = new RegExp(
   `/${appLinks.invitation.replace(':code', '(\\w+)')}`,
+  'g',
 );
+const IS_CODE = new RegExp(`^[${CODE_ALPHABET}]{${CODE_LENGTH}}$`, 'i');
 
-/** A code as typed or pasted, without regard to case, spaces and dashes, or the one in a pasted invitation. */
-export function tidyCode(typed: string): string {
+/** An ordinary word can be made of a code's letters, but is seldom in capitals and has no digit. */
+function likeliestIn(text: string): string[] {
+  const words = text.split(/[^\p{L}\p{N}]+/u);
+  const whole = words.filter(word => IS_CODE.test(word));
+  const halved = words
+    .map((word, index) => word + (words[index + 1] ?? ''))
+    .filter(
+      (pair, index) =>
+        words[index]?.length === CODE_LENGTH / 2 &&
+        pair === pair.toUpperCase() &&
+        IS_CODE.test(pair),
+    );
+  const likely = [
+    ...whole.filter(word => word === word.toUpperCase() || /\d/.test(word)),
+    ...halved,
+  ];
+  return likely.length > 0 ? likely : whole;
+}
+
+/** The codes that typed or pasted text may mean, without regard to case and punctuation. With none, it gives the text itself. */
+export function codesIn(typed: string): [string, ...string[]] {
   const text = asTyped(typed);
-  return (IN_LINK.exec(text)?.[1] ?? text)
-    .replace(/[\s\u2010-\u2015\u2212-]/g, '')
-    .toUpperCase();
+  const bare = text.replace(/[\s\p{P}\u2212]/gu, '');
+  const linked = Array.from(text.matchAll(IN_LINK), ([, code = '']) => code);
+  const found = linked.length > 0 ? linked : likeliestIn(text);
+  const [first = bare.toUpperCase(), ...others] = new Set(
+    found.map(code => code.toUpperCase()),
+  );
+  return [first, ...others];
 }

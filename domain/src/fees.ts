@@ -1,4 +1,7 @@
 import {code} from 'currency-codes';
+import symbolOf from 'currency-symbol-map';
+import type {Fee, FeeInput} from './api/fees';
+import type {Problem} from './messages/problems';
 import {asTyped} from './text';
 
 export const FEE_STATUSES = ['paid', 'pending', 'overdue'] as const;
@@ -6,6 +9,9 @@ export type FeeStatus = (typeof FEE_STATUSES)[number];
 
 export const FEE_NOTE = {min: 0, max: 200};
 export const MAX_WHOLE_DIGITS = 9;
+
+/** The API's `name` on the fee of someone who has deleted their account. */
+export const NO_LONGER_NAMED = 'Deleted account';
 
 /** A pending fee becomes overdue once its month has ended. */
 export function feeStatusIn(
@@ -35,12 +41,7 @@ type AmountProblem =
   | 'tooManyDecimals'
   | 'tooLarge';
 
-/** Gives whole minor units, or why the text cannot be read. */
-export function parseAmount(
-  typed: string,
-  decimals: number,
-): number | AmountProblem {
-  const text = asTyped(typed).replace(/\s|['’](?=\d{3})/g, '');
+function parseNumber(text: string, decimals: number): number | AmountProblem {
   if (!/\d/.test(text)) return 'notANumber';
   if (decimals > 0 && /^[1-9]\d{0,2}[.,]\d{3}$/.test(text))
     return decimals < 3 ? 'ambiguous' : 'ambiguousThousandths';
@@ -57,13 +58,84 @@ export function parseAmount(
   return Number(whole + fraction.padEnd(decimals, '0'));
 }
 
+/** What people write at home, beside the library's symbols. */
+const LOCAL_SIGNS: Record<string, string> = {
+  CHF: 'FR',
+  CNY: '元',
+  INR: 'RS',
+  JPY: '円',
+  KRW: '원',
+};
+
+/** Its code, symbol or name: `EUR`, `€` or `euros`, and both `US$` and `$`. */
+function isSignOf(currency: string, typed: string): boolean {
+  const plain = (text = ''): string => text.replace(/\./g, '').toUpperCase();
+  const sign = plain(typed);
+  const symbol = plain(symbolOf(currency));
+  const [, country, mark = ''] = /^([A-Z]*)(\p{Sc})$/u.exec(sign) ?? [];
+  return (
+    [currency, symbol, LOCAL_SIGNS[currency]].includes(sign) ||
+    (country !== undefined &&
+      currency.startsWith(country) &&
+      symbol.endsWith(mark)) ||
+    plain(code(currency)?.currency)
+      .split(' ')
+      .slice(-1)
+      .some(name => sign === name || sign === `${name}S`)
+  );
+}
+
+const SIGN = '((?:[\\p{L}\\p{Sc}]+\\.?)?)';
+/** A dash in place of the decimals stands for none, as in `45,-`. */
+const SIGNED_NUMBER = new RegExp(
+  `^${SIGN}([\\d.,]+?)(?:[.,:][-–—]{1,2})?${SIGN}$`,
+  'u',
+);
+
+/** Gives whole minor units, or why the text cannot be read. */
+export function parseAmount(
+  typed: string,
+  typedCurrency: string,
+): number | Problem {
+  const currency = tidyCurrency(typedCurrency);
+  const decimals = decimalsOf(currency);
+  const [, before, digits = '', after] =
+    SIGNED_NUMBER.exec(asTyped(typed).replace(/\s|['’](?=\d{3})/g, '')) ?? [];
+  // `Fr.45` is forty-five, but `€.45` is not.
+  const point = /\p{Sc}\.$/u.test(before ?? '') ? '.' : '';
+  const amount = parseNumber(point + digits, decimals ?? 2);
+  if (typeof amount !== 'number') return {code: amount};
+  const sign = [before, after].find(each => each && !isSignOf(currency, each));
+  // An unknown currency is that field's own problem.
+  return sign && decimals !== undefined
+    ? {code: 'otherCurrency', values: {sign, currency}}
+    : amount;
+}
+
 /** As `86.40`. */
 export function formatAmount(amountMinor: number, currency: string): string {
   const decimals = decimalsOf(currency) ?? 0;
   return (amountMinor / 10 ** decimals).toFixed(decimals);
 }
 
-/** An amount as a form shows it, which `parseAmount` reads back the same. */
+/** A fee as a form shows it. */
+export function inputOfFee({
+  amountMinor,
+  currency,
+  period,
+  status,
+  note,
+}: Fee): Required<FeeInput> {
+  return {
+    amount: editableAmount(amountMinor, currency),
+    currency,
+    period,
+    status,
+    note,
+  };
+}
+
+/** An amount that `parseAmount` reads back the same. */
 export function editableAmount(amountMinor: number, currency: string): string {
   return formatAmount(amountMinor, currency).replace(
     /^[1-9]\d{0,2}\.\d{3}$/,

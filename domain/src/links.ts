@@ -12,3 +12,11 @@ export function appLink(
 ): string {
   return `${publicUrl}/${appLinks[link].replace(/:\w+/, value)}`;
 }
+
+/** A mailed token starts with these, so that even an expired link says what it was for. */
+export const TOKEN_PREFIXES = {
+  signIn: '',
+  resetPassword: 'reset-',
+  confirm: '',
+  changeEmail: 'change-',
+} as const;

@@ -9,6 +9,7 @@ import {formatDate, formatInZone} from './time';
 interface Stored {
   class_cancelled: 'classes';
   class_changed: 'before' | 'classes';
+  check_in_removed: 'classes';
   waitlist_promoted: 'classes';
   place_free: 'classes';
   poll_started: 'question';

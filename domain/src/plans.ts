@@ -8,6 +8,9 @@ export const MEMBER_LIMITS: Record<Plan, number> = {
   elite: 2000,
 };
 
+/** How many can wait for a tribe's approval at once. */
+export const MAX_PENDING = MEMBER_LIMITS.elite;
+
 /** The lowest plan that includes each paid feature. */
 export const FEATURE_PLANS = {
   moreTribes: 'pro',
@@ -43,8 +46,18 @@ export interface PlanState {
   highestPlan: Plan;
 }
 
-export function planStateAt(paid: PaidUntil, now: number): PlanState {
-  return {plan: planAt(paid, now), highestPlan: planAt(paid, 0)};
+/** A tribe's `inheritedPlan` is the highest that it had under earlier owners. */
+export function planStateAt(
+  paid: PaidUntil & {inheritedPlan?: Plan},
+  now: number,
+): PlanState {
+  const {inheritedPlan = 'free'} = paid;
+  const own = planAt(paid, 0);
+  return {
+    plan: planAt(paid, now),
+    highestPlan:
+      PLANS.indexOf(own) > PLANS.indexOf(inheritedPlan) ? own : inheritedPlan,
+  };
 }
 
 export function planIncludes(plan: Plan, feature: Feature): boolean {

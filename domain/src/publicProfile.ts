@@ -47,14 +47,29 @@ export function publicViewOf(
   };
 }
 
-/** Live figures would tell anyone who keeps reloading when the person trains. */
-export function figuresCutoff(
+/** Which entries the page counts. Live figures would tell anyone who keeps reloading when the person trains. */
+export interface Disclosed {
+  /** Whatever had reached the server by then. */
+  cutoff: number;
+  /** And whatever belongs to an earlier week than this, however late it came. */
+  openWeek: string;
+  /** Except for a tap since then, at a class that ran past the week's end. It waits for the next day. */
+  tappedBefore: number;
+}
+
+export function disclosedAt(
   sharedAt: number,
   zone: string,
   now: number,
-): number {
-  const monday = mondayOf(weekOf(localDate(now, zone)));
-  return Math.max(sharedAt, instantOf(monday, zone));
+): Disclosed {
+  const today = localDate(now, zone);
+  const openWeek = weekOf(today);
+  const monday = mondayOf(openWeek);
+  return {
+    cutoff: Math.max(sharedAt, instantOf(monday, zone)),
+    openWeek,
+    tappedBefore: instantOf(today, zone),
+  };
 }
 
 /** Without the plan, a person can still show less. */

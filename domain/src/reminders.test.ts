@@ -19,11 +19,10 @@ const session = (id, start, more = {}) => ({
 });
 const booked = (id, start, more = {}) =>
   session(id, start, {myBooking: 'booked', ...more});
-const withGoal = goal => ({
-  before: null,
-  entries: [],
-  goals: [{fromWeek: '2027-W01', goal}],
-});
+const withGoal = (
+  goal,
+  before = {week: '2027-W11', run: 2, best: 2, classes: 6},
+) => ({before, entries: [], goals: [{fromWeek: '2027-W01', goal}]});
 const plan = (classes, more = {}) =>
   planReminders({classes, homeZone, settings, ...more}, now);
 
@@ -70,6 +69,16 @@ test('Thursday’s alert needs more to go than the classes left plus one', () =>
   ]);
 });
 
+test('the alert speaks of a streak only to someone who has one, and not at all before a first session', () => {
+  const streaks = history =>
+    plan([], {history}).map(({hasStreak}) => hasStreak);
+  expect(streaks(withGoal(3))).toEqual([true, false]);
+  expect(
+    streaks(withGoal(3, {week: '2027-W05', run: 0, best: 0, classes: 1})),
+  ).toEqual([false, false]);
+  expect(streaks(withGoal(3, null))).toEqual([]);
+});
+
 test('a class with room is suggested only while bookings fall short', () => {
   const classes = [
     booked('missed', at('2027-03-22T10:00')),
@@ -81,6 +90,10 @@ test('a class with room is suggested only while bookings fall short', () => {
   expect(suggestClass(week, classes, now)).toMatchObject({
     short: 1,
     session: {id: 'open'},
+  });
+  expect(suggestClass({...week, goal: 5}, classes, now)).toMatchObject({
+    short: 3,
+    bookable: 1,
   });
   expect(suggestClass({...week, goal: 2}, classes, now)).toBeNull();
   expect(

@@ -2,7 +2,14 @@ import type {ClassSession} from './api/schedule';
 import {windowState} from './checkIn';
 import {addDays, addWeeks, mondayOf, weekOf} from './dates';
 import {classTimes, endOf, REMINDER_LEAD} from './schedule';
-import {toGo, weekAt, weekIn, type History, type Week} from './streak';
+import {
+  standingIn,
+  toGo,
+  weekAt,
+  weekIn,
+  type History,
+  type Week,
+} from './streak';
 import {instantOf, localDate} from './time';
 
 /** Android keeps no more than this for one app. */
@@ -18,7 +25,7 @@ export interface ReminderSettings {
 
 export type Reminder = {id: string; at: number} & (
   | {kind: 'beforeClass' | 'afterClass'; session: ClassSession}
-  | {kind: 'streakAtRisk'; toGo: number}
+  | {kind: 'streakAtRisk'; toGo: number; hasStreak: boolean}
 );
 
 interface Situation {
@@ -46,10 +53,12 @@ function classReminders(session: ClassSession): Reminder[] {
 }
 
 function streakAlert(
-  week: Week,
+  history: History,
+  weekId: string,
   classes: ClassSession[],
   homeZone: string,
 ): Reminder[] {
+  const week = weekIn(history, weekId);
   const monday = mondayOf(week.id);
   const at = instantOf(`${addDays(monday, THURSDAY)}T${ALERT_TIME}`, homeZone);
   const weekEnd = instantOf(addDays(monday, 7), homeZone);
@@ -59,9 +68,17 @@ function streakAlert(
       ({startsAt, cancelledAt}) =>
         cancelledAt === null && startsAt >= at && startsAt < weekEnd,
     );
-  return toGo(week) > left.length + 1
-    ? [{kind: 'streakAtRisk', id: `streak-${week.id}`, at, toGo: toGo(week)}]
-    : [];
+  if (toGo(week) <= left.length + 1) return [];
+  const hasStreak = standingIn(history, weekId).streak.current > 0;
+  return [
+    {
+      kind: 'streakAtRisk',
+      id: `streak-${weekId}`,
+      at,
+      toGo: toGo(week),
+      hasStreak,
+    },
+  ];
 }
 
 /** Everything that the phone should have scheduled. Streak alerts are never crowded out by bookings. */
@@ -70,9 +87,10 @@ export function planReminders(
   now: number,
 ): Reminder[] {
   const thisWeek = weekAt(now, homeZone);
-  const alerts = history
+  const hasTrained = history && (history.before || history.entries.length > 0);
+  const alerts = hasTrained
     ? [thisWeek, addWeeks(thisWeek, 1)].flatMap(id =>
-        streakAlert(weekIn(history, id), classes, homeZone),
+        streakAlert(history, id, classes, homeZone),
       )
     : [];
   return [
@@ -83,12 +101,12 @@ export function planReminders(
     .slice(0, MAX_REMINDERS);
 }
 
-/** When the bookings will not reach the goal: by how many, and the week's next class with room. */
+/** When the bookings will not reach the goal: by how many, how many of the week's classes have room, and the next of them. */
 export function suggestClass(
   week: Week,
   classes: ClassSession[],
   now: number,
-): {short: number; session: ClassSession} | null {
+): {short: number; bookable: number; session: ClassSession} | null {
   const ahead = classes.filter(
     ({startsAt, timezone, cancelledAt, checkedIn}) =>
       cancelledAt === null &&
@@ -101,9 +119,10 @@ export function suggestClass(
       windowState(classTimes(session), now) !== 'closed',
   );
   const short = toGo(week) - booked.length;
-  const session = ahead.find(
+  const open = ahead.filter(
     ({myBooking, placesLeft, startsAt}) =>
       myBooking !== 'booked' && placesLeft > 0 && Date.parse(startsAt) > now,
   );
-  return short > 0 && session ? {short, session} : null;
+  const [session] = open;
+  return short > 0 && session ? {short, bookable: open.length, session} : null;
 }

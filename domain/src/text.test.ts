@@ -1,5 +1,5 @@
 import {expect, test} from 'vitest';
-import {initials, tidyEmail} from './text';
+import {initials, tidyEmail, tidyLine} from './text';
 
 test.each([
   ['ana', 'A'],
@@ -18,4 +18,15 @@ test.each([
   'ａｎａ＠example.com',
 ])('%s is ana@example.com', typed => {
   expect(tidyEmail(typed)).toBe('ana@example.com');
+});
+
+test.each([
+  '\u3164',
+  ' \uffa0\u200b ',
+  '\u2800',
+  '\u115f\u1160',
+  '\ufe0f',
+  '\u{e0020}',
+])('%j draws nothing, so it is empty', text => {
+  expect(tidyLine(text)).toBe('');
 });

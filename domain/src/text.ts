@@ -2,10 +2,16 @@ import {limits} from './limits';
 
 const UNSEEN = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069]/g;
 
+// The fillers count as letters or symbols, and draw nothing.
+const DRAWS_NOTHING = /[\s\p{Cf}\p{M}\u115f\u1160\u2800\u3164\uffa0]/gu;
+
+export function emptyIfBlank(text: string): string {
+  return text.replace(DRAWS_NOTHING, '') === '' ? '' : text;
+}
+
 /** One line as the person meant it: composed accents, single spaces, and empty if nothing shows. */
 export function tidyLine(text: string): string {
-  const line = text.normalize('NFC').replace(/\s+/g, ' ').trim();
-  return line.replace(UNSEEN, '').trim() === '' ? '' : line;
+  return emptyIfBlank(text.normalize('NFC').replace(/\s+/g, ' ').trim());
 }
 
 /** Undoes what copying and East Asian keyboards do to ASCII: unseen direction marks and full-width forms. */
@@ -31,14 +37,6 @@ export function emailProblem(email: string): 'emailLetters' | 'email' | null {
   return email.length <= limits.email.max && ADDRESS.test(email)
     ? null
     : 'email';
-}
-
-/** What sorting and searching compare: no case and no accents. */
-export function searchKey(text: string): string {
-  return tidyLine(text)
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
 }
 
 /** "Indoor cycling" and "indoorcycling " are one discipline. */

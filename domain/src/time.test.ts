@@ -1,6 +1,7 @@
 import fc from 'fast-check';
-import {expect, test} from 'vitest';
+import {expect, onTestFinished, test, vi} from 'vitest';
 import {
+  deviceZone,
   findZone,
   formatInZone,
   instantOf,
@@ -52,3 +53,12 @@ test('a zone is found in any case, and nothing else is', () => {
     undefined,
   ]);
 });
+
+test.each(['UTC', 'Europe/Madrid'])(
+  'a device on %s is offered that zone',
+  zone => {
+    vi.stubEnv('TZ', zone);
+    onTestFinished(() => vi.unstubAllEnvs());
+    expect(deviceZone()).toBe(zone);
+  },
+);

@@ -22,7 +22,10 @@ export function zoneNames(): string[] {
 }
 
 export function deviceZone(): string {
-  return moment.tz.guess(true);
+  // moment passes over a name as short as UTC, and guesses a city with the same clock.
+  const {timeZone = ''}: {timeZone?: string} =
+    Intl.DateTimeFormat().resolvedOptions();
+  return findZone(timeZone) ?? moment.tz.guess(true);
 }
 
 /** Minutes that the zone's clock is ahead of UTC at that instant. */

@@ -10,6 +10,20 @@ export * from './controls';
 export {expectLoadStates, whileOffline} from './states';
 export {expectAccessible, expectUsable} from './usable';
 
+/** Playwright's clock would stamp an event when it is handled, and so stretch a double tap on a busy machine. */
+async function moveClock(context, now) {
+  await context.addInitScript(() => {
+    window.ownStamp = Object.getOwnPropertyDescriptor(
+      Event.prototype,
+      'timeStamp',
+    );
+  });
+  await context.clock.setSystemTime(now);
+  await context.addInitScript(() =>
+    Object.defineProperty(Event.prototype, 'timeStamp', window.ownStamp),
+  );
+}
+
 export const test = base.extend({
   /** The shipped app, or with `test.use` the demo's, which has the test store. */
   build: ['dist', {option: true}],
@@ -47,7 +61,7 @@ export const test = base.extend({
         });
         contexts.push(context);
         context.on('weberror', failure => crashes.push(failure.error().stack));
-        await context.clock.setSystemTime(world.now());
+        await moveClock(context, world.now());
         const page = await context.newPage();
         await page.goto(path);
         return page;

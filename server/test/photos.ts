@@ -23,6 +23,29 @@ export const HEIC_PICTURE = Buffer.from(
   'base64',
 );
 
+/** `HEIC_PICTURE` with a colour profile. The offsets are those of that one file. */
+export function heicWithProfile(profile) {
+  const at = name => HEIC_PICTURE.indexOf(name) - 4;
+  const colr = Buffer.concat([Buffer.from('\0\0\0\0colrprof'), profile]);
+  colr.writeUInt32BE(colr.length);
+  const file = Buffer.from(HEIC_PICTURE);
+  const grow = (offset, by) =>
+    file.writeUInt32BE(file.readUInt32BE(offset) + by, offset);
+  grow(at('ipco'), colr.length);
+  grow(at('ipma'), 1);
+  for (const offset of [at('meta'), at('iprp'), at('iloc') + 20])
+    grow(offset, colr.length + 1);
+  // The picture gets a fourth property.
+  file[at('ipma') + 18] = 4;
+  return Buffer.concat([
+    file.subarray(0, at('ipma')),
+    colr,
+    file.subarray(at('ipma'), at('mdat')),
+    Buffer.from([4]),
+    file.subarray(at('mdat')),
+  ]);
+}
+
 export function photoForm(bytes, field = 'photo') {
   const form = new FormData();
   form.append(field, new Blob([bytes], {type: 'image/jpeg'}), 'photo.jpg');

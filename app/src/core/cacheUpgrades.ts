@@ -31,5 +31,23 @@ const celebrationFacts: Upgrade<SavedRead> = saved => {
   return saved;
 };
 
+/** Version 2 kept those waiting for approval by pages. */
+const wholeListOfApplicants: Upgrade<SavedRead> = saved => {
+  const [route, , query] = saved.queryKey as [
+    string,
+    object,
+    {status?: string}?,
+  ];
+  if (route !== 'GET /tribes/:id/members' || query?.status !== 'pending')
+    return saved;
+  const {pages} = saved.data as {pages: {items: unknown[]}[]};
+  return {
+    ...saved,
+
+    meta: {saved: true, shape: 'allPages'},
+    data: {...pages[0], items: pages.flatMap(({items}) => items)},
+  };
+};
+
 /** Add a step when a saved reply changes shape, so that the app still opens without signal after an update. */
-export const CACHE_UPGRADES = [celebrationFacts];
+export const CACHE_UPGRADES = [celebrationFacts, wholeListOfApplicants];

@@ -11,8 +11,8 @@ interface SignedInState {
   account: Account | null;
   /** The server ended the last sign-in, not the person. */
   expired: boolean;
-  /** This sign-in came by a magic link that offers a new password. */
-  offerPassword: boolean;
+  /** This sign-in came by a magic link that offers a new password, and why. */
+  passwordOffer: 'reset' | 'erased' | null;
   /** Null stands for all tribes. */
   selectedTribeId: string | null;
 }
@@ -21,7 +21,7 @@ export const useSignedIn = create<SignedInState>(() => ({
   ready: false,
   account: null,
   expired: false,
-  offerPassword: false,
+  passwordOffer: null,
   selectedTribeId: null,
 }));
 

@@ -12,6 +12,7 @@ import {
   type StyleProp,
   type TextStyle,
 } from 'react-native';
+import {isSecondTap} from '../utils/doubleTap';
 import {uses24HourClock} from './clockFormat';
 import {
   displayValue,
@@ -83,7 +84,7 @@ export function DateTimeInput({
         role="button"
         accessibilityLabel={label}
         accessibilityValue={{text}}
-        onPress={open}
+        onPress={event => isSecondTap(event, label) || open()}
         style={({pressed}) => [styles.box, box, pressed && styles.pressed]}>
         <Text style={[{color, fontFamily, fontSize}, !value && styles.pressed]}>
           {text}

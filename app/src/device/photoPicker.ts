@@ -18,7 +18,11 @@ export interface PickedPhoto {
 }
 
 export type PickOutcome =
-  | {status: 'picked'; photos: PickedPhoto[]}
+  | {
+      status: 'picked';
+      photos: PickedPhoto[];
+      /** How many were chosen beyond the limit. */ leftOut: number;
+    }
   | {status: 'cancelled'}
   | {status: 'denied'}
   /** No camera, or a file that the phone cannot read. */
@@ -84,7 +88,7 @@ async function outcomeOf(
     const photos = images.map(pickedPhoto);
     // The file chooser of older Androids does not keep to a limit.
     await Promise.all(photos.splice(limit).map(extra => extra.discard()));
-    return {status: 'picked', photos};
+    return {status: 'picked', photos, leftOut: images.length - photos.length};
   } catch (error) {
     const {code} = error as {code: PickerErrorCode};
     return {status: REFUSALS[code] ?? 'failed'};

@@ -51,12 +51,15 @@ async function pick(limit: number, camera: boolean): Promise<PickOutcome> {
   });
   input.remove();
 
+  const files = [...(input.files ?? [])];
   const photos: PickedPhoto[] = [];
   // One at a time: a decoded photo takes about 50 MB.
-  for (const file of [...(input.files ?? [])].slice(0, limit)) {
+  for (const file of files.slice(0, limit)) {
     photos.push(await pickedPhoto(file));
   }
-  return photos.length > 0 ? {status: 'picked', photos} : {status: 'cancelled'};
+  return photos.length > 0
+    ? {status: 'picked', photos, leftOut: files.length - photos.length}
+    : {status: 'cancelled'};
 }
 
 export const photoPicker: PhotoPicker = {

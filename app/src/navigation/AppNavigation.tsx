@@ -39,9 +39,9 @@ export function AppNavigation(): ReactElement {
       return;
     }
     const {routes} = stateForPath(takeKeptLink() ?? '/');
-    const {offerPassword} = useSignedIn.getState();
+    const {passwordOffer} = useSignedIn.getState();
     navigation.resetRoot({
-      routes: offerPassword ? [...routes, {name: 'NewPassword'}] : routes,
+      routes: passwordOffer ? [...routes, {name: 'NewPassword'}] : routes,
     });
   }, [account, navigation]);
 

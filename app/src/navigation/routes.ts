@@ -5,6 +5,7 @@ import {
   EmailLinkScreen,
   ForgotPasswordScreen,
 } from '../screens/account/AskForLink/AskForLinkScreen';
+import {ChangeEmailScreen} from '../screens/account/ChangeEmail/ChangeEmailScreen';
 import {ConfirmEmailScreen} from '../screens/account/ConfirmEmail/ConfirmEmailScreen';
 import {DeleteAccountScreen} from '../screens/account/DeleteAccount/DeleteAccountScreen';
 import {InboxScreen} from '../screens/account/Inbox/InboxScreen';
@@ -73,6 +74,7 @@ export const signedInScreens = {
   ConfirmEmail: {screen: ConfirmEmailScreen, linking: appLinks.confirmEmail},
   ChangePassword: {screen: ChangePasswordScreen, linking: 'password'},
   NewPassword: {screen: NewPasswordScreen, linking: 'new-password'},
+  ChangeEmail: {screen: ChangeEmailScreen, linking: 'change-email'},
   EditProfile: {screen: EditProfileScreen, linking: 'edit-profile'},
   PublicProfile: {screen: PreviewScreen, linking: 'my-public-profile'},
   CalendarFeed: {screen: CalendarFeedScreen, linking: 'booked-classes-feed'},

@@ -68,3 +68,11 @@ test('Profile says when notifications are denied', async () => {
     await screen.findByText(/Notifications are switched off/),
   ).toBeTruthy();
 });
+
+test('weeks before the account are not shown as missed, and each count of disciplines says what it counts', async () => {
+  await openApp({as: await newPerson('Ana'), path: '/progress'});
+  await screen.findByText('Disciplines in class');
+  await screen.findByLabelText(/^3 disciplines in one month.*with workouts/);
+  await press(/^Your first week/);
+  expect(await screen.findAllByText('0 of 3 sessions')).toHaveLength(1);
+});

@@ -1,4 +1,4 @@
-import {DAY, HOUR} from '@group-fitness/domain/time';
+import {DAY, HOUR, MINUTE} from '@group-fitness/domain/time';
 import {screen, waitFor} from '@testing-library/react-native';
 import {fill, inSync, openApp, openLink, press} from '../../test/app';
 import {
@@ -12,6 +12,7 @@ import {
   TOMORROW,
   UNDER_WAY,
 } from '../../test/server';
+import {rereadEverything} from '../services/reread';
 
 const openAdmin = (tribe, tab) =>
   openApp({as: tribe.owner, path: `/admin/${tribe.id}/${tab}`});
@@ -161,4 +162,27 @@ test('a notice is shown once, and stays in the inbox', async () => {
   await press(/Class cancelled/);
   await screen.findByRole('heading', {name: 'Thursday 11 March 2027'});
   await screen.findByText('Cancelled');
+});
+
+test('the Attendance tab follows the clock until staff work on a list, and then points to the next', async () => {
+  const {owner, tribe} = await newStudio();
+  await server.grantPlan(owner, 'pro');
+  for (const [hours, discipline] of ['Salsa', 'Yoga', 'Spin'].entries())
+    await newClass(tribe, UNDER_WAY + 2 * hours * HOUR, {discipline});
+  const moveTo = async hours => {
+    await server.setTime(UNDER_WAY + hours * HOUR - MINUTE);
+    await rereadEverything();
+  };
+  await openAdmin(tribe, 'attendance');
+  await screen.findByText(/^Salsa ·/);
+  await moveTo(2);
+  await screen.findByText(/^Yoga ·/);
+  await moveTo(2.5);
+  await press('Add someone');
+  await press('Close');
+  await moveTo(4);
+  await screen.findByText(/^Spin ·.* is on now or next/);
+  expect(screen.getByText(/^Yoga ·/)).toBeOnTheScreen();
+  await press('Open');
+  await gone(/^Yoga ·/);
 });

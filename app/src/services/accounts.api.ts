@@ -8,7 +8,8 @@ import {request} from './request';
 export const meQuery = read('GET /me', {saved: true});
 export const serverQuery = read('GET /server', {saved: true});
 
-export type SignedIn = Reply<'POST /auth/sign-in'> & {offerPassword?: boolean};
+export type SignedIn = Reply<'POST /auth/sign-in'> &
+  Partial<Reply<'POST /auth/magic-link/redeem'>>;
 
 export async function openAccount(
   body: InputOf<'POST /auth/sign-up', 'body'>,
@@ -53,6 +54,13 @@ export function setPassword(
   body: InputOf<'PUT /me/password', 'body'>,
 ): Promise<void> {
   return request('PUT /me/password', {body});
+}
+
+export function changeEmail(
+  id: string,
+  body: InputOf<'POST /me/email-change', 'body'>,
+): Promise<void> {
+  return request('POST /me/email-change', {id, body});
 }
 
 export function resendConfirmation(): Promise<void> {

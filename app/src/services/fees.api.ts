@@ -26,8 +26,14 @@ export const recordFeeForAll = (
 ): Promise<Reply<'POST /tribes/:id/fees'>> =>
   request('POST /tribes/:id/fees', {params: {id: tribeId}, id, body});
 
-export const changeFee = (id: string, body: FeeInput): Promise<Fee> =>
-  request('PUT /fees/:id', {params: {id}, body});
+export const feesOfMonth = (
+  id: string,
+  query: {membershipId: string; period: string},
+): Promise<Reply<'GET /tribes/:id/fees'>> =>
+  request('GET /tribes/:id/fees', {params: {id}, query});
+
+export const changeFee = (id: string, body: Partial<FeeInput>): Promise<Fee> =>
+  request('PATCH /fees/:id', {params: {id}, body});
 
 export const deleteFee = (id: string): Promise<void> =>
   request('DELETE /fees/:id', {params: {id}});

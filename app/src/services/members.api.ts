@@ -3,7 +3,7 @@ import type {Reply} from './http';
 import {read, readAll, readPages, type PagedRead, type Read} from './reads';
 import {request} from './request';
 
-type MemberFilter = 'active' | 'pending' | 'atRisk';
+type MemberFilter = 'active' | 'atRisk';
 
 export function rosterQuery(id: string): Read<Reply<'GET /tribes/:id/roster'>> {
   return readAll('GET /tribes/:id/roster', {params: {id}, saved: true});
@@ -18,6 +18,16 @@ export function membersQuery(
     params: {id},
     query: {status, search},
     saved: search === '',
+  });
+}
+
+export function applicantsQuery(
+  id: string,
+): Read<Reply<'GET /tribes/:id/members'>> {
+  return readAll('GET /tribes/:id/members', {
+    params: {id},
+    query: {status: 'pending', search: ''},
+    saved: true,
   });
 }
 
@@ -41,8 +51,13 @@ export function rejectMember(id: string): Promise<unknown> {
 
 export function approveAll(
   id: string,
+  membershipIds: string[],
 ): Promise<Reply<'POST /tribes/:id/approve-all'>> {
-  return request('POST /tribes/:id/approve-all', {params: {id}, id: newId()});
+  return request('POST /tribes/:id/approve-all', {
+    params: {id},
+    id: newId(),
+    body: {membershipIds},
+  });
 }
 
 export function replaceInviteCode(id: string): Promise<unknown> {

@@ -18,8 +18,8 @@ export function createMix(
   return request('POST /tribes/:id/mixes', {params: {id: tribeId}, id, body});
 }
 
-export function replaceMix(id: string, body: MixInput): Promise<void> {
-  return request('PUT /mixes/:id', {params: {id}, body});
+export function changeMix(id: string, body: Partial<MixInput>): Promise<void> {
+  return request('PATCH /mixes/:id', {params: {id}, body});
 }
 
 export function deleteMix(id: string): Promise<void> {

@@ -21,8 +21,10 @@ export function imageQuery(
   };
 }
 
-export function saveSwitches(body: ProfileSwitches): Promise<MyPublicProfile> {
-  return request('PUT /me/public-profile', {body});
+export function changeSwitches(
+  body: Partial<ProfileSwitches>,
+): Promise<MyPublicProfile> {
+  return request('PATCH /me/public-profile', {body});
 }
 
 export function replaceLink(): Promise<MyPublicProfile> {

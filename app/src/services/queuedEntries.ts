@@ -13,6 +13,10 @@ const ENTRY_KINDS = [
 
 export type EntryChange = QueueItem<(typeof ENTRY_KINDS)[number]>;
 
+/** Whether it is that class, or the workout that was logged in its place. */
+const countsClass = (entry: Entry, classId: string): boolean =>
+  entry.classId === classId || entry.standsFor === classId;
+
 function afterItem(entries: Entry[], item: EntryChange): Entry[] {
   switch (item.kind) {
     case 'checkIn': {
@@ -22,7 +26,7 @@ function afterItem(entries: Entry[], item: EntryChange): Entry[] {
       const {startsAt, timezone, discipline} = session;
       const date = localDate(Date.parse(startsAt), timezone);
       return [
-        ...entries,
+        ...entries.filter(({standsFor}) => standsFor !== classId),
         {
           kind: 'class',
           id,
@@ -31,24 +35,35 @@ function afterItem(entries: Entry[], item: EntryChange): Entry[] {
           week: weekOf(date),
           discipline,
           durationMin: null,
+          standsFor: null,
         },
       ];
     }
     case 'workout':
     case 'workoutEdit': {
-      const {id, date, discipline, durationMin} = item.payload;
-      return [
-        ...entries.filter(entry => entry.id !== id),
-        {
-          kind: 'workout',
-          id,
-          classId: null,
-          date,
-          week: weekOf(date),
-          discipline,
-          durationMin,
-        },
-      ];
+      const {
+        id,
+        date,
+        discipline,
+        durationMin,
+        standsFor = null,
+      } = item.payload;
+      if (standsFor && entries.some(entry => countsClass(entry, standsFor)))
+        return entries;
+      const workout: Entry = {
+        kind: 'workout',
+        id,
+        classId: null,
+        date,
+        week: weekOf(date),
+        discipline,
+        durationMin,
+        standsFor,
+      };
+      // A corrected one keeps its place in its day.
+      return entries.some(entry => entry.id === id)
+        ? entries.map(entry => (entry.id === id ? workout : entry))
+        : [...entries, workout];
     }
     case 'undoCheckIn':
     case 'workoutDeletion':

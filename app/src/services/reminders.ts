@@ -57,7 +57,9 @@ function describe(reminder: Reminder, userId: string): LocalNotification {
     return {
       id,
       channel,
-      title: i18n.t('progress:reminders.streakAtRisk.title'),
+      title: i18n.t(
+        `progress:reminders.streakAtRisk.${reminder.hasStreak ? 'title' : 'goalTitle'}`,
+      ),
       body: i18n.t('progress:reminders.streakAtRisk.body', {
         count: reminder.toGo,
       }),

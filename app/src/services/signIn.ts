@@ -21,7 +21,10 @@ async function storedAccount(): Promise<Account | null> {
   return JSON.parse((await tokenStore.read()) ?? 'null') as Account | null;
 }
 
-async function open(account: Account, offerPassword = false): Promise<void> {
+async function open(
+  account: Account,
+  passwordOffer: 'reset' | 'erased' | null = null,
+): Promise<void> {
   let selectedTribeId: string | null = null;
   // A disk that cannot be read leaves an app that still works online.
   await Promise.all(
@@ -36,7 +39,7 @@ async function open(account: Account, offerPassword = false): Promise<void> {
   crashReports.setUser(account.id);
   useSignedIn.setState({
     account,
-    offerPassword,
+    passwordOffer,
     selectedTribeId,
     expired: false,
   });
@@ -100,6 +103,7 @@ export async function signIn({
   token,
   user,
   offerPassword,
+  passwordErased,
 }: SignedIn): Promise<void> {
   await signOut();
   await inTurn(async () => {
@@ -107,7 +111,10 @@ export async function signIn({
     await tokenStore.save(JSON.stringify(account)).catch(() => {
       throw new ApiError('not_saved');
     });
-    await open(account, offerPassword);
+    await open(
+      account,
+      passwordErased ? 'erased' : offerPassword ? 'reset' : null,
+    );
   });
 }
 

@@ -23,11 +23,11 @@ export function withdrawStaffInvite(id: string): Promise<void> {
   return request('DELETE /staff-invites/:id', {params: {id}});
 }
 
-export function setPermissions(
+export function changePermissions(
   id: string,
-  permissions: Permissions,
+  permissions: Partial<Permissions>,
 ): Promise<void> {
-  return request('PUT /memberships/:id/permissions', {
+  return request('PATCH /memberships/:id/permissions', {
     params: {id},
     body: {permissions},
   });

@@ -69,15 +69,20 @@ export function dateRule({
     const refuse = (key: 'tooEarly' | 'tooLate', limit: string) =>
       createError({message: say(key, {date: dateLabel(limit, 'date')})});
     if (!date && optional) return true;
-    if (!isDate(date)) return createError({message: say('date')});
-    if (min && date < min) return refuse('tooEarly', min);
+    if (!isDate(date))
+      return createError({
+        message: say(date && optional ? 'halfDate' : 'date'),
+      });
+    if (min && isDate(min) && date < min) return refuse('tooEarly', min);
     if (max && date > max) return refuse('tooLate', max);
     return true;
   });
 }
 
 export function timeRule(): TextRule {
-  return string().required(say('time'));
+  return string()
+    .required(say('time'))
+    .matches(/^\d\d:\d\d$/, {message: say('time')});
 }
 
 export function choiceRule(): TextRule {

@@ -103,7 +103,14 @@ export const accountRoutes = {
     access: 'public',
     repeat: 'never',
     body: z.object({token: linkToken, newcomer: newcomer.optional()}),
-    response: signedIn.extend({offerPassword: z.boolean()}),
+    response: signedIn.extend({
+      offerPassword: z.boolean(),
+      passwordErased: z
+        .boolean()
+        .describe(
+          'It was set before the address was confirmed, perhaps by someone else',
+        ),
+    }),
   },
   'GET /me': {
     summary: 'My account and tribes',
@@ -133,13 +140,20 @@ export const accountRoutes = {
       currentPassword: anyPassword.optional(),
     }),
   },
+  'POST /me/email-change': {
+    summary:
+      'Mail a link that makes this my address; just after a magic link no password is needed',
+    access: 'signedIn',
+    repeat: 'once',
+    body: z.object({email, currentPassword: anyPassword.optional()}),
+  },
   'POST /me/email-confirmation': {
     summary: 'Mail the confirmation link again',
     access: 'signedIn',
     repeat: 'once',
   },
   'POST /me/email-confirmation/redeem': {
-    summary: 'Confirm my address with the mailed token',
+    summary: 'Confirm my address, or my new one, with the mailed token',
     access: 'signedIn',
     repeat: 'harmless',
     body: z.object({token: linkToken}),

@@ -12,7 +12,7 @@ const person = z.object({
 });
 
 const attendee = person.extend({
-  at: instant,
+  at: instant.describe('When they tapped, or when staff added them'),
   source: z.enum(['self', 'manual']),
   isStaff: z.boolean().describe('Listed, but in no count'),
   walkIn: z.boolean(),
@@ -101,6 +101,9 @@ export const attendanceRoutes = {
         action: z.enum(['add', 'remove']),
         reason: z.string(),
         byName: z.string().nullable(),
+        overruled: z
+          .boolean()
+          .describe('It arrived after a later act, and changed nothing'),
         at: instant,
       }),
     ),

@@ -71,6 +71,14 @@ const message = z.object({
 });
 export type Message = z.output<typeof message>;
 
+const request = message.extend({
+  answers: z
+    .array(message.pick({id: true, fromName: true, body: true, sentAt: true}))
+    .describe('Oldest first'),
+});
+
+export type MemberRequest = z.output<typeof request>;
+
 const {options, option, question} = communityLimits;
 const sending = {
   body: z.object({body: paragraph(communityLimits.message)}),
@@ -142,7 +150,7 @@ export const communityRoutes = {
     access: messaging,
     table: 'tribes',
     query: pageQuery,
-    response: listOf(message).extend({openCount: z.int()}),
+    response: listOf(request).extend({openCount: z.int()}),
   },
   'POST /tribes/:id/requests': {
     summary: 'Send a request to the staff',

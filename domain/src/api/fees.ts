@@ -13,33 +13,36 @@ import type {RouteSpecs} from './route';
 
 const status = z.enum(FEE_STATUSES);
 
-const feeInput = z
-  .object({
-    amount: z.string().max(40).describe('As typed, such as 86,40'),
-    currency: z.string().max(20).overwrite(tidyCurrency),
-    period: month,
-    status,
-    note: line(FEE_NOTE).default(''),
-  })
+const feeFields = z.object({
+  amount: z.string().max(40).describe('As typed, such as 86,40 or €45'),
+  currency: z.string().max(20).overwrite(tidyCurrency),
+  period: month,
+  status,
+  note: line(FEE_NOTE),
+});
+
+export const feeInput = feeFields
+  .extend({note: feeFields.shape.note.default('')})
   .transform(({amount, ...details}, {issues}) => {
     const refuse = (field: string, message: string): never => {
       issues.push({code: 'custom', path: [field], message, input: amount});
       return z.NEVER;
     };
-    const decimals = decimalsOf(details.currency);
-    if (decimals === undefined) return refuse('currency', issue('currency'));
-    const amountMinor = parseAmount(amount, decimals);
+    if (decimalsOf(details.currency) === undefined)
+      return refuse('currency', issue('currency'));
+    const amountMinor = parseAmount(amount, details.currency);
     return typeof amountMinor === 'number'
       ? {...details, amountMinor}
-      : refuse('amount', issue(amountMinor));
+      : refuse('amount', JSON.stringify(amountMinor));
   });
+
 export type FeeInput = z.input<typeof feeInput>;
 export type FeeDetails = z.output<typeof feeInput>;
 
 const fee = z.object({
   id: z.string(),
-  membershipId: z.string(),
-  userId: z.string(),
+  membershipId: z.string().nullable(),
+  userId: z.string().nullable().describe('Null once the account is deleted'),
   name: z.string(),
   tribeName: z.string(),
   amountMinor: z.int(),
@@ -48,6 +51,7 @@ const fee = z.object({
   status: status.describe(
     "Pending reads overdue after its month, in the tribe's zone",
   ),
+  recordedStatus: status.describe('As staff chose it'),
   note: z.string(),
 });
 export type Fee = z.output<typeof fee>;
@@ -82,14 +86,23 @@ export const feesRoutes = {
       status: status.optional(),
       search: line(limits.search).default(''),
       membershipId: id.optional(),
+      period: month.optional(),
     }),
     response: listOf(fee),
   },
   'PUT /fees/:id': {
-    summary: 'Correct a fee, or mark it paid',
+    summary:
+      'Replace a fee; `overdue` sent back as it was read leaves it pending',
     access,
     table: 'fees',
     body: feeInput,
+    response: fee,
+  },
+  'PATCH /fees/:id': {
+    summary: 'Change only the fields given, such as the status',
+    access,
+    table: 'fees',
+    body: feeFields.partial(),
     response: fee,
   },
   'DELETE /fees/:id': {

@@ -2,7 +2,7 @@
 import {z} from 'zod';
 import {isDate} from '../dates';
 import {DEFAULT_PAGE_SIZE, limits, type Bounds} from '../limits';
-import {emailProblem, tidyEmail, tidyLine} from '../text';
+import {emailProblem, emptyIfBlank, tidyEmail, tidyLine} from '../text';
 import {findZone} from '../time';
 import {issue} from './issues';
 
@@ -28,13 +28,24 @@ export const line = (bounds: Bounds): z.ZodString =>
 /** Text that keeps its line breaks. */
 export const paragraph = (bounds: Bounds): z.ZodString =>
   boundedText(
-    text => text.normalize('NFC').replace(/\r\n?/g, '\n').trim(),
+    text => emptyIfBlank(text.normalize('NFC').replace(/\r\n?/g, '\n').trim()),
     bounds,
   );
 
 export function wholeNumber({min, max}: Bounds): z.ZodInt {
   const error = issue('wholeNumber', {min, max});
   return z.int(error).min(min, error).max(max, error);
+}
+
+/** Any of these switches. One that is left out stays as it is. */
+export function someOf<Name extends string>(
+  names: readonly Name[],
+): z.ZodObject<Record<Name, z.ZodOptional<z.ZodBoolean>>> {
+  return z.object(
+    Object.fromEntries(
+      names.map(name => [name, z.boolean().optional()]),
+    ) as Record<Name, z.ZodOptional<z.ZodBoolean>>,
+  );
 }
 
 export const id = z.guid(issue('uuid')).toLowerCase();

@@ -1,7 +1,8 @@
 import {z} from 'zod';
 import {limits} from '../limits';
 import {ROLES} from '../permissions';
-import {instant, line, listOf, pageQuery} from './fields';
+import {MAX_PENDING} from '../plans';
+import {id, instant, line, listOf, pageQuery} from './fields';
 import type {RouteSpecs} from './route';
 import {membershipState} from './tribes';
 
@@ -10,13 +11,13 @@ const person = z.object({
   userId: z.string(),
   name: z.string(),
   role: z.enum(ROLES),
+  joinedAt: instant.nullable(),
 });
 export type RosterEntry = z.output<typeof person>;
 
 const member = person.extend({
   status: membershipState.shape.status,
   requestedAt: instant,
-  joinedAt: instant.nullable(),
   lastAttendedAt: instant.nullable(),
   atRisk: z.boolean().nullable().describe('Null without Pro'),
 });
@@ -49,6 +50,13 @@ export const memberRoutes = {
     access: {needs: 'members'},
     table: 'tribes',
     repeat: 'once',
+    body: z.object({
+      membershipIds: z
+        .array(id)
+        .max(MAX_PENDING)
+        .optional()
+        .describe('Only these; everyone by default'),
+    }),
     response: z.object({approved: z.int(), stillPending: z.int()}),
   },
   'GET /memberships/:id': {

@@ -4,13 +4,14 @@ import {instant, line, listOf, pageQuery, wholeNumber} from './fields';
 import {issue} from './issues';
 import type {RouteSpecs} from './route';
 
+const playlistUrl = line(mixLimits.link)
+  .refine(link => link === '' || isPlaylistLink(link), issue('link'))
+  .transform(link => withScheme(link) || null)
+  .nullable();
+
 const mixInput = z.object({
   title: line(mixLimits.title),
-  playlistUrl: line(mixLimits.link)
-    .refine(link => link === '' || isPlaylistLink(link), issue('link'))
-    .transform(link => withScheme(link) || null)
-    .nullable()
-    .default(null),
+  playlistUrl: playlistUrl.default(null),
   tracks: z
     .array(
       z.object({
@@ -59,6 +60,12 @@ export const mixesRoutes = {
     access,
     table: 'mixes',
     body: mixInput,
+  },
+  'PATCH /mixes/:id': {
+    summary: 'Change only the fields given',
+    access,
+    table: 'mixes',
+    body: mixInput.extend({playlistUrl}).partial(),
   },
   'DELETE /mixes/:id': {summary: 'Delete a mix', access, table: 'mixes'},
   'PUT /mixes/:id/share': {

@@ -26,6 +26,10 @@ const entry = z.object({
   date: z.string(),
   discipline: z.string(),
   durationMin: z.int().nullable().describe('Of a workout'),
+  standsFor: z
+    .string()
+    .nullable()
+    .describe('The class that a workout was logged in place of'),
 });
 export type Entry = z.output<typeof entry>;
 
@@ -99,7 +103,14 @@ export const progressRoutes = {
     summary: 'Log a workout; a repeat of the id changes nothing',
     access: 'signedIn',
     repeat: 'ownId',
-    body: workoutDetails.extend({id}),
+    body: workoutDetails.extend({
+      id,
+      standsFor: id
+        .optional()
+        .describe(
+          'A class whose check-in was refused. That class counts once: a check-in to it replaces the workout',
+        ),
+    }),
     response: workout,
     status: 201,
   },

@@ -1,4 +1,6 @@
 import {z} from 'zod';
+import {PROFILE_SWITCHES} from '../publicProfile';
+import {someOf} from './fields';
 import type {RouteSpecs} from './route';
 
 const switches = z.object({
@@ -34,9 +36,16 @@ export const publicProfileRoutes = {
     response: myPublicProfile,
   },
   'PUT /me/public-profile': {
-    summary: 'Set the switches, and bring the figures up to now',
+    summary:
+      'Set the switches, and bring the figures up to now; off ends the link for good',
     access: 'signedIn',
     body: switches,
+    response: myPublicProfile,
+  },
+  'PATCH /me/public-profile': {
+    summary: 'The same, for only the switches given',
+    access: 'signedIn',
+    body: someOf(PROFILE_SWITCHES),
     response: myPublicProfile,
   },
   'POST /me/public-profile/link': {

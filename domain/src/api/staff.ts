@@ -1,5 +1,6 @@
 import {z} from 'zod';
-import {instant, listOf} from './fields';
+import {PERMISSIONS} from '../permissions';
+import {instant, listOf, someOf} from './fields';
 import type {RouteSpecs} from './route';
 import {permissions} from './tribes';
 
@@ -45,6 +46,14 @@ export const staffRoutes = {
     access: {needs: 'owner'},
     table: 'memberships',
     body: z.object({permissions}),
+  },
+  'PATCH /memberships/:id/permissions': {
+    summary: 'Change only the flags given',
+    access: {needs: 'owner'},
+    table: 'memberships',
+    body: z.object({
+      permissions: someOf(PERMISSIONS),
+    }),
   },
   'DELETE /memberships/:id/permissions': {
     summary: 'Make a co-instructor a student',

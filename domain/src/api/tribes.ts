@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {CODE_LENGTH, tidyCode} from '../codes';
+import {CODE_LENGTH, codesIn} from '../codes';
 import {limits} from '../limits';
 import {MEMBERSHIP_STATUSES, ROLES} from '../permissions';
 import {PLANS} from '../plans';
@@ -67,6 +67,8 @@ const tribeDetails = z.object({
     .transform(withoutRepeats),
 });
 
+const LONGEST_PASTE = 2000;
+
 export const tribeRoutes = {
   'POST /tribes': {
     summary: 'Create a tribe; a second one needs Pro',
@@ -90,10 +92,20 @@ export const tribeRoutes = {
     body: z.object({
       code: z
         .string()
-        .overwrite(tidyCode)
+        .max(LONGEST_PASTE)
+        .check(({value, issues}) => {
+          const [first, second] = codesIn(value);
+          if (second)
+            issues.push({
+              code: 'custom',
+              message: issue('twoCodes', {first, second}),
+              input: value,
+            });
+        })
+        .overwrite(text => codesIn(text)[0])
         .min(1)
         .max(40, issue('code', {length: CODE_LENGTH}))
-        .describe('Or the invitation link'),
+        .describe('Or the invitation link, or a message that holds the code'),
       referral: z
         .boolean()
         .default(false)

@@ -13,7 +13,11 @@ export const accounts = {
     },
     email_taken: {
       status: 409,
-      message: 'That email already has an account. Sign in instead.',
+      message: 'That email already has an account.',
+    },
+    fresh_link_needed: {
+      status: 403,
+      message: 'Open a sign-in link first, to show that this account is yours.',
     },
     link_expired: {
       status: 410,
@@ -49,6 +53,19 @@ export const LINK_MAILS = {
     subject: 'Confirm your email for Group Fitness',
     body: linkMail('confirm your address', `${CONFIRMATION_LINK_DAYS} days`),
   },
+  changeEmail: {
+    subject: 'Confirm your new email for Group Fitness',
+    body: linkMail(
+      'use this address from now on',
+      `${CONFIRMATION_LINK_DAYS} days`,
+    ),
+  },
+};
+
+/** Goes to the address that was given up. */
+export const EMAIL_CHANGED_MAIL = {
+  subject: 'Your Group Fitness email was changed',
+  body: 'Your account now has another address, and this one no longer signs in. If you did not change it, tell whoever runs the server: {{link}}',
 };
 
 function linkMail(action: string, lasts: string): string {

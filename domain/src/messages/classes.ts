@@ -48,6 +48,11 @@ export const classes = {
       opens: 'class',
       mail: true,
     },
+    check_in_removed: {
+      title: 'Your check-in was removed',
+      body: '{{tribe}} took you off the list for {{class}}, so it no longer counts. Tell your instructor if you were there.',
+      opens: 'class',
+    },
     waitlist_promoted: {
       title: 'You have a place',
       body: 'A place came free in {{class}} at {{tribe}}, and it is yours. Cancel it if you cannot come.',

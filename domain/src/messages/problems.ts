@@ -24,6 +24,7 @@ export const PROBLEMS = {
   emailLetters: 'Must have no accents, and no letters but a to z',
   currentPassword: 'Enter your current password',
   code: 'Must be a code of {{length}} characters',
+  twoCodes: 'That could be {{first}} or {{second}}. Enter one code',
   link: 'Must be a web address, such as https://example.com/list',
   receipt: 'Must be a receipt from the store',
   file: 'Must be one whole file',
@@ -47,6 +48,8 @@ export const PROBLEMS = {
     'Choose a day before {{date}}: weekly classes stop there until the plan is renewed',
 
   currency: 'Enter a currency code, such as EUR or USD',
+  otherCurrency:
+    'The amount is marked {{sign}}, but the currency is {{currency}}',
   notANumber: 'Enter an amount, such as 45 or 86.40',
   ambiguousThousandths:
     'That mark could mean thousands or decimals. Leave out a thousands mark, or put a 0 first, as in 01.250',

@@ -10,6 +10,7 @@ export default {
   'GET /me': {allowed: SIGNED_IN},
   'PATCH /me': {allowed: SIGNED_IN},
   'PUT /me/password': {allowed: SIGNED_IN},
+  'POST /me/email-change': {allowed: SIGNED_IN},
   'POST /me/email-confirmation': {allowed: SIGNED_IN},
   'POST /me/email-confirmation/redeem': {allowed: SIGNED_IN},
 };

@@ -30,6 +30,7 @@ export default {
   'POST /tribes/:id/fees': {allowed, plan: 'pro'},
   'GET /tribes/:id/fees': {allowed, plan: 'pro'},
   'PUT /fees/:id': {allowed, plan: 'pro', create},
+  'PATCH /fees/:id': {allowed, plan: 'pro', create},
   'DELETE /fees/:id': {allowed, create},
   'GET /me/fees': {allowed: SIGNED_IN},
 };

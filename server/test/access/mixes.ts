@@ -14,6 +14,7 @@ export default {
   'POST /tribes/:id/mixes': {allowed},
   'GET /mixes/:id': {allowed, create},
   'PUT /mixes/:id': {allowed, create},
+  'PATCH /mixes/:id': {allowed, create},
   'DELETE /mixes/:id': {allowed, create},
   'PUT /mixes/:id/share': {allowed, create},
   'DELETE /mixes/:id/share': {allowed, create},

@@ -12,5 +12,6 @@ export default {
   'POST /tribes/:id/staff-invites': {allowed: OWNER},
   'DELETE /staff-invites/:id': {allowed: OWNER, create: invite},
   'PUT /memberships/:id/permissions': {allowed: OWNER},
+  'PATCH /memberships/:id/permissions': {allowed: OWNER},
   'DELETE /memberships/:id/permissions': {allowed: OWNER},
 };

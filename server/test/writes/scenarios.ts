@@ -20,6 +20,7 @@ const CLASS = {
 };
 const GONE = '404 not_found';
 const SIGNED_OUT = '401 unauthorized';
+const MOVE = {email: 'moved@example.com', currentPassword: PASSWORD};
 const MESSAGE = {body: 'Hello'};
 
 const lastToken = async (world, {email}) =>
@@ -73,11 +74,20 @@ const accounts = {
   }),
   'PATCH /me (celebrations)': ({ana}) => ({as: ana, body: {celebrated: false}}),
   'PATCH /me (photos)': ({ana}) => ({as: ana, body: {prefersNoPhotos: true}}),
+  'PATCH /me (a birthday today)': ({ana}) => ({
+    as: ana,
+    body: {birthday: '1990-03-09'},
+  }),
   'PATCH /me (goal)': ({ana}) => ({as: ana, body: {weeklyGoal: 1}}),
   'PUT /me/password': ({ana}) => ({
     as: ana,
     body: {password: 'another one', currentPassword: PASSWORD},
   }),
+  'POST /me/email-change': ({ana}) => ({as: ana, body: MOVE}),
+  async 'POST /me/email-confirmation/redeem (a new address)'({world, ana}) {
+    await ana.post('/me/email-change', MOVE);
+    return {as: ana, body: {token: await lastToken(world, MOVE)}};
+  },
   'POST /me/email-confirmation': ({ana}) => ({as: ana}),
   'POST /me/email-confirmation/redeem': async ({world, ana}) => ({
     as: ana,
@@ -93,6 +103,7 @@ const accounts = {
   'POST /me/calendar': ({ana}) => ({as: ana}),
   'DELETE /me/calendar': ({ana}) => ({as: ana}),
   'PUT /me/public-profile': ({ana}) => ({as: ana, body: {enabled: false}}),
+  'PATCH /me/public-profile': ({ana}) => ({as: ana, body: {showStreak: false}}),
   'POST /me/public-profile/link': ({ana}) => ({as: ana}),
   async 'POST /me/public-profile/refresh'({world, ana, owner, earlier}) {
     world.advance(1);
@@ -191,6 +202,11 @@ const tribes = {
     again: GONE,
   }),
   'PUT /memberships/:id/permissions': ({owner, fees}) => ({
+    as: owner,
+    id: fees.membershipId,
+    body: {permissions: {members: true}},
+  }),
+  'PATCH /memberships/:id/permissions': ({owner, fees}) => ({
     as: owner,
     id: fees.membershipId,
     body: {permissions: {members: true}},
@@ -326,12 +342,22 @@ const records = {
     id: fee.id,
     body: {...FEE, status: 'paid'},
   }),
+  'PATCH /fees/:id': ({fees, fee}) => ({
+    as: fees,
+    id: fee.id,
+    body: {status: 'paid'},
+  }),
   'DELETE /fees/:id': ({fees, fee}) => ({as: fees, id: fee.id, again: GONE}),
   'POST /tribes/:id/mixes': ({owner}) => ({as: owner, body: MIX}),
   'PUT /mixes/:id': ({owner, mix}) => ({
     as: owner,
     id: mix.id,
     body: {...MIX, title: 'Cool-down'},
+  }),
+  'PATCH /mixes/:id': ({owner, mix}) => ({
+    as: owner,
+    id: mix.id,
+    body: {title: 'Cool-down'},
   }),
   'DELETE /mixes/:id': ({owner, mix}) => ({as: owner, id: mix.id, again: GONE}),
   async 'PUT /mixes/:id/share'({owner, mix}) {

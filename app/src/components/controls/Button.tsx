@@ -35,6 +35,7 @@ export interface ButtonProps {
   icon?: IconName;
   busy?: boolean;
   disabled?: boolean;
+  repeatable?: boolean;
   /** A fuller name where the label repeats, such as "Book Yoga, Thu 19:00". */
   'aria-label'?: string;
   style?: StyleProp<ViewStyle>;
@@ -48,6 +49,7 @@ export const Button = memoControl(function Button({
   icon,
   busy = false,
   disabled = false,
+  repeatable,
   'aria-label': name = label,
   style,
 }: ButtonProps): ReactElement {
@@ -65,6 +67,7 @@ export const Button = memoControl(function Button({
       aria-label={name}
       aria-busy={busy}
       disabled={disabled || busy}
+      repeatable={repeatable}
       onPress={onPress}
       style={[
         styles.button,

@@ -13,6 +13,7 @@ interface Props {
   /** Draws a soft disc behind the icon. */
   filled?: boolean;
   disabled?: boolean;
+  repeatable?: boolean;
 }
 
 export const IconButton = memoControl(function IconButton({
@@ -22,12 +23,14 @@ export const IconButton = memoControl(function IconButton({
   color = 'action',
   filled,
   disabled,
+  repeatable,
 }: Props): ReactElement {
   const styles = useStyles();
   return (
     <Touchable
       aria-label={label}
       disabled={disabled}
+      repeatable={repeatable}
       onPress={onPress}
       style={[styles.button, filled && styles.filled]}>
       <Icon name={icon} color={disabled ? 'faint' : color} />

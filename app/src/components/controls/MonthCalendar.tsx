@@ -34,6 +34,7 @@ export function MonthCalendar({
     <View style={styles.calendar}>
       <View style={styles.row}>
         <IconButton
+          repeatable
           icon="chevron-left"
           label={t('previousMonth')}
           onPress={() => onMonthChange(addMonths(month, -1))}
@@ -47,6 +48,7 @@ export function MonthCalendar({
           {dateLabel(month, 'month')}
         </Text>
         <IconButton
+          repeatable
           icon="chevron-right"
           label={t('nextMonth')}
           disabled={!!maxMonth && month >= maxMonth}

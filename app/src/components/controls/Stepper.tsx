@@ -25,6 +25,7 @@ export function Stepper({label, value, bounds, onChange}: Props): ReactElement {
     <View role="group" aria-label={label} style={styles.row}>
       <IconButton
         filled
+        repeatable
         icon="minus"
         label={t('decrease', {label})}
         disabled={value <= bounds.min}
@@ -35,6 +36,7 @@ export function Stepper({label, value, bounds, onChange}: Props): ReactElement {
       </Text>
       <IconButton
         filled
+        repeatable
         icon="plus"
         label={t('increase', {label})}
         disabled={value >= bounds.max}

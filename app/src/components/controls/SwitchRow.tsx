@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
-import {View} from 'react-native';
-import {themedStyles} from '../../utils/colors';
+import {ActivityIndicator, View} from 'react-native';
+import {themedStyles, useColors} from '../../utils/colors';
 import {radius} from '../../utils/sizes';
 import {LabelledRow} from './LabelledRow';
 
@@ -10,6 +10,8 @@ interface Props {
   value: boolean;
   onChange: (value: boolean) => unknown;
   disabled?: boolean;
+  /** A change is on its way, and `value` is still what stands. */
+  saving?: boolean;
 }
 
 /** The whole row is the switch. */
@@ -19,19 +21,23 @@ export function SwitchRow({
   value,
   onChange,
   disabled,
+  saving = false,
 }: Props): ReactElement {
   const styles = useStyles();
+  const colors = useColors();
   return (
     <LabelledRow
       role="switch"
       aria-label={label}
       aria-checked={value}
       accessibilityHint={hint}
-      disabled={disabled}
+      aria-busy={saving}
+      disabled={disabled || saving}
       onPress={() => onChange(!value)}
       label={label}
       detail={hint}
       color={disabled ? 'muted' : 'text'}>
+      {saving && <ActivityIndicator aria-hidden color={colors.action} />}
       <View style={[styles.track, value && styles.on, disabled && styles.dim]}>
         <View style={styles.thumb} />
       </View>

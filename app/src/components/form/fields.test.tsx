@@ -1,8 +1,10 @@
+import '../../../test/english';
 import {render, screen, userEvent} from '@testing-library/react-native';
 import {Formik} from 'formik';
 import {object} from 'yup';
-import '../../../test/english';
+import {DOUBLE_TAP_MS} from '../../utils/doubleTap';
 import {emailRule} from '../../utils/fieldRules';
+import {pause} from '../../utils/turns';
 import {DisciplineField} from './DisciplineField';
 import {DisciplinesField} from './DisciplinesField';
 import {SubmitButton} from './SubmitButton';
@@ -43,6 +45,7 @@ test('bad input gets its error at the field, and stays there to be mended', asyn
   expect(saved).not.toHaveBeenCalled();
 
   await type('Email', '.com');
+  await pause(DOUBLE_TAP_MS);
   await press('button', 'Save');
   expect(saved).toHaveBeenCalledWith({email: 'ana@example.com'});
 });

@@ -18,6 +18,7 @@ interface Props {
   /** A drawing about 58 across, in place of the icon. */
   art?: ReactNode;
   onPress?: () => unknown;
+  busy?: boolean;
   'aria-label'?: string;
 }
 
@@ -27,6 +28,7 @@ export function Tile({
   icon,
   art,
   onPress,
+  busy = false,
   'aria-label': name,
 }: Props): ReactElement {
   const cramped = useIsCramped();
@@ -53,7 +55,12 @@ export function Tile({
   );
 
   return onPress ? (
-    <Touchable aria-label={name} onPress={onPress} style={style}>
+    <Touchable
+      aria-label={name}
+      aria-busy={busy}
+      disabled={busy}
+      onPress={onPress}
+      style={style}>
       {content}
     </Touchable>
   ) : (

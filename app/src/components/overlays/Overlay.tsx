@@ -1,6 +1,7 @@
 import type {ReactElement, ReactNode} from 'react';
 import {Pressable, StyleSheet, View} from 'react-native';
 import {themedStyles} from '../../utils/colors';
+import {isSecondTap} from '../../utils/doubleTap';
 import {ModalLayer} from './ModalLayer';
 
 interface Props {
@@ -22,7 +23,7 @@ export function Overlay({label, onDismiss, children}: Props): ReactElement {
       <Pressable
         aria-hidden
         tabIndex={-1}
-        onPress={onDismiss}
+        onPress={event => isSecondTap(event, 'scrim') || onDismiss()}
         style={[StyleSheet.absoluteFill, styles.scrim]}
       />
     </ModalLayer>

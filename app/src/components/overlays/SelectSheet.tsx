@@ -1,4 +1,4 @@
-import {searchKey} from '@group-fitness/domain/text';
+import {hasWords, searchKey, searchWords} from '@group-fitness/domain/search';
 import {useMemo, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {dotted} from '../../utils/format';
@@ -46,10 +46,8 @@ export function SelectSheet({
       })),
     [options, value],
   );
-  const wanted = searchKey(search).split(' ');
-  const matches = searchable.filter(({words}) =>
-    wanted.every(word => words.includes(word)),
-  );
+  const wanted = searchWords(search);
+  const matches = searchable.filter(({words}) => hasWords(words, wanted));
 
   return (
     <Sheet

@@ -15,6 +15,18 @@ export function confirmDiscard(words?: Partial<Question>): Promise<boolean> {
   });
 }
 
+let isAsking = true;
+
+/** For leaving a form whose subject is gone, so that there is nothing left to save it to. */
+export function leaveWithoutAsking(leave: () => void): void {
+  isAsking = false;
+  try {
+    leave();
+  } finally {
+    isAsking = true;
+  }
+}
+
 /** While `unsaved`, leaving the screen asks first: by Back, a swipe or Android's button. */
 export function useAskBeforeLeaving(
   unsaved: boolean,
@@ -22,6 +34,7 @@ export function useAskBeforeLeaving(
 ): void {
   const navigation = useNavigation();
   usePreventRemove(unsaved, ({data}) => {
+    if (!isAsking) return navigation.dispatch(data.action);
     void confirmDiscard(words).then(
       agreed => agreed && navigation.dispatch(data.action),
     );

@@ -1,4 +1,5 @@
 import {startTransition, useEffect, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useReducedMotion} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -11,6 +12,7 @@ import {COLUMN_WIDTH, radius, space} from '../../utils/sizes';
 import {announce} from '../basics/announce';
 import {IconDisc} from '../basics/IconDisc';
 import {Text} from '../basics/Text';
+import {Button} from '../controls/Button';
 import {Touchable} from '../controls/Touchable';
 
 const LOOKS = {
@@ -25,11 +27,13 @@ interface Options {
   kind?: Kind;
   detail?: string;
   onPress?: () => void;
+  /** Adds an Undo button, and time to reach it. */
+  onUndo?: () => unknown;
 }
 
-interface Extras {
-  onOpen?: () => void;
-}
+type Extras = Pick<Options, 'onUndo'> & {onOpen?: () => void};
+
+const TIME_TO_UNDO = 8000;
 
 let showing: ToastShowParams | undefined;
 
@@ -42,15 +46,15 @@ function present(toast: ToastShowParams): void {
 /** Shows a short message at the top of the screen, and announces it. */
 export function showToast(
   message: string,
-  {kind = 'success', detail, onPress}: Options = {},
+  {kind = 'success', detail, onPress, onUndo}: Options = {},
 ): void {
   announce([message, detail].filter(Boolean).join('. '));
   showing = {
     type: kind,
     text1: message,
     text2: detail,
-    visibilityTime: kind === 'success' ? 3000 : 5000,
-    props: {onOpen: onPress} satisfies Extras,
+    visibilityTime: onUndo ? TIME_TO_UNDO : kind === 'success' ? 3000 : 5000,
+    props: {onOpen: onPress, onUndo} satisfies Extras,
     onHide: () => (showing = undefined),
   };
   present(showing);
@@ -60,9 +64,10 @@ function ToastCard({
   type,
   text1,
   text2,
-  props: {onOpen},
+  props: {onOpen, onUndo},
 }: ToastConfigParams<Extras>): ReactElement {
   const styles = useStyles();
+  const {t} = useTranslation('common');
   const content = (
     <>
       <IconDisc {...LOOKS[type as Kind]} size={32} />
@@ -78,19 +83,31 @@ function ToastCard({
       </View>
     </>
   );
-  const open = (): void => {
+  const closing = (action: () => unknown) => (): void => {
     Toast.hide();
-    onOpen?.();
+    action();
   };
 
   return (
-    <View role="alert" style={[styles.frame, !onOpen && styles.untouchable]}>
+    <View
+      role="alert"
+      style={[styles.frame, !(onOpen ?? onUndo) && styles.untouchable]}>
       {onOpen ? (
-        <Touchable onPress={open} style={styles.toast}>
+        <Touchable onPress={closing(onOpen)} style={styles.toast}>
           {content}
         </Touchable>
       ) : (
-        <View style={styles.toast}>{content}</View>
+        <View style={[styles.toast, onUndo && styles.withButton]}>
+          {content}
+          {onUndo && (
+            <Button
+              size="small"
+              variant="text"
+              label={t('undo')}
+              onPress={closing(onUndo)}
+            />
+          )}
+        </View>
       )}
     </View>
   );
@@ -136,6 +153,7 @@ const useStyles = themedStyles(colors => ({
     backgroundColor: colors.card,
     boxShadow: `0 6px 24px ${colors.deepShadow}`,
   },
+  withButton: {paddingRight: space.xs},
   untouchable: {pointerEvents: 'none'},
   words: {flexShrink: 1},
 }));

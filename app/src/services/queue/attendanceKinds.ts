@@ -54,6 +54,8 @@ export interface RollChange {
   action: 'add' | 'remove';
   reason: string;
   at: string;
+  /** To name the class if the change is refused. Older apps did not keep it. */
+  class?: Pick<ClassSession, 'discipline' | 'startsAt' | 'timezone'>;
 }
 
 const rollChange: QueueKind<RollChange> = {

@@ -5,6 +5,8 @@ import type {QueueKind} from './kind';
 interface EnteredWorkout extends Workout {
   /** When it was entered by the server's clock, as ISO 8601. Its date is measured from then. */
   loggedAt: string;
+  /** The class whose refused tap it takes the place of. */
+  standsFor?: string;
 }
 
 const workout: QueueKind<EnteredWorkout> = {

@@ -1,6 +1,6 @@
-import {Linking} from 'react-native';
 import {serverUrl} from '../../device/serverUrl';
+import {openLink} from '../../hooks/openLink';
 
 export function openPrivacyPage(): Promise<void> {
-  return Linking.openURL(`${serverUrl}/about/privacy`);
+  return openLink(`${serverUrl}/about/privacy`);
 }

@@ -46,10 +46,15 @@ export function useBooking(
     if (isCutOff()) return showToast(codeText('offline'), {kind: 'error'});
     setUnderWay(step);
     await followWrite(WRITES[step](id), {
-      onSuccess: () =>
-        step === 'book' && onBooked
-          ? onBooked(session)
-          : announce(t(`done.${step}`)),
+      onSuccess() {
+        if (step === 'book' && onBooked) onBooked(session);
+        else if (step === 'cancel')
+          showToast(t('done.cancel'), {
+            detail: session.discipline,
+            onUndo: () => take('book'),
+          });
+        else announce(t(`done.${step}`));
+      },
       onRefusal: {class_full: () => void offerWaitlist()},
     });
     setUnderWay(undefined);

@@ -5,23 +5,25 @@ import {Button} from '../../components/controls/Button';
 import {showToast} from '../../components/overlays/toast';
 import {useConfirmedWrite} from '../../hooks/useConfirmedWrite';
 import {useWrite} from '../../hooks/useWrite';
+import {followWrite} from '../../hooks/writeOutcome';
 import {changeFee, deleteFee} from '../../services/fees.api';
 import {dateLabel} from '../../utils/format';
-import {inputOf} from './feeForm';
+import {payerName} from './feeForm';
 
-const naming = ({name, period}: Fee): {name: string; month: string} => ({
-  name,
-  month: dateLabel(period, 'month'),
+const naming = (fee: Fee): {name: string; month: string} => ({
+  name: payerName(fee),
+  month: dateLabel(fee.period, 'month'),
 });
 
 export function MarkPaidButton({fee}: {fee: Fee}): ReactElement {
   const {t} = useTranslation('fees');
-  const mark = useWrite(
-    () => changeFee(fee.id, {...inputOf(fee), status: 'paid'}),
-    {
-      onSuccess: () => showToast(t('markedPaid', naming(fee))),
-    },
-  );
+  const onUndo = (): Promise<void> =>
+    followWrite(changeFee(fee.id, {status: fee.recordedStatus}), {
+      onSuccess: () => showToast(t('markedUnpaid', naming(fee))),
+    });
+  const mark = useWrite(() => changeFee(fee.id, {status: 'paid'}), {
+    onSuccess: () => showToast(t('markedPaid', naming(fee)), {onUndo}),
+  });
   return (
     <Button
       size="small"

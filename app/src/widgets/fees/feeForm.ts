@@ -2,11 +2,12 @@ import type {Fee, FeeInput} from '@group-fitness/domain/api/fees';
 import {addMonths} from '@group-fitness/domain/dates';
 import {
   decimalsOf,
-  editableAmount,
   FEE_NOTE,
+  formatAmount,
   parseAmount,
 } from '@group-fitness/domain/fees';
 import {object, string} from 'yup';
+import {i18n} from '../../core/i18n';
 import {problemWords} from '../../utils/apiError';
 import {choiceRule, textRule} from '../../utils/fieldRules';
 
@@ -14,13 +15,13 @@ const MONTHS_AHEAD = 12;
 const MONTHS_BACK = 24;
 
 export const feeSchema = object({
-  membershipId: choiceRule(),
   amount: string().test((typed = '', {parent, createError}) => {
-    const decimals = decimalsOf((parent as Partial<FeeInput>).currency ?? '');
-    const amount = parseAmount(typed, decimals ?? 2);
+    const amount = parseAmount(
+      typed,
+      (parent as Partial<FeeInput>).currency ?? '',
+    );
     return (
-      typeof amount === 'number' ||
-      createError({message: problemWords({code: amount})})
+      typeof amount === 'number' || createError({message: problemWords(amount)})
     );
   }),
   currency: string().test(
@@ -31,20 +32,17 @@ export const feeSchema = object({
   note: textRule(FEE_NOTE),
 });
 
-export function inputOf({
-  amountMinor,
-  currency,
-  period,
-  status,
-  note,
-}: Fee): FeeInput {
-  return {
-    amount: editableAmount(amountMinor, currency),
+export const newFeeSchema = feeSchema.shape({membershipId: choiceRule()});
+
+export function payerName({userId, name}: Fee): string {
+  return userId === null ? i18n.t('fees:deletedAccount') : name;
+}
+
+export function moneyText({amountMinor, currency}: Fee): string {
+  return i18n.t('fees:money', {
+    amount: formatAmount(amountMinor, currency),
     currency,
-    period,
-    status,
-    note,
-  };
+  });
 }
 
 /** The likeliest first: next month, this one and those before, then the rest of the year ahead. */

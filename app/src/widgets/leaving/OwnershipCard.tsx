@@ -3,6 +3,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/controls/Button';
 import {Card} from '../../components/layout/Card';
+import {leaveWithoutAsking} from '../../components/overlays/discard';
 import {showToast} from '../../components/overlays/toast';
 import {useConfirmedWrite} from '../../hooks/useConfirmedWrite';
 import {useOpenTab} from '../../hooks/useOpenTab';
@@ -27,7 +28,7 @@ export function OwnershipCard({tribe, listed}: Props): ReactElement {
     },
     onSuccess() {
       showToast(t('tribe.deleted', named));
-      if (!listed) openTab('Profile');
+      if (!listed) leaveWithoutAsking(() => openTab('Profile'));
     },
   });
 

@@ -1,4 +1,3 @@
-import type {RosterEntry} from '@group-fitness/domain/api/members';
 import type {MyTribe} from '@group-fitness/domain/api/tribes';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -9,15 +8,15 @@ import {useConfirmedWrite} from '../../hooks/useConfirmedWrite';
 import {useRead} from '../../hooks/useRead';
 import {useWrite} from '../../hooks/useWrite';
 import {endOffer, offerTribe, transfersQuery} from '../../services/leaving.api';
-import {MemberPicker} from '../members/MemberPicker';
+import {MemberPicker, type PickedMember} from '../members/MemberPicker';
 
 function OfferButton({tribe}: {tribe: MyTribe}): ReactElement {
   const {t} = useTranslation('leaving');
   const [choosing, setChoosing] = useState(false);
   const offer = useConfirmedWrite(
-    ({userId}: RosterEntry) => offerTribe(tribe.id, userId),
+    ({userId}: PickedMember) => offerTribe(tribe.id, userId),
     {
-      question: ({name}) => ({
+      question: ({label: name}) => ({
         title: t('transfer.question', {tribe: tribe.name, name}),
         message: t('transfer.hint'),
         confirmLabel: t('transfer.send'),

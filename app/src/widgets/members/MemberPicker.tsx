@@ -5,14 +5,19 @@ import {EmptyState} from '../../components/layout/EmptyState';
 import {Loaded} from '../../components/layout/Loaded';
 import {SelectSheet} from '../../components/overlays/SelectSheet';
 import {Sheet} from '../../components/overlays/Sheet';
+import {useTribe} from '../../hooks/useMe';
 import {useRead} from '../../hooks/useRead';
 import {rosterQuery} from '../../services/members.api';
+import {memberOptions} from './memberOptions';
+
+export type PickedMember = RosterEntry & {label: string};
 
 interface Props {
   tribeId: string;
   title: string;
   offers: (member: RosterEntry) => boolean;
-  onPick: (member: RosterEntry) => unknown;
+  /** `label` is the name, with the tag of a namesake. */
+  onPick: (member: PickedMember) => unknown;
   onClose: () => void;
 }
 
@@ -25,9 +30,16 @@ export function MemberPicker({
 }: Props): ReactElement {
   const {t} = useTranslation('members');
   const roster = useRead(rosterQuery(tribeId));
-  const members = roster.data?.items.filter(offers) ?? [];
+  const zone = useTribe(tribeId)?.timezone ?? 'UTC';
+  const everyone = roster.data?.items ?? [];
+  const members = new Map(
+    everyone.filter(offers).map(member => [member.id, member]),
+  );
+  const options = memberOptions(everyone, zone).filter(({value}) =>
+    members.has(value),
+  );
 
-  if (members.length === 0)
+  if (options.length === 0)
     return (
       <Sheet visible title={title} onClose={onClose}>
         <Loaded query={roster}>
@@ -44,11 +56,12 @@ export function MemberPicker({
   return (
     <SelectSheet
       title={title}
-      options={members.map(({id, name}) => ({value: id, label: name}))}
+      options={options}
       onClose={onClose}
       onSelect={chosen => {
-        const member = members.find(({id}) => id === chosen);
-        if (member) onPick(member);
+        const member = members.get(chosen);
+        const option = options.find(({value}) => value === chosen);
+        if (member && option) onPick({...member, label: option.label});
       }}
     />
   );

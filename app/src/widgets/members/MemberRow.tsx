@@ -10,12 +10,14 @@ import {lastClassText} from './daysAgo';
 interface Props {
   member: Member;
   zone: string;
+  tag?: string;
   onPress?: () => void;
 }
 
 export function MemberRow({
   member: {name, role, lastAttendedAt, atRisk},
   zone,
+  tag,
   onPress,
 }: Props): ReactElement {
   const {t} = useTranslation(['members', 'tribes']);
@@ -24,6 +26,7 @@ export function MemberRow({
       leading={<Avatar name={name} />}
       title={name}
       subtitle={dotted(
+        tag,
         role !== 'student' && t(`tribes:roles.${role}`),
         (role === 'student' || !!lastAttendedAt) &&
           lastClassText(lastAttendedAt, zone),

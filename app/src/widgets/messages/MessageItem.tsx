@@ -1,4 +1,4 @@
-import type {Message} from '@group-fitness/domain/api/community';
+import type {MemberRequest, Message} from '@group-fitness/domain/api/community';
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -19,7 +19,7 @@ export function MessageItem({
   message,
   answerable,
 }: {
-  message: Message;
+  message: Message & Partial<MemberRequest>;
   answerable?: boolean;
 }): ReactElement {
   const {
@@ -32,6 +32,7 @@ export function MessageItem({
     sentAt,
     status,
     inAnswerTo,
+    answers,
   } = message;
   const {t} = useTranslation('community');
   const navigation = useNavigation();
@@ -66,6 +67,15 @@ export function MessageItem({
         <Quote text={t('messages.inAnswerTo', {text: inAnswerTo})} lines={3} />
       )}
       <Text selectable>{body}</Text>
+      {answers?.map(answer => (
+        <Quote
+          key={answer.id}
+          text={t('messages.answeredBy', {
+            name: answer.fromName,
+            text: answer.body,
+          })}
+        />
+      ))}
       {!mine && badge && (
         <Stack row style={styles.foot}>
           {badge}

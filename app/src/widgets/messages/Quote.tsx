@@ -9,7 +9,7 @@ interface Props {
   lines?: number;
 }
 
-/** The request that an answer is about. */
+/** The other half of a request and its answer. */
 export function Quote({text, lines}: Props): ReactElement {
   const styles = useStyles();
   return (

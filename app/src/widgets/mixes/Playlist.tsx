@@ -1,14 +1,14 @@
 import type {Mix} from '@group-fitness/domain/api/mixes';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Linking, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {IconDisc} from '../../components/basics/IconDisc';
 import {Stack} from '../../components/basics/Stack';
 import {Text} from '../../components/basics/Text';
 import {Button} from '../../components/controls/Button';
 import {ButtonRow} from '../../components/controls/ButtonRow';
 import {ListRow} from '../../components/layout/ListRow';
-import {showToast} from '../../components/overlays/toast';
+import {openLink} from '../../hooks/openLink';
 import {shareLink} from '../../hooks/shareLink';
 import {dotted} from '../../utils/format';
 import {space} from '../../utils/sizes';
@@ -72,11 +72,7 @@ export function Playlist({
             size="small"
             variant="outline"
             label={t('open')}
-            onPress={() =>
-              Linking.openURL(playlistUrl).catch(() =>
-                showToast(t('cannotOpen'), {kind: 'error'}),
-              )
-            }
+            onPress={() => openLink(playlistUrl, t('cannotOpen'))}
           />
           <Button
             size="small"

@@ -10,7 +10,7 @@ type Source = 'library' | 'camera';
 interface Picker {
   pick: (source: Source) => Promise<void>;
   picking: Source | undefined;
-  /** Says why the last attempt gave no photo, and how to mend that. */
+  /** Says why the last attempt gave no photo or too few, and how to mend that. */
   problem: ReactNode;
 }
 
@@ -21,6 +21,7 @@ export function usePhotoPicker(
   const {t} = useTranslation('photos');
   const [picking, setPicking] = useState<Source>();
   const [denied, setDenied] = useState<Source>();
+  const [leftOut, setLeftOut] = useState(0);
 
   return {
     picking,
@@ -31,20 +32,29 @@ export function usePhotoPicker(
         : photoPicker.fromCamera());
       setPicking(undefined);
       setDenied(outcome.status === 'denied' ? source : undefined);
+      setLeftOut(outcome.status === 'picked' ? outcome.leftOut : 0);
       if (outcome.status === 'picked') onPicked(outcome.photos);
       if (outcome.status === 'failed')
         showToast(t('picker.failed'), {kind: 'error'});
     },
-    problem: denied && (
-      <Banner
-        tint="warning"
-        message={t(`picker.denied.${denied}`)}
-        action={
-          openSettings
-            ? {label: t('picker.settings'), onPress: () => openSettings?.()}
-            : undefined
-        }
-      />
-    ),
+    problem:
+      leftOut > 0 ? (
+        <Banner
+          tint="warning"
+          message={t('picker.leftOut', {count: leftOut})}
+        />
+      ) : (
+        denied && (
+          <Banner
+            tint="warning"
+            message={t(`picker.denied.${denied}`)}
+            action={
+              openSettings
+                ? {label: t('picker.settings'), onPress: () => openSettings?.()}
+                : undefined
+            }
+          />
+        )
+      ),
   };
 }

@@ -14,13 +14,15 @@ interface Props {
 export function TrophyTile({code, lockedAt}: Props): ReactElement {
   const {t} = useTranslation('progress');
   const title = t(`trophies.${code}`);
+  // The monthly summary beside it counts the disciplines of classes alone.
+  const counts = code === 'disciplines_3' && t('trophies.withWorkouts');
 
   return (
     <Tile
       art={<TrophyArt code={code} unlocked={!lockedAt} />}
       label={title}
-      caption={lockedAt}
-      aria-label={dotted(title, lockedAt ?? t('trophies.unlocked'))}
+      caption={dotted(lockedAt, counts)}
+      aria-label={dotted(title, lockedAt ?? t('trophies.unlocked'), counts)}
     />
   );
 }

@@ -6,6 +6,7 @@ import {useTranslation} from 'react-i18next';
 import {EmptyState} from '../../components/layout/EmptyState';
 import {Loaded} from '../../components/layout/Loaded';
 import {Sheet} from '../../components/overlays/Sheet';
+import {useFirstWeek} from './useFirstWeek';
 import {useWeeksFrom} from './useWeeksFrom';
 import {WeekEntries} from './WeekEntries';
 import {weekName, weekResult} from './weekWords';
@@ -28,11 +29,15 @@ export function WeekSheet({
   const query = useWeeksFrom(date);
   const week = query.data && weekIn(query.data, id);
 
+  const firstWeek = useFirstWeek(query.data?.entries);
+
   return (
     <Sheet
       visible
       title={weekName(id)}
-      subtitle={week && weekResult(week)}
+      subtitle={
+        week && (id < firstWeek ? t('week.beforeAccount') : weekResult(week))
+      }
       onClose={onClose}>
       <Loaded query={query}>
         {({entries}) =>

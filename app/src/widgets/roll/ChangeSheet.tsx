@@ -1,3 +1,4 @@
+import type {ClassSession} from '@group-fitness/domain/api/schedule';
 import {limits} from '@group-fitness/domain/limits';
 import {toIso} from '@group-fitness/domain/time';
 import {Formik} from 'formik';
@@ -16,7 +17,10 @@ import type {RollChange} from '../../services/queue/attendanceKinds';
 import {enqueue} from '../../services/queue/queue';
 import {textRule} from '../../utils/fieldRules';
 
-export type Intent = Pick<RollChange, 'userId' | 'name' | 'action'>;
+export type Intent = Pick<RollChange, 'userId' | 'name' | 'action'> & {
+  /** The name, with the tag of a namesake. */
+  label: string;
+};
 
 const schema = object({reason: textRule(limits.reason)});
 
@@ -35,16 +39,17 @@ function UsualReasons({reasons}: {reasons: string[]}): ReactElement {
 
 /** Asks why. The usual reason is filled in, so that a roll call takes two taps a person. */
 export const ChangeSheet = memo(function ChangeSheet({
-  classId,
-  intent,
+  session: {id: classId, discipline, startsAt, timezone},
+  intent: {label, ...intent},
   onClose,
 }: {
-  classId: string;
+  session: ClassSession;
   intent: Intent;
   onClose: () => void;
 }): ReactElement {
   const {t} = useTranslation('attendance');
-  const {action, name} = intent;
+  const {action} = intent;
+  const named = {name: label};
   const usual: string = t(`${action}.usual`);
   const save = submitWith(
     ({reason}: {reason: string}) =>
@@ -54,11 +59,12 @@ export const ChangeSheet = memo(function ChangeSheet({
         classId,
         reason,
         at: toIso(serverNow()),
+        class: {discipline, startsAt, timezone},
       }),
     {
       onSuccess() {
         onClose();
-        showToast(t(`${action}.done`, {name}));
+        showToast(t(`${action}.done`, named));
       },
     },
   );
@@ -71,7 +77,7 @@ export const ChangeSheet = memo(function ChangeSheet({
       <FormSheet
         instant
         destructive={action === 'remove'}
-        title={t(`${action}.title`, {name})}
+        title={t(`${action}.title`, named)}
         submitLabel={t(`${action}.submit`)}
         onClose={onClose}>
         <UsualReasons reasons={[usual, t(`${action}.other`)]} />

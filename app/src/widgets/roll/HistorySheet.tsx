@@ -28,17 +28,20 @@ export function HistorySheet({
             <Text color="muted">{t('history.none')}</Text>
           ) : (
             <Rows>
-              {items.map(({id, action, name, reason, byName, at}) => (
-                <ListRow
-                  key={id}
-                  title={t(`history.${action}`, {name})}
-                  subtitle={dotted(
-                    reason,
-                    byName,
-                    times.dayAndTime(at, session.timezone),
-                  )}
-                />
-              ))}
+              {items.map(
+                ({id, action, name, reason, byName, overruled, at}) => (
+                  <ListRow
+                    key={id}
+                    title={t(`history.${action}`, {name})}
+                    subtitle={dotted(
+                      reason,
+                      byName,
+                      times.dayAndTime(at, session.timezone),
+                      overruled && t('history.overruled'),
+                    )}
+                  />
+                ),
+              )}
             </Rows>
           )
         }

@@ -8,19 +8,16 @@ import {Badge} from '../../components/basics/Badge';
 import {Stack} from '../../components/basics/Stack';
 import {times} from '../../components/basics/times';
 import {IconButton} from '../../components/controls/IconButton';
-import {Banner} from '../../components/layout/Banner';
 import {SectionTitle} from '../../components/layout/SectionTitle';
 import {useConnection} from '../../core/connection';
-import {useWrite} from '../../hooks/useWrite';
-import {dropItem, type QueueItem} from '../../services/queue/items';
-import {codeText} from '../../utils/apiError';
 import {dayLabel, dotted} from '../../utils/format';
 import {dateOf} from '../classes/agenda';
+import {RefusedChanges} from './RefusedChanges';
 
 interface Props {
   session: ClassSession;
   reactions: Roll['reactions'];
-  changes: readonly QueueItem<'rollChange'>[];
+
   now: number;
   onChoose?: () => void;
 }
@@ -29,14 +26,13 @@ interface Props {
 export function RollHeader({
   session,
   reactions,
-  changes,
   now,
   onChoose,
 }: Props): ReactElement {
   const {t} = useTranslation('attendance');
   const {t: todayText} = useTranslation('today');
   const live = useConnection(connection => connection.live);
-  const dismiss = useWrite(dropItem);
+
   const {discipline, startsAt, timezone, room} = session;
   const felt = reactions.filter(({count}) => count > 0);
 
@@ -85,23 +81,7 @@ export function RollHeader({
           ))}
         </Stack>
       )}
-      {changes.map(
-        item =>
-          item.state === 'refused' && (
-            <Banner
-              key={item.id}
-              tint="warning"
-              title={t(`${item.payload.action}.refused`, {
-                name: item.payload.name,
-              })}
-              message={codeText(item.code)}
-              action={{
-                label: t('dismiss'),
-                onPress: () => dismiss.mutate(item),
-              }}
-            />
-          ),
-      )}
+      <RefusedChanges classId={session.id} />
     </>
   );
 }

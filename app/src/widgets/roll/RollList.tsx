@@ -1,9 +1,12 @@
 import type {Roll} from '@group-fitness/domain/api/attendance';
 import type {MyTribe} from '@group-fitness/domain/api/tribes';
+import {wasAddedLater} from '@group-fitness/domain/attendance';
 import {windowState} from '@group-fitness/domain/checkIn';
+import {namesakeTags} from '@group-fitness/domain/namesakes';
 import {featureAccess} from '@group-fitness/domain/plans';
 import {classTimes} from '@group-fitness/domain/schedule';
-import {searchKey} from '@group-fitness/domain/text';
+import {hasWords, searchKey, searchWords} from '@group-fitness/domain/search';
+import {tidyLine} from '@group-fitness/domain/text';
 import {
   useCallback,
   useMemo,
@@ -13,6 +16,7 @@ import {
   type ReactNode,
 } from 'react';
 import {useTranslation} from 'react-i18next';
+import useLatestCallback from 'use-latest-callback';
 import {RingHero} from '../../components/charts/RingHero';
 import {SearchField} from '../../components/controls/SearchField';
 import {EmptyState} from '../../components/layout/EmptyState';
@@ -35,6 +39,10 @@ const SEARCH_FROM = 10;
 export interface RollSurroundings {
   frame: FrameProps;
   onChoose?: () => void;
+  /** Staff have begun to search or change the list. */
+  onWork?: () => void;
+  /** A first line, such as a pointer to another class. */
+  notice?: ReactNode;
   /** A last card. */
   below?: ReactNode;
 }
@@ -51,6 +59,8 @@ export function RollList({
   query,
   frame,
   onChoose,
+  onWork,
+  notice,
   below,
 }: Props): ReactElement {
   const {t} = useTranslation(['attendance', 'common']);
@@ -66,23 +76,33 @@ export function RollList({
   );
   const [search, setSearch] = useState('');
   const sheets = useRef<OpenSheet>(null);
-  const openSheet = useCallback<OpenSheet>(
-    intent => sheets.current?.(intent),
-    [],
-  );
+  const openSheet = useLatestCallback<OpenSheet>(intent => {
+    onWork?.();
+    sheets.current?.(intent);
+  });
   const addSomeone = useCallback(() => openSheet('choosing'), [openSheet]);
 
   const {present, notIn, waiting, others} = useMemo(
     () => rollLines(roll, changes, roster ?? []),
     [roll, changes, roster],
   );
+  const tags = useMemo(
+    () =>
+      namesakeTags([
+        ...roll.items,
+        ...roll.notIn,
+        ...roll.waiting,
+        ...(roster ?? []),
+      ]),
+    [roll, roster],
+  );
   const students = present.filter(({person}) => !person.isStaff);
   const walkIns = students.filter(({person}) => person.walkIn).length;
   const stage = windowState(classTimes(session), now);
   const mayAdd = manual && stage !== 'before' && session.cancelledAt === null;
   const lines: RollLine[] = [...present, ...notIn, ...waiting];
-  const wanted = searchKey(search);
-  const searching = wanted !== '';
+  const wanted = searchWords(search);
+  const searching = tidyLine(search) !== '';
   const searchable = useMemo(
     () =>
       searching
@@ -107,6 +127,11 @@ export function RollList({
         <PresentRow
           {...line.person}
           unsent={line.unsent}
+          addedLater={wasAddedLater(
+            {...line.person, at: Date.parse(line.person.at)},
+            classTimes(session),
+          )}
+          tag={tags.get(line.person.userId)}
           zone={session.timezone}
           onChange={manual ? openSheet : undefined}
         />
@@ -119,6 +144,7 @@ export function RollList({
     ) : (
       <AbsentRow
         {...line.person}
+        tag={tags.get(line.person.userId)}
         zone={session.timezone}
         onChange={mayAdd ? openSheet : undefined}
       />
@@ -144,15 +170,18 @@ export function RollList({
             <RollHeader
               session={session}
               reactions={roll.reactions}
-              changes={changes}
               now={now}
               onChoose={onChoose}
             />
+            {notice}
             {(lines.length >= SEARCH_FROM || !!search) && (
               <SearchField
                 label={t('search')}
                 value={search}
-                onChange={setSearch}
+                onChange={text => {
+                  onWork?.();
+                  setSearch(text);
+                }}
               />
             )}
           </>
@@ -160,7 +189,7 @@ export function RollList({
         query={query}
         items={
           searching
-            ? searchable.filter(({words}) => words.includes(wanted))
+            ? searchable.filter(({words}) => hasWords(words, wanted))
             : lines
         }
         keyOf={({person}) => person.userId}

@@ -15,20 +15,24 @@ import type {Intent} from './ChangeSheet';
 // Rows take plain values, so that a change to one person redraws one row.
 interface Props {
   zone: string;
+  tag?: string;
   /** Absent when the list cannot be changed by hand. */
   onChange?: (intent: Intent) => void;
 }
 
 export const PresentRow = memo(function PresentRow({
   unsent,
+  addedLater,
   zone,
+  tag,
   onChange,
   ...person
-}: Props & Attendee & {unsent: boolean}): ReactElement {
+}: Props & Attendee & {unsent: boolean; addedLater: boolean}): ReactElement {
   const {t} = useTranslation('attendance');
   const {userId, name, milestone, backAfterDays} = person;
+  const label = dotted(name, tag);
   const facts = dotted(
-    times.clock(person.at, zone),
+    !addedLater && times.clock(person.at, zone),
     person.isStaff && t('marks.staff'),
     person.walkIn && t('marks.walkIn'),
     unsent
@@ -47,7 +51,7 @@ export const PresentRow = memo(function PresentRow({
   return (
     <ListRow
       leading={<Avatar name={name} />}
-      title={name}
+      title={label}
       subtitle={
         greeting ? (
           <>
@@ -71,8 +75,8 @@ export const PresentRow = memo(function PresentRow({
             <IconButton
               icon="account-remove-outline"
               color="muted"
-              label={t('remove.title', {name})}
-              onPress={() => onChange({userId, name, action: 'remove'})}
+              label={t('remove.title', {name: label})}
+              onPress={() => onChange({userId, name, label, action: 'remove'})}
             />
           )}
         </>
@@ -87,16 +91,18 @@ export const AbsentRow = memo(function AbsentRow({
   lastAttendedAt,
   prefersNoPhotos,
   zone,
+  tag,
   onChange,
 }: Props &
   Pick<Absentee, 'userId' | 'name'> &
   Partial<Absentee>): ReactElement {
   const {t} = useTranslation('attendance');
+  const label = dotted(name, tag);
 
   return (
     <ListRow
       leading={<Avatar name={name} />}
-      title={name}
+      title={label}
       subtitle={dotted(
         lastAttendedAt !== undefined && lastClassText(lastAttendedAt, zone),
         prefersNoPhotos && t('marks.noPhotos'),
@@ -107,8 +113,8 @@ export const AbsentRow = memo(function AbsentRow({
             size="small"
             variant="outline"
             label={t('add.button')}
-            aria-label={t('add.title', {name})}
-            onPress={() => onChange({userId, name, action: 'add'})}
+            aria-label={t('add.title', {name: label})}
+            onPress={() => onChange({userId, name, label, action: 'add'})}
           />
         )
       }

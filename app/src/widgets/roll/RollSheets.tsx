@@ -33,12 +33,12 @@ export function RollSheets({ref, session, present}: Props): ReactNode {
       offers={({userId}) =>
         !present.some(({person}) => person.userId === userId)
       }
-      onPick={({userId, name}) => setIntent({userId, name, action: 'add'})}
+      onPick={({userId, name, label}) =>
+        setIntent({userId, name, label, action: 'add'})
+      }
       onClose={close}
     />
   ) : (
-    intent && (
-      <ChangeSheet classId={session.id} intent={intent} onClose={close} />
-    )
+    intent && <ChangeSheet session={session} intent={intent} onClose={close} />
   );
 }

@@ -1,5 +1,5 @@
 // The two ways to show that an address is one's own: a magic link and a confirmation.
-import type {OutputOf} from '@group-fitness/domain/api/routes';
+import type {InputOf, OutputOf} from '@group-fitness/domain/api/routes';
 import type {Caller} from '../../platform/access/caller';
 import {throttle} from '../../platform/access/throttle';
 import type {Database} from '../../platform/database/database';
@@ -8,11 +8,11 @@ import type {Transaction} from '../../platform/database/transaction';
 import {Refusal} from '../../platform/refusal';
 import type {Services} from '../../platform/services';
 import {mailLink, takeLink} from './mailedLinks';
-import {endSignIns, startSignIn, type SignedIn} from './signIns';
+import {endSignIns, startSignIn} from './signIns';
 import {createUser} from './users';
 
 // Per 15 minutes.
-const LINKS_PER_EMAIL = 5;
+export const LINKS_PER_EMAIL = 5;
 const LINKS_PER_ADDRESS = 1000;
 
 export async function requestMagicLink(
@@ -44,14 +44,15 @@ async function takeOverIfUnconfirmed(
     .executeTakeFirst();
   if (!wasUnconfirmed) return false;
   await endSignIns(tx, userId);
-  await tx.db.deleteFrom('privateLinks').where('userId', '=', userId).execute();
+  for (const table of ['privateLinks', 'emailChanges'] as const)
+    await tx.db.deleteFrom(table).where('userId', '=', userId).execute();
   return true;
 }
 
 export async function redeemMagicLink(
   tx: Transaction,
   {token, newcomer}: OutputOf<'POST /auth/magic-link/redeem', 'body'>,
-): Promise<SignedIn & {offerPassword: boolean}> {
+): Promise<InputOf<'POST /auth/magic-link/redeem', 'response'>> {
   const link = await takeLink(tx, token, ['signIn', 'resetPassword']);
   if (!link) throw new Refusal('link_expired');
   const {email, purpose} = link;
@@ -64,11 +65,12 @@ export async function redeemMagicLink(
     known?.id ??
     (newcomer && (await createUser(tx, newcomer, {email, passwordHash: null})));
   if (!userId) throw new Refusal('name_required');
-  const lostPassword =
+  const passwordErased =
     (await takeOverIfUnconfirmed(tx, userId)) && known !== undefined;
   return {
     ...(await startSignIn(tx, userId, 'magicLink')),
-    offerPassword: lostPassword || purpose === 'resetPassword',
+    offerPassword: passwordErased || purpose === 'resetPassword',
+    passwordErased,
   };
 }
 

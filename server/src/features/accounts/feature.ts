@@ -1,7 +1,13 @@
+import {TOKEN_PREFIXES} from '@group-fitness/domain/links';
 import {SIGN_IN_IDLE} from '../../platform/access/caller';
 import type {Job, ServerFeature} from '../../platform/feature';
 import type {HandlersOf} from '../../platform/http/handler';
 import type {Services} from '../../platform/services';
+import {
+  checkEmailChange,
+  finishEmailChange,
+  startEmailChange,
+} from './emailChange';
 import {
   confirmEmail,
   redeemMagicLink,
@@ -20,7 +26,8 @@ const forgetExpiredSecrets: Job = ({write}) =>
       .deleteFrom('sessions')
       .where('lastUsedAt', '<=', now - SIGN_IN_IDLE)
       .execute();
-    await db.deleteFrom('mailedLinks').where('expiresAt', '<=', now).execute();
+    for (const table of ['mailedLinks', 'emailChanges'] as const)
+      await db.deleteFrom(table).where('expiresAt', '<=', now).execute();
     await db.deleteFrom('throttles').where('resetsAt', '<=', now).execute();
   });
 
@@ -46,14 +53,24 @@ export function accountsFeature(services: Services): ServerFeature {
       return readMe(read, caller.id, now);
     },
     'PUT /me/password': ({caller, body}) => setPassword(services, caller, body),
+    'POST /me/email-change': {
+      before: ({caller, body}) => checkEmailChange(services, caller, body),
+      first: (tx, {caller, body}) =>
+        startEmailChange(tx, services.publicUrl(), caller.id, body.email),
+      again: 'sameAnswer',
+    },
     'POST /me/email-confirmation': {
       before: ({caller}) => throttleConfirmations(services, caller.id),
       first: (tx, {caller}) =>
         resendConfirmation(tx, services.publicUrl(), caller.id),
       again: 'sameAnswer',
     },
-    'POST /me/email-confirmation/redeem': ({caller, body}) =>
-      write(tx => confirmEmail(tx, caller, body.token)),
+    'POST /me/email-confirmation/redeem': ({caller, body: {token}}) =>
+      write(tx =>
+        token.startsWith(TOKEN_PREFIXES.changeEmail)
+          ? finishEmailChange(tx, services.publicUrl(), caller.id, token)
+          : confirmEmail(tx, caller, token),
+      ),
   };
   return {handlers, jobs: {forgetExpiredSecrets}};
 }

@@ -2,7 +2,7 @@ import {
   CONFIRMATION_LINK_DAYS,
   MAGIC_LINK_MINUTES,
 } from '@group-fitness/domain/limits';
-import {appLink} from '@group-fitness/domain/links';
+import {appLink, TOKEN_PREFIXES} from '@group-fitness/domain/links';
 import {LINK_MAILS} from '@group-fitness/domain/messages/accounts';
 import {fill} from '@group-fitness/domain/messages/message';
 import {DAY, MINUTE} from '@group-fitness/domain/time';
@@ -14,36 +14,66 @@ import {digest, newToken} from '../../platform/tokens';
 type MailedLink = Tables['mailedLinks'];
 type Purpose = MailedLink['purpose'];
 
+interface Addressed<For> {
+  email: string;
+  userId: string | null;
+  purpose: For;
+}
+
 const magic = {
   screen: 'magicLink',
   lifetime: MAGIC_LINK_MINUTES * MINUTE,
 } as const;
 
+const confirming = {
+  screen: 'confirmEmail',
+  lifetime: CONFIRMATION_LINK_DAYS * DAY,
+} as const;
 const LINKS = {
   signIn: magic,
   resetPassword: magic,
-  confirm: {screen: 'confirmEmail', lifetime: CONFIRMATION_LINK_DAYS * DAY},
-} as const;
+  confirm: confirming,
+  changeEmail: confirming,
+};
+
+/** Queues the mail, and gives what must be stored for its link to work. */
+export async function mailNewToken(
+  tx: Transaction,
+  publicUrl: string,
+  {email, userId, purpose}: Addressed<keyof typeof LINKS>,
+): Promise<Omit<MailedLink, 'purpose'>> {
+  const {screen, lifetime} = LINKS[purpose];
+  const token = TOKEN_PREFIXES[purpose] + newToken();
+  const expiresAt = tx.now + lifetime;
+  const {subject, body: words} = LINK_MAILS[purpose];
+  const body = fill(words, {link: appLink(publicUrl, screen, token)});
+  await queueMail(tx, [{recipient: email, userId, subject, body, expiresAt}]);
+  return {tokenHash: digest(token), email, expiresAt};
+}
 
 export async function mailLink(
   tx: Transaction,
   publicUrl: string,
-  {
-    email,
-    userId,
-    purpose,
-  }: {email: string; userId: string | null; purpose: Purpose},
+  to: Addressed<Purpose>,
 ): Promise<void> {
-  const {screen, lifetime} = LINKS[purpose];
-  const token = newToken();
-  const expiresAt = tx.now + lifetime;
+  const link = await mailNewToken(tx, publicUrl, to);
   await tx.db
     .insertInto('mailedLinks')
-    .values({tokenHash: digest(token), email, purpose, expiresAt})
+    .values({...link, purpose: to.purpose})
     .execute();
-  const {subject, body: words} = LINK_MAILS[purpose];
-  const body = fill(words, {link: appLink(publicUrl, screen, token)});
-  await queueMail(tx, [{recipient: email, userId, subject, body, expiresAt}]);
+}
+
+/** Ends the links that would still let someone in, or move the account, after its password has changed. */
+export async function endLinksInto(
+  {db}: Transaction,
+  {id, email}: {id: string; email: string},
+): Promise<void> {
+  await db
+    .deleteFrom('mailedLinks')
+    .where('email', '=', email)
+    .where('purpose', '!=', 'confirm')
+    .execute();
+  await db.deleteFrom('emailChanges').where('userId', '=', id).execute();
 }
 
 /** Uses a link up. A refusal later in the transaction gives it back. */

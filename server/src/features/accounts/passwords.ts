@@ -4,10 +4,11 @@ import {MINUTE} from '@group-fitness/domain/time';
 import {hash, verify} from '@node-rs/argon2';
 import type {Caller} from '../../platform/access/caller';
 import {throttle, throttleGuess} from '../../platform/access/throttle';
+import type {Reader} from '../../platform/database/queryRunner';
 import {invalidInput, Refusal} from '../../platform/refusal';
 import type {Services} from '../../platform/services';
 import {newToken} from '../../platform/tokens';
-import {mailLink} from './mailedLinks';
+import {endLinksInto, mailLink} from './mailedLinks';
 import {endSignIns, startSignIn, type SignedIn} from './signIns';
 import {createUser} from './users';
 
@@ -55,21 +56,22 @@ export async function signIn(
   {email, password}: OutputOf<'POST /auth/sign-in', 'body'>,
   ip: string,
 ): Promise<SignedIn> {
+  const found = await services.read.db
+    .selectFrom('users')
+    .select(['id', 'passwordHash'])
+    .where('email', '=', email)
+    .executeTakeFirst();
+  // Guesses are counted against the password, so a new one lifts a lockout.
+  const target = `password ${email} ${found?.passwordHash}`;
   const user = await throttleGuess(
     services,
     [
-      [`password ${email} ${ip}`, WRONG_PER_ACCOUNT_AND_ADDRESS],
-      [`password ${email}`, WRONG_PER_ACCOUNT],
+      [`${target} ${ip}`, WRONG_PER_ACCOUNT_AND_ADDRESS],
+      [target, WRONG_PER_ACCOUNT],
       [`password ${ip}`, WRONG_PER_ADDRESS],
     ],
-    async () => {
-      const found = await services.read.db
-        .selectFrom('users')
-        .select(['id', 'passwordHash'])
-        .where('email', '=', email)
-        .executeTakeFirst();
-      return (await matches(found?.passwordHash, password)) ? found : undefined;
-    },
+    async () =>
+      (await matches(found?.passwordHash, password)) ? found : undefined,
   );
   if (!user) throw new Refusal('wrong_credentials');
   return services.write(async tx => {
@@ -86,50 +88,72 @@ export async function signIn(
   });
 }
 
-export async function setPassword(
-  services: Services,
+interface Credentials {
+  passwordHash: string | null;
+  mayResetUntil: number;
+  passwordSetAt: number;
+}
+
+export async function credentialsOf(
+  {db}: Reader,
   caller: Caller,
-  {password, currentPassword}: OutputOf<'PUT /me/password', 'body'>,
-): Promise<void> {
-  const current = await services.read.db
+): Promise<Credentials> {
+  const found = await db
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
     .select(['passwordHash', 'mayResetUntil', 'passwordSetAt'])
     .where('tokenHash', '=', caller.tokenHash)
     .executeTakeFirst();
-  if (current?.passwordHash && services.clock() >= current.mayResetUntil) {
+  if (!found) throw new Refusal('unauthorized');
+  return found;
+}
+
+export async function requirePassword(
+  services: Services,
+  passwordHash: string,
+  typed: string | undefined,
+): Promise<void> {
+  if (typed === undefined)
+    throw invalidInput({currentPassword: problem('currentPassword')});
+  const right = await throttleGuess(
+    services,
+    [[`password ${passwordHash}`, WRONG_PER_ACCOUNT_AND_ADDRESS]],
+    async () => ((await matches(passwordHash, typed)) ? true : undefined),
+  );
+  if (!right) throw new Refusal('wrong_password');
+}
+
+export async function setPassword(
+  services: Services,
+  caller: Caller,
+  {password, currentPassword}: OutputOf<'PUT /me/password', 'body'>,
+): Promise<void> {
+  const current = await credentialsOf(services.read, caller);
+  if (current.passwordHash && services.clock() >= current.mayResetUntil) {
     // A repeat carries a current password that no longer is. Only the sign-in that just set the new one may find that out.
     if (
       services.clock() < current.passwordSetAt + REPEAT_WITHIN &&
       (await matches(current.passwordHash, password))
     )
       return;
-    if (currentPassword === undefined)
-      throw invalidInput({currentPassword: problem('currentPassword')});
-    const right = await throttleGuess(
-      services,
-      [[`password ${caller.id}`, WRONG_PER_ACCOUNT_AND_ADDRESS]],
-      async () =>
-        (await matches(current.passwordHash, currentPassword))
-          ? true
-          : undefined,
-    );
-    if (!right) throw new Refusal('wrong_password');
+    await requirePassword(services, current.passwordHash, currentPassword);
   }
   const passwordHash = await hash(password);
   await services.write(async tx => {
-    await tx.db
+    const user = await tx.db
       .updateTable('users')
       .set({passwordHash})
       .where('id', '=', caller.id)
-      .execute();
+      .returning(['id', 'email'])
+      .executeTakeFirst();
     const stillSignedIn = await tx.db
       .updateTable('sessions')
       .set({mayResetUntil: 0, passwordSetAt: tx.now})
       .where('tokenHash', '=', caller.tokenHash)
       .returning('userId')
       .executeTakeFirst();
-    if (!stillSignedIn) throw new Refusal('unauthorized');
+    if (!user || !stillSignedIn) throw new Refusal('unauthorized');
+    await endLinksInto(tx, user);
     await endSignIns(tx, caller.id, caller.tokenHash);
   });
 }

@@ -2,13 +2,14 @@ import {randomUUID} from 'node:crypto';
 import type {Newcomer} from '@group-fitness/domain/api/accounts';
 import type {OutputOf} from '@group-fitness/domain/api/routes';
 import {problem} from '@group-fitness/domain/messages/problems';
-import {searchKey} from '@group-fitness/domain/text';
+import {searchKey} from '@group-fitness/domain/search';
 import {localDate} from '@group-fitness/domain/time';
 import type {Caller} from '../../platform/access/caller';
 import {lockUser} from '../../platform/database/locks';
 import type {Transaction} from '../../platform/database/transaction';
 import {toFlag} from '../../platform/database/values';
 import {invalidInput, Refusal} from '../../platform/refusal';
+import {greetLatecomers} from '../greetings/birthdays';
 import {changeGoal, startGoal} from '../progress/goals';
 import {announceName, tribesKnowing} from '../roster/names';
 
@@ -75,6 +76,7 @@ export async function updateUser(
   tx.changed('account', {userIds: [caller.id]});
   if (name !== undefined && name !== before.name)
     await announceName(tx, caller.id);
+  if (birthday || celebrated) await greetLatecomers(tx, [caller.id]);
   if (prefersNoPhotos === undefined && celebrated === undefined) return;
   for (const tribeId of await tribesKnowing(tx, caller.id)) {
     if (prefersNoPhotos !== undefined) tx.changed('photoWishes', {tribeId});

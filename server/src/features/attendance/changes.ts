@@ -29,7 +29,7 @@ export async function changesOf(
 }
 
 export function lastByStaff(changes: Change[]): Change | undefined {
-  return changes.find(change => change.action !== 'undo');
+  return changes.find(change => change.action !== 'undo' && !change.overruled);
 }
 
 /** False for a repeat of the id. */
@@ -67,6 +67,7 @@ export async function listManualChanges(
       'action',
       'reason',
       'staff.name as byName',
+      'overruled',
       'at',
     ])
     .where('classId', '=', classId)
@@ -75,5 +76,11 @@ export async function listManualChanges(
     .orderBy('at', 'desc')
     .orderBy('turn', 'desc')
     .execute();
-  return wholeList(rows.map(row => ({...row, at: toIso(row.at)})));
+  return wholeList(
+    rows.map(row => ({
+      ...row,
+      at: toIso(row.at),
+      overruled: row.overruled === 1,
+    })),
+  );
 }

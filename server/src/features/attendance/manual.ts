@@ -8,13 +8,37 @@ import {
 } from '@group-fitness/domain/checkIn';
 import {takesPlace} from '@group-fitness/domain/schedule';
 import type {TribeCaller} from '../../platform/access/guard';
-import {lockClass} from '../../platform/database/locks';
+import {lockClass, type ClassRow} from '../../platform/database/locks';
 import type {Transaction} from '../../platform/database/transaction';
+import {toFlag} from '../../platform/database/values';
 import {orNotFound, Refusal} from '../../platform/refusal';
+import {classFacts} from '../classes/announce';
+import {notify, withdrawNotices} from '../notices/notify';
 import {announcePhotos} from '../photos/audience';
 import {changesOf, lastByStaff, recordChange} from './changes';
 import {wasMemberAt} from './membershipAt';
 import {addCheckIn, countArrival, removeCheckIn} from './rows';
+
+/** A change that waited offline does not overrule what was done since, by staff or by the person. */
+async function isOverruled(
+  tx: Transaction,
+  row: ClassRow,
+  {userId, action, at}: {userId: string; action: 'add' | 'remove'; at: number},
+): Promise<boolean> {
+  const previous = lastByStaff(await changesOf(tx, row, userId));
+  if (previous && previous.at > at) return true;
+  if (action === 'add') return false;
+  const laterTap = await tx.db
+    .selectFrom('checkIns')
+    .select('id')
+    .where('classId', '=', row.id)
+    .where('userId', '=', userId)
+    .where('at', '>', at)
+    // A phone's clock may run a little ahead.
+    .where('receivedAt', '>', at)
+    .executeTakeFirst();
+  return laterTap !== undefined;
+}
 
 /** Staff may correct a class at any time after its start. */
 export async function changeAttendance(
@@ -38,7 +62,7 @@ export async function changeAttendance(
       .where('userId', '=', userId)
       .executeTakeFirst(),
   );
-  const previous = lastByStaff(await changesOf(tx, row, userId));
+  const overruled = await isOverruled(tx, row, {userId, action, at});
   // A phone's clock may run a little ahead; the change must not outrank one made after it.
   const madeAt = Math.min(at, tx.now);
   if (
@@ -48,6 +72,7 @@ export async function changeAttendance(
       action,
       reason,
       byUserId: caller.id,
+      overruled: toFlag(overruled),
       at: madeAt,
     }))
   )
@@ -56,15 +81,21 @@ export async function changeAttendance(
     throw new Refusal('outside_window');
   tx.changed('roll', {tribeId: tribe.id});
 
-  // A change that waited offline does not overrule a later one; it is only recorded.
-  if (previous && previous.at > at) return {id, isRepeat: false};
+  if (overruled) return {id, isRepeat: false};
   if (action === 'remove') {
-    await removeCheckIn(tx, classId, userId);
+    const wasIn = await removeCheckIn(tx, classId, userId);
+    if (wasIn && userId !== caller.id && person.joinedAt !== null)
+      await notify(
+        tx,
+        {userIds: [userId], tribeId: tribe.id, subject: classId},
+        'check_in_removed',
+        {classes: [classFacts(row)]},
+      );
     return {id, isRepeat: false};
   }
 
-  const arrivedAt = Math.min(at, checkInWindow(row).closesAt);
-  if (tapRefusal(row, arrivedAt, arrivedAt) === 'class_cancelled')
+  const inWindow = Math.min(at, checkInWindow(row).closesAt);
+  if (tapRefusal(row, inWindow, inWindow) === 'class_cancelled')
     throw new Refusal('class_cancelled');
   if (
     person.joinedAt === null &&
@@ -76,9 +107,14 @@ export async function changeAttendance(
   await addCheckIn(tx, counted, tribe.timezone, {
     id: randomUUID(),
     userId,
-    at: arrivedAt,
+    at: madeAt,
     source: 'manual',
     isStaff,
+  });
+  await withdrawNotices(tx, {
+    kind: 'check_in_removed',
+    subject: classId,
+    userId,
   });
   return {id, isRepeat: false};
 }

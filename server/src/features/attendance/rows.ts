@@ -134,19 +134,19 @@ export async function addCheckIn(
   if (inserted.hasPhotos) await announcePhotos(tx, {tribeId, classId});
 }
 
-/** Call with the class locked. */
+/** Call with the class locked. False if they were not in. */
 export async function removeCheckIn(
   tx: Transaction,
   classId: string,
   userId: string,
-): Promise<void> {
+): Promise<boolean> {
   const removed = await tx.db
     .deleteFrom('checkIns')
     .where('classId', '=', classId)
     .where('userId', '=', userId)
     .returning(['isStaff', 'week'])
     .executeTakeFirst();
-  if (!removed) return;
+  if (!removed) return false;
   const row = orNotFound(
     (await adjustCount(tx, {classId, by: removed.isStaff ? 0 : -1}))[0],
   );
@@ -158,6 +158,7 @@ export async function removeCheckIn(
   tx.changed('photos', {tribeId, userIds: [userId]});
   if (await hasPhotos(tx, classId, tx.now))
     await announcePhotos(tx, {tribeId, classId});
+  return true;
 }
 
 /** Carries a corrected discipline to those who came. Call with the class locked. */

@@ -90,6 +90,7 @@ export async function undoTap(
       action: 'undo',
       reason: '',
       byUserId: userId,
+      overruled: 0,
       at,
     }))
   )

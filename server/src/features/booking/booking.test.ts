@@ -201,3 +201,24 @@ test.for([
     });
   },
 );
+
+test('in a postponed class, places follow the roles that changed while it lay in the past', async ({
+  world,
+}) => {
+  const tribe = await world.createTribe();
+  const [ana, ben] = [await tribe.addStudent(), await tribe.addStudent()];
+  const {id} = await tribe.addClass({inMinutes: 10, capacity: 1});
+  const staff = await tribe.addStaff({});
+  for (const person of [ana, ben]) await person.post(`/classes/${id}/waitlist`);
+  const other = await tribe.addClass({inMinutes: 10});
+  await staff.post(`/classes/${other.id}/booking`);
+  world.setTime('2027-03-09T12:20');
+  await tribe.addStaff({}, ana);
+  await tribe.owner.delete(`/memberships/${staff.membershipId}/permissions`);
+
+  const postpone = classId =>
+    tribe.owner.patch(`/classes/${classId}`, {localStart: '2027-03-10T12:00'});
+  expect(await postpone(id)).toMatchObject({bookedCount: 1, waitingCount: 0});
+  expect((await ben.get(`/classes/${id}`)).myBooking).toBe('booked');
+  expect((await postpone(other.id)).bookedCount).toBe(1);
+});

@@ -1,5 +1,5 @@
 // How bookings follow a change to their holder's membership or to their class.
-import type {Role} from '@group-fitness/domain/permissions';
+import {ROLES, type Role} from '@group-fitness/domain/permissions';
 import {takesPlace} from '@group-fitness/domain/schedule';
 import type {Expression, SqlBool} from 'kysely';
 import type {ClassRow} from '../../platform/database/locks';
@@ -49,6 +49,9 @@ export function freeFutureBookings(
   );
 }
 
+const heldInOtherRole = (role: Role): Expression<SqlBool> =>
+  booking('isStaff', '=', toFlag(takesPlace(role)));
+
 /** Call with the tribe locked when a role changes. Nobody is evicted. */
 export function recountFutureBookings(
   tx: Transaction,
@@ -56,7 +59,7 @@ export function recountFutureBookings(
   userId: string,
   role: Role,
 ): Promise<void> {
-  const inOtherRole = booking.and({userId, isStaff: toFlag(takesPlace(role))});
+  const inOtherRole = booking('userId', '=', userId).and(heldInOtherRole(role));
   return changeFutureBookings(tx, tribeId, isFuture =>
     updateBookings(tx, inOtherRole.and(isFuture), {role, status: 'booked'}),
   );
@@ -71,11 +74,18 @@ export async function followClass(
   const inClass = booking('classId', '=', before.id);
   if (startsAt !== before.startsAt)
     await updateBookings(tx, inClass, {startsAt});
-  // Leaving frees only future bookings, and this class has just become a future one again.
-  if (before.startsAt <= tx.now && startsAt > tx.now)
-    await deleteBookings(
-      tx,
-      inClass.and('userId', 'not in', activeUserIds(tx, before.tribeId)),
-    );
+  // Leaving and changing role touch only future bookings, and this class has just become a future one again.
+  if (before.startsAt <= tx.now && startsAt > tx.now) {
+    const members = activeUserIds(tx, before.tribeId);
+    await deleteBookings(tx, inClass.and('userId', 'not in', members));
+    for (const role of ROLES)
+      await updateBookings(
+        tx,
+        inClass
+          .and(heldInOtherRole(role))
+          .and('userId', 'in', members.where('role', '=', role)),
+        {role, status: 'booked'},
+      );
+  }
   await settleBookings(tx, before);
 }

@@ -228,3 +228,26 @@ test('only its recipient reads or reports a message, and a block silences its se
   await ana.delete(`/me/blocks/${owner.id}`);
   expect((await ana.get('/me/messages')).items).toHaveLength(2);
 });
+
+test('staff read the answers to a request, and a block hides the request under them too', async ({
+  world,
+}) => {
+  const tribe = await world.createTribe({plan: 'elite'});
+  const staff = await tribe.addStaff({community: true}, 'Cora');
+  const ana = await tribe.addStudent();
+  const {id} = await ana.post(`/tribes/${tribe.id}/requests`, {
+    body: 'Rude words',
+  });
+  await staff.post(`/messages/${id}/answer`, {body: 'No'});
+  expect(
+    (await tribe.owner.get(`/tribes/${tribe.id}/requests`)).items,
+  ).toMatchObject([{id, answers: [{fromName: 'Cora', body: 'No'}]}]);
+  await staff.put(`/me/blocks/${ana.id}`);
+  expect((await staff.get('/me/messages')).items).toMatchObject([
+    {body: 'No', inAnswerTo: null},
+  ]);
+  expect(
+    (await ana.get('/me/messages')).items.find(({body}) => body === 'No')
+      .inAnswerTo,
+  ).toBe('Rude words');
+});

@@ -4,7 +4,7 @@ import {orNotFound} from '../../platform/refusal';
 import type {Services} from '../../platform/services';
 import {runMornings} from './automations/job';
 import {readFeed} from './feed';
-import {countOpenRequests, listMessages} from './messages/lists';
+import {listMessages, listRequests} from './messages/lists';
 import {answerRequest, send, sendToMember} from './messages/send';
 import {deletePoll, startPoll, vote} from './polls/polls';
 import {findPolls, listPolls, withResults} from './polls/views';
@@ -33,10 +33,8 @@ export function communityFeature({read, write}: Services): ServerFeature {
       write(tx => deletePoll(tx, tribe.id, params.id)),
     'GET /me/messages': ({caller, query}) =>
       listMessages(read, caller.id, query),
-    'GET /tribes/:id/requests': async ({caller, tribe, query}) => ({
-      ...(await listMessages(read, caller.id, query, tribe.id)),
-      openCount: await countOpenRequests(read, caller.id, tribe.id),
-    }),
+    'GET /tribes/:id/requests': ({caller, tribe, query}) =>
+      listRequests(read, caller.id, tribe.id, query),
     'POST /tribes/:id/requests': {
       first: (tx, call) => send(tx, call),
       again: 'sameAnswer',

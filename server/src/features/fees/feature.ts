@@ -1,7 +1,13 @@
 import type {ServerFeature} from '../../platform/feature';
 import type {HandlersOf} from '../../platform/http/handler';
 import type {Services} from '../../platform/services';
-import {changeFee, deleteFee, recordFee, recordForAll} from './fees';
+import {
+  changeFee,
+  deleteFee,
+  recordFee,
+  recordForAll,
+  replaceFee,
+} from './fees';
 import {findFee, listMyFees, listTribeFees} from './lists';
 
 export function feesFeature({read, write}: Services): ServerFeature {
@@ -17,6 +23,8 @@ export function feesFeature({read, write}: Services): ServerFeature {
     'GET /tribes/:id/fees': ({tribe, query, now}) =>
       listTribeFees(read, tribe, query, now),
     'PUT /fees/:id': ({params, body}) =>
+      write(tx => replaceFee(tx, params.id, body)),
+    'PATCH /fees/:id': ({params, body}) =>
       write(tx => changeFee(tx, params.id, body)),
     'DELETE /fees/:id': ({params}) => write(tx => deleteFee(tx, params.id)),
     'GET /me/fees': ({caller, query, now}) =>

@@ -1,9 +1,17 @@
 import {randomUUID} from 'node:crypto';
-import type {Fee, FeeDetails} from '@group-fitness/domain/api/fees';
+import {
+  feeInput,
+  type Fee,
+  type FeeDetails,
+  type FeeInput,
+} from '@group-fitness/domain/api/fees';
+import {check} from '@group-fitness/domain/api/issues';
+import {inputOfFee} from '@group-fitness/domain/fees';
 import {lockTribe} from '../../platform/database/locks';
+import type {Tables} from '../../platform/database/tables/all';
 import type {Transaction} from '../../platform/database/transaction';
 import {inBatches} from '../../platform/database/values';
-import {orNotFound} from '../../platform/refusal';
+import {invalidInput, orNotFound} from '../../platform/refusal';
 import {activeMember} from '../roster/active';
 import {findFee} from './lists';
 
@@ -43,7 +51,9 @@ export async function recordForAll(
         .selectFrom('fees')
         .select('membershipId')
         .where('tribeId', '=', tribeId)
-        .where('period', '=', details.period),
+        .where('period', '=', details.period)
+        // One null would make `not in` true of nobody.
+        .where('membershipId', 'is not', null),
     )
     .execute();
   for (const batch of inBatches(students)) {
@@ -63,20 +73,66 @@ export async function recordForAll(
   return {recorded: students.length};
 }
 
-export async function changeFee(
+function announce(tx: Transaction, fee: Tables['fees'] | undefined): void {
+  const {tribeId, userId} = orNotFound(fee);
+  tx.changed('fees', {tribeId, userIds: userId ? [userId] : []});
+}
+
+/** Makes the new details from the fee as it stands, under its lock. */
+async function updateFee(
+  tx: Transaction,
+  id: string,
+  detailsFor: (fee: Fee) => FeeDetails,
+): Promise<Fee> {
+  const row = tx.db.updateTable('fees').where('id', '=', id).returningAll();
+  announce(
+    tx,
+    await row.set(eb => ({note: eb.ref('note')})).executeTakeFirst(),
+  );
+  await row.set(detailsFor(await findFee(tx, id, tx.now))).execute();
+  return findFee(tx, id, tx.now);
+}
+
+/** Sending back an `overdue` that only the calendar made does not record it. */
+export function replaceFee(
   tx: Transaction,
   id: string,
   details: FeeDetails,
 ): Promise<Fee> {
-  const changed = await tx.db
+  return updateFee(tx, id, ({status, recordedStatus}) =>
+    details.status === status ? {...details, status: recordedStatus} : details,
+  );
+}
+
+export function changeFee(
+  tx: Transaction,
+  id: string,
+  changes: Partial<FeeInput>,
+): Promise<Fee> {
+  return updateFee(tx, id, fee => {
+    // Without its zero decimals, the amount also fits a currency that has none.
+    const {amount, ...input} = inputOfFee(fee);
+    const checked = check(feeInput, {
+      ...input,
+      amount: amount.replace(/\.0+$/, ''),
+      status: fee.recordedStatus,
+      ...changes,
+    });
+    if ('problems' in checked) throw invalidInput(checked.problems);
+    return checked.data;
+  });
+}
+
+/** Before an account is deleted: the tribe keeps amount, month and status. */
+export async function unlinkFees(
+  {db}: Transaction,
+  userId: string,
+): Promise<void> {
+  await db
     .updateTable('fees')
-    .set(details)
-    .where('id', '=', id)
-    .returningAll()
-    .executeTakeFirst();
-  const {tribeId, userId} = orNotFound(changed);
-  tx.changed('fees', {tribeId, userIds: [userId]});
-  return findFee(tx, id, tx.now);
+    .set({userId: null, membershipId: null, note: ''})
+    .where('userId', '=', userId)
+    .execute();
 }
 
 export async function deleteFee(tx: Transaction, id: string): Promise<void> {
@@ -85,6 +141,5 @@ export async function deleteFee(tx: Transaction, id: string): Promise<void> {
     .where('id', '=', id)
     .returningAll()
     .executeTakeFirst();
-  const {tribeId, userId} = orNotFound(deleted);
-  tx.changed('fees', {tribeId, userIds: [userId]});
+  announce(tx, deleted);
 }

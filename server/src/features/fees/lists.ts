@@ -1,16 +1,15 @@
 import type {Fee} from '@group-fitness/domain/api/fees';
 import type {OutputOf} from '@group-fitness/domain/api/routes';
 import {monthOf} from '@group-fitness/domain/dates';
-import {feeStatusIn, type FeeStatus} from '@group-fitness/domain/fees';
-import {localDate} from '@group-fitness/domain/time';
-import {expressionBuilder, type Expression, type SqlBool} from 'kysely';
-import type {TribeScope} from '../../platform/access/guard';
 import {
-  pageOf,
-  past,
-  textCursor,
-  type Page,
-} from '../../platform/database/paging';
+  feeStatusIn,
+  NO_LONGER_NAMED,
+  type FeeStatus,
+} from '@group-fitness/domain/fees';
+import {localDate} from '@group-fitness/domain/time';
+import {expressionBuilder, sql, type Expression, type SqlBool} from 'kysely';
+import type {TribeScope} from '../../platform/access/guard';
+import {pageOf, textCursor, type Page} from '../../platform/database/paging';
 import type {Reader} from '../../platform/database/queryRunner';
 import type {Tables} from '../../platform/database/tables/all';
 import {orNotFound} from '../../platform/refusal';
@@ -23,6 +22,9 @@ interface Paging {
 
 const eb = expressionBuilder<Tables, 'fees' | 'memberships'>();
 
+/** The fees of deleted accounts come first in their month. */
+const sortName = sql<string>`coalesce("searchName", '')`;
+
 /** Months run backwards and names forwards, so the cursor's key is the two joined. */
 function after(cursor: string | undefined): Expression<SqlBool> {
   const [key, id] = textCursor(cursor) ?? [];
@@ -30,7 +32,7 @@ function after(cursor: string | undefined): Expression<SqlBool> {
   const period = monthOf(key);
   return eb('fees.period', '<=', period).and(
     eb('fees.period', '<', period).or(
-      past([key.slice(period.length), id], ['searchName', 'fees.id'], 'asc'),
+      sql<SqlBool>`(${sortName}, fees.id) > (${key.slice(period.length)}, ${id})`,
     ),
   );
 }
@@ -43,29 +45,31 @@ async function findFees(
 ): Promise<Page<Fee>> {
   const rows = await db
     .selectFrom('fees')
-    .innerJoin('memberships', 'memberships.id', 'fees.membershipId')
-    .innerJoin('users', 'users.id', 'fees.userId')
+    .leftJoin('memberships', 'memberships.id', 'fees.membershipId')
+    .leftJoin('users', 'users.id', 'fees.userId')
     .innerJoin('tribes', 'tribes.id', 'fees.tribeId')
     .selectAll('fees')
     .select([
       'users.name',
-      'searchName',
+      sortName.as('sortName'),
       'tribes.name as tribeName',
       'tribes.timezone',
     ])
     .where(eb.and(conditions))
     .where(after(cursor))
     .orderBy('fees.period', 'desc')
-    .orderBy('searchName')
+    .orderBy(sortName)
     .orderBy('fees.id')
     .limit(limit + 1)
     .execute();
   return pageOf(
     rows,
     limit,
-    row => [row.period + row.searchName, row.id],
+    row => [row.period + row.sortName, row.id],
     row => ({
       ...row,
+      name: row.name ?? NO_LONGER_NAMED,
+      recordedStatus: row.status,
       status: feeStatusIn(row, monthOf(localDate(now, row.timezone))),
     }),
   );
@@ -89,6 +93,7 @@ export function listTribeFees(
     status,
     search,
     membershipId,
+    period,
     ...paging
   }: OutputOf<'GET /tribes/:id/fees', 'query'>,
   now: number,
@@ -99,6 +104,7 @@ export function listTribeFees(
     nameHas(search),
   ];
   if (status) conditions.push(hasStatus(status, thisMonth));
+  if (period) conditions.push(eb('fees.period', '=', period));
   if (membershipId) conditions.push(eb('fees.membershipId', '=', membershipId));
   return findFees(read, conditions, paging, now);
 }

@@ -6,6 +6,7 @@ import {Refusal} from '../../platform/refusal';
 import type {Services} from '../../platform/services';
 import {uncountCheckIns} from '../attendance/rows';
 import {uncountBookings} from '../booking/rows';
+import {unlinkFees} from '../fees/fees';
 import {endMembership} from '../members/departure';
 import {removeAvatarFile} from '../publicProfile/avatars';
 import {announceName} from '../roster/names';
@@ -35,6 +36,7 @@ async function deleteRows(tx: Transaction, userId: string): Promise<UserRow> {
   await uncountBookings(tx, userId);
   await uncountCheckIns(tx, userId);
   await announceName(tx, userId);
+  await unlinkFees(tx, userId);
   await tx.db
     .deleteFrom('mailedLinks')
     .where('email', '=', user.email)

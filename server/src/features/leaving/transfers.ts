@@ -1,6 +1,6 @@
 import type {Transfer} from '@group-fitness/domain/api/leaving';
 import {problem} from '@group-fitness/domain/messages/problems';
-import {MEMBER_LIMITS, planAt} from '@group-fitness/domain/plans';
+import {MEMBER_LIMITS, planAt, planStateAt} from '@group-fitness/domain/plans';
 import {
   lockTribe,
   lockUser,
@@ -140,6 +140,12 @@ export async function acceptTribe(
   for (const [userId, role] of roles)
     await recountFutureBookings(tx, tribeId, userId, role);
   await requireTribeQuota(tx, myId);
+  const giver = await tx.db
+    .selectFrom('users')
+    .select(['proUntil', 'eliteUntil'])
+    .where('id', '=', tribe.ownerId)
+    .executeTakeFirstOrThrow();
+  const {highestPlan} = planStateAt({...giver, ...tribe}, tx.now);
   const {activeCount} = await quotaOf(tx, tribeId, tx.now);
   if (activeCount > MEMBER_LIMITS[planAt(await lockUser(tx, myId), tx.now)])
     throw new Refusal('plan_required');
@@ -147,7 +153,7 @@ export async function acceptTribe(
   await closeOffer(tx, tribe);
   await tx.db
     .updateTable('tribes')
-    .set({ownerId: myId})
+    .set({ownerId: myId, inheritedPlan: highestPlan})
     .where('id', '=', tribeId)
     .execute();
   for (const [userId, role] of roles)

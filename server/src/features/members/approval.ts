@@ -50,25 +50,26 @@ export async function approve(
 export async function approveAll(
   tx: Transaction,
   tribeId: string,
+  only?: string[],
 ): Promise<{approved: number; stillPending: number}> {
   const tribe = await lockTribe(tx, tribeId);
-  const {places, pendingCount} = await quotaToApprove(tx, tribeId);
+  const {places} = await quotaToApprove(tx, tribeId);
   const waiting = await tx.db
     .selectFrom('memberships')
     .select('id')
     .where('tribeId', '=', tribeId)
     .where('status', '=', 'pending')
     .orderBy('requestedAt')
-    .limit(places)
     .execute();
-  await welcome(
-    tx,
-    tribe,
-    waiting.map(row => row.id),
-  );
+  const named = only && new Set(only);
+  const chosen = waiting
+    .map(({id}) => id)
+    .filter(id => !named || named.has(id));
+  const admitted = chosen.slice(0, places);
+  await welcome(tx, tribe, admitted);
   return {
-    approved: waiting.length,
-    stillPending: pendingCount - waiting.length,
+    approved: admitted.length,
+    stillPending: chosen.length - admitted.length,
   };
 }
 

@@ -13,7 +13,8 @@ export function membersFeature({read, write}: Services): ServerFeature {
     'GET /tribes/:id/roster': async ({tribe}) =>
       wholeList(await listRoster(read, tribe.id)),
     'POST /tribes/:id/approve-all': {
-      first: (tx, {tribe}) => approveAll(tx, tribe.id),
+      first: (tx, {tribe, body}) =>
+        approveAll(tx, tribe.id, body.membershipIds),
       again: 'sameAnswer',
     },
     'GET /memberships/:id': ({tribe, params, now}) =>

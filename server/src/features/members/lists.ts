@@ -24,7 +24,7 @@ const people = ({db}: Reader) =>
   db
     .selectFrom('memberships')
     .innerJoin('users', 'users.id', 'memberships.userId')
-    .select(['memberships.id', 'userId', 'name', 'role'])
+    .select(['memberships.id', 'userId', 'name', 'role', 'joinedAt'])
     .orderBy('searchName')
     .orderBy('memberships.id');
 
@@ -33,7 +33,6 @@ const members = (read: Reader) =>
     'searchName',
     'status',
     'requestedAt',
-    'joinedAt',
     eb
       .selectFrom('checkIns')
       .select(inner => inner.fn.max('startsAt').as('latest'))
@@ -104,14 +103,15 @@ export async function listMembers(
   return {...page, activeCount, pendingCount, memberLimit};
 }
 
-export function listRoster(
+export async function listRoster(
   read: Reader,
   tribeId: string,
 ): Promise<RosterEntry[]> {
-  return people(read)
+  const rows = await people(read)
     .where('tribeId', '=', tribeId)
     .where('status', '=', 'active')
     .execute();
+  return rows.map(row => ({...row, joinedAt: toIsoOrNull(row.joinedAt)}));
 }
 
 export async function readRecord(

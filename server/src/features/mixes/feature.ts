@@ -3,7 +3,7 @@ import type {ServerFeature} from '../../platform/feature';
 import type {HandlersOf} from '../../platform/http/handler';
 import {orNotFound} from '../../platform/refusal';
 import type {Services} from '../../platform/services';
-import {createMix, deleteMix, replaceMix, shareMix, unshareMix} from './mixes';
+import {changeMix, createMix, deleteMix, shareMix, unshareMix} from './mixes';
 import {findMixes, listMixes} from './views';
 
 export function mixesFeature({read, write}: Services): ServerFeature {
@@ -19,7 +19,9 @@ export function mixesFeature({read, write}: Services): ServerFeature {
     },
     'GET /mixes/:id': ({params}) => readMix(params.id),
     'PUT /mixes/:id': ({params: {id}, tribe, body}) =>
-      write(tx => replaceMix(tx, {id, tribeId: tribe.id}, body)),
+      write(tx => changeMix(tx, {id, tribeId: tribe.id}, body)),
+    'PATCH /mixes/:id': ({params: {id}, tribe, body}) =>
+      write(tx => changeMix(tx, {id, tribeId: tribe.id}, body)),
     'DELETE /mixes/:id': ({params: {id}, tribe}) =>
       write(tx => deleteMix(tx, {id, tribeId: tribe.id})),
     'PUT /mixes/:id/share': ({params: {id}, tribe}) =>

@@ -54,3 +54,17 @@ test('a playlist link is a web address, with or without its scheme', async ({
     expect(body.code ?? body.playlistUrl).toBe(expected);
   }
 });
+
+test('changing the title leaves the link and the tracks', async ({world}) => {
+  const {id, owner} = await world.createTribe();
+  const mix = await owner.post(`/tribes/${id}/mixes`, {
+    title: 'Warm-up',
+    playlistUrl: 'example.com/list',
+    tracks: [{title: 'Uno', minutes: 4}],
+  });
+  await owner.patch(`/mixes/${mix.id}`, {title: 'Cool-down'});
+  expect(await owner.get(`/mixes/${mix.id}`)).toEqual({
+    ...mix,
+    title: 'Cool-down',
+  });
+});

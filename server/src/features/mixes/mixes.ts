@@ -31,14 +31,15 @@ export async function createMix(
   return {...mix, id, sharedAt: null};
 }
 
-export async function replaceMix(
+export async function changeMix(
   tx: Transaction,
   {id, tribeId}: MixKey,
-  mix: MixInput,
+  changes: Partial<MixInput>,
 ): Promise<void> {
+  if (Object.keys(changes).length === 0) return;
   await tx.db
     .updateTable('mixes')
-    .set({...mix, tracks: JSON.stringify(mix.tracks)})
+    .set({...changes, tracks: changes.tracks && JSON.stringify(changes.tracks)})
     .where('id', '=', id)
     .execute();
   announce(tx, tribeId);

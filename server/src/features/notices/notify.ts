@@ -64,7 +64,7 @@ export async function notify<Kind extends NoticeKind>(
 
 type OneOrAny<Value> = Value | Value[];
 
-interface Withdrawn {
+interface Filter {
   id?: OneOrAny<string>;
   kind?: OneOrAny<NoticeKind>;
   userId?: OneOrAny<string>;
@@ -72,6 +72,10 @@ interface Withdrawn {
   tribeId?: string;
   aboutUserId?: string;
 }
+
+/** Without one of these it would take every tribe's notices. */
+type Withdrawn = Filter &
+  ({id: unknown} | {subject: string} | {tribeId: string} | {userId: unknown});
 
 /** Takes back the notices that have stopped being true, whether or not they were delivered. */
 export async function withdrawNotices(
@@ -83,7 +87,7 @@ export async function withdrawNotices(
     .where(eb =>
       eb.and(
         Object.entries(which).map(([column, values]) =>
-          eb(column as keyof Withdrawn, 'in', [values as string].flat()),
+          eb(column as keyof Filter, 'in', [values as string].flat()),
         ),
       ),
     )

@@ -34,7 +34,7 @@ export function livePhotos(db: Selects, now: OrSlot<number>): From<'photos'> {
     .where('photos.expiresAt', '>', now);
 }
 
-/** The live photos of the classes that a person attended, reported ones included. */
+/** The live photos of the classes that a person attended. Reported ones are included, even from someone blocked, since staff must judge them. */
 export function photosOpenTo(
   db: Selects,
   userId: OrSlot<string>,
@@ -47,7 +47,13 @@ export function photosOpenTo(
         .onRef('photos.tribeId', '=', 'memberships.tribeId'),
     )
     .where('memberships.userId', '=', userId)
-    .where('photos.postedBy', 'not in', blockedBy(db, userId));
+    .where(eb =>
+      eb('photos.postedBy', 'not in', blockedBy(db, userId)).or(
+        'photos.reportedAt',
+        'is not',
+        null,
+      ),
+    );
 }
 
 /** A reported photo counts, since staff may show it again. */
@@ -108,7 +114,7 @@ export async function describeAudience(
       .select('name')
       .where('id', 'in', present)
       .where('prefersNoPhotos', '=', 1)
-      .orderBy('name')
+      .orderBy('searchName')
       .execute(),
   ]);
   return {

@@ -6,6 +6,7 @@ import {
   attendedClass,
   drawPicture,
   HEIC_PICTURE,
+  heicWithProfile,
   photoForm,
   storedPhotos,
 } from '../../../test/photos';
@@ -55,6 +56,22 @@ test('any accepted file is served as an upright JPEG, shrunk and never enlarged'
     expect(
       await describeImage(await roundTrip(studio, await bytes, query)),
     ).toBe(expected);
+});
+
+test("a HEIC's colours are converted from its profile", async ({world}) => {
+  const {icc} = await sharp(
+    await drawPicture().withIccProfile('p3').jpeg().toBuffer(),
+  ).metadata();
+  // Red and blue change places, which no rounding could hide.
+  const [red, blue] = [icc.indexOf('rXYZ'), icc.indexOf('bXYZ')];
+  icc.write('b', red);
+  icc.write('r', blue);
+  const served = await roundTrip(
+    await attendedClass(world),
+    heicWithProfile(icc),
+  );
+  expect(await describeImage(served)).toBe('jpeg 96×64 blue');
+  expect((await sharp(served).metadata()).icc).toBeUndefined();
 });
 
 test('GPS and other tags are in neither the stored nor the served bytes', async ({

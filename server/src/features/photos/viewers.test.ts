@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {HOUR, MINUTE, toIso} from '@group-fitness/domain/time';
 import {expect} from 'vitest';
-import {postPicture, storedPhotos} from '../../../test/photos';
+import {attendedClass, postPicture, storedPhotos} from '../../../test/photos';
 import {test} from '../../../test/worldTest';
 
 const SEES = {
@@ -170,4 +170,18 @@ test("a removed check-in takes that class's photo notice with it, and no other",
       .map(({subject}) => subject);
   expect(await toldOf(ana)).toEqual([sessions[1].id]);
   expect(await toldOf(bea)).toHaveLength(2);
+});
+
+test('staff can judge a reported photo from someone whom they have blocked', async ({
+  world,
+}) => {
+  const {tribe, owner, student, session} = await attendedClass(world);
+  const poster = await tribe.addStaff({community: true});
+  const {id} = await postPicture(poster, session);
+  await owner.put(`/me/blocks/${poster.id}`);
+  const look = () => owner.outcome('GET', `/tribes/${tribe.id}/photos/${id}`);
+  expect(await look()).toBe('404 not_found');
+  await student.post(`/photos/${id}/report`);
+  expect(await look()).toBe('200');
+  expect(await owner.outcome('GET', `/photos/${id}`)).toBe('404 not_found');
 });

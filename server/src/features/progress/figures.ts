@@ -1,23 +1,25 @@
 import type {Progress} from '@group-fitness/domain/api/progress';
 import type {InputOf} from '@group-fitness/domain/api/routes';
 import {addWeeks, mondayOf, monthOf, weekOf} from '@group-fitness/domain/dates';
+import type {Disclosed} from '@group-fitness/domain/publicProfile';
 import {
   RECENT_WEEKS,
-  weeksAround,
   standingIn,
   summaryOf,
-  weekAt,
   weekIn,
-  FIRST_WEEK,
+  weeksAround,
   type MonthSummary,
   type Standing,
 } from '@group-fitness/domain/streak';
 import {localDate, toIso} from '@group-fitness/domain/time';
-import {TROPHIES, type Trophy} from '@group-fitness/domain/trophies';
-import {homeZoneOf, type Caller} from '../../platform/access/caller';
+import {
+  TROPHIES,
+  trophiesReached,
+  type Trophy,
+} from '@group-fitness/domain/trophies';
+import type {Caller} from '../../platform/access/caller';
 import type {Reader} from '../../platform/database/queryRunner';
-import {orNotFound} from '../../platform/refusal';
-import {findTotalsBefore, readHistory} from './history';
+import {readHistory} from './history';
 
 export async function readProgress(
   read: Reader,
@@ -67,45 +69,38 @@ interface PastFigures {
   month: Omit<MonthSummary, 'workouts'>;
 }
 
-/** Counts only what had reached the server by `cutoff`, and judges the streak at `now`, so it reveals nothing later. */
-export async function figuresAsOf(
+/** Counts only the entries that are disclosed, so it reveals nothing of the others. */
+export async function disclosedFigures(
   read: Reader,
-  userId: string,
-  cutoff: number,
-  now: number,
+  {id: userId, homeZone}: Pick<Caller, 'id' | 'homeZone'>,
+  disclosed: Disclosed,
 ): Promise<PastFigures> {
-  const zone = homeZoneOf(
-    orNotFound(
-      await read.db
-        .selectFrom('users')
-        .select(['signUpZone', 'firstTribeZone'])
-        .where('id', '=', userId)
-        .executeTakeFirst(),
-    ),
-  );
-  const month = monthOf(localDate(cutoff - 1, zone));
-  const thisWeek = weekAt(now, zone);
-  const [oldest = thisWeek] = [
+  const {cutoff, openWeek} = disclosed;
+  const month = monthOf(localDate(cutoff - 1, homeZone));
+  const [week = openWeek] = [
     weeksAround(month).firstWeek,
-    addWeeks(thisWeek, -1),
+    addWeeks(openWeek, -1),
   ].sort();
-  const [before = null] = await findTotalsBefore(read, {
+  const {trophies, ...history} = await readHistory(read, {
     userId,
-    week: oldest,
-    cutoff,
+    week,
+    from: mondayOf(week),
+    ...disclosed,
   });
-  // Totals that were counted again after the cutoff are passed over, so `before` can be much older.
-  const {goals, entries, trophies} = await readHistory(read, {
-    userId,
-    week: before?.week ?? FIRST_WEEK,
-    from: before ? mondayOf(before.week) : '',
-    cutoff,
-  });
-  const {classes, disciplines} = summaryOf(entries, month);
+  const {streak, classes: allClasses} = standingIn(history, openWeek);
+  const deserved = trophiesReached(
+    {best: streak.best, classes: allClasses},
+    history.entries,
+  );
+  const {classes, disciplines} = summaryOf(history.entries, month);
   return {
-    streak: standingIn({before, goals, entries}, thisWeek).streak,
-    trophies: TROPHIES.filter(({code}) =>
-      trophies.some(held => held.code === code),
+    streak,
+    trophies: TROPHIES.filter(trophy =>
+      trophies.some(
+        ({code, unlockedAt}) =>
+          code === trophy.code &&
+          (unlockedAt <= cutoff || deserved.includes(trophy)),
+      ),
     ),
     month: {id: month, classes, disciplines},
   };

@@ -1,48 +1,76 @@
 // The read that every count starts from. It goes no further back than it is asked to.
 import type {Entry} from '@group-fitness/domain/api/progress';
-import type {History} from '@group-fitness/domain/streak';
+import type {Disclosed} from '@group-fitness/domain/publicProfile';
+import {FIRST_WEEK, type History} from '@group-fitness/domain/streak';
 import type {TrophyCode} from '@group-fitness/domain/trophies';
-import {sql, type Kysely} from 'kysely';
+import {sql, type Expression, type Kysely, type SqlBool} from 'kysely';
 import {listsStatement} from '../../platform/database/lists';
 import {
   runnable,
-  statement,
   type Slots,
   type Step,
 } from '../../platform/database/statement';
 import type {Tables} from '../../platform/database/tables/all';
 
-interface Span {
+interface Span extends Disclosed {
   userId: string;
   /** Totals are from before this week, and goals from it on. */
   week: string;
   /** The entries' dates, both included. */
   from: string;
   to: string;
-  /** The latest time of arrival at the server. */
-  cutoff: number;
 }
 
-function entries(db: Kysely<Tables>, {userId, from, to, cutoff}: Slots<Span>) {
-  const within = (table: 'checkIns' | 'workouts') =>
+function entries(
+  db: Kysely<Tables>,
+  {userId, from, to, cutoff, openWeek, tappedBefore}: Slots<Span>,
+) {
+  const within = (
+    table: 'checkIns' | 'workouts',
+    isPast: Expression<SqlBool>,
+  ) =>
     db
       .selectFrom(table)
       .select(['id', 'week', 'date', 'discipline'])
       .where('userId', '=', userId)
       .where('date', '>=', from)
       .where('date', '<=', to)
-      .where('receivedAt', '<=', cutoff);
-  const columns = (kind: Entry['kind'], classId: string, minutes: string) => [
+      .where(eb =>
+        eb('receivedAt', '<=', cutoff).or(
+          eb('week', '<', openWeek).and(isPast),
+        ),
+      );
+  const columns = (
+    kind: Entry['kind'],
+    own: Record<'classId' | 'minutes' | 'standsFor' | 'time', string>,
+  ) => [
     sql.lit(kind).as('kind'),
-    sql.raw<string | null>(classId).as('classId'),
-    sql.raw<number | null>(minutes).as('durationMin'),
+    sql.raw<string | null>(own.classId).as('classId'),
+    sql.raw<number | null>(own.minutes).as('durationMin'),
+    sql.raw<string | null>(own.standsFor).as('standsFor'),
+    sql.raw<number>(own.time).as('time'),
   ];
-  return within('checkIns')
-    .select(columns('class', '"classId"', 'cast(null as integer)'))
+  return within('checkIns', sql`(source = 'manual' or at < ${tappedBefore})`)
+    .select(
+      columns('class', {
+        classId: '"classId"',
+        minutes: 'cast(null as integer)',
+        standsFor: 'null',
+        time: '"startsAt"',
+      }),
+    )
     .unionAll(
-      within('workouts').select(columns('workout', 'null', '"durationMin"')),
+      within('workouts', sql`true`).select(
+        columns('workout', {
+          classId: 'null',
+          minutes: '"durationMin"',
+          standsFor: '"standsFor"',
+          time: '"receivedAt"',
+        }),
+      ),
     )
     .orderBy('date')
+    .orderBy('time')
     .orderBy('id');
 }
 
@@ -59,27 +87,22 @@ function goals(db: Kysely<Tables>, {userId, week}: Slots<Span>) {
     .orderBy('fromWeek');
 }
 
-const totalsBefore = (
-  db: Kysely<Tables>,
-  {userId, week, cutoff}: Slots<Omit<Span, 'from' | 'to'>>,
-) =>
+const totalsBefore = (db: Kysely<Tables>, {userId, week}: Slots<Span>) =>
   db
     .selectFrom('weekTotals')
     .select(['week', 'run', 'best', 'classes'])
     .where('userId', '=', userId)
     .where('week', '<', week)
-    .where('countedAt', '<=', cutoff)
+
     .orderBy('week', 'desc')
     .limit(sql.lit(1));
 
-export const findTotalsBefore = statement(totalsBefore);
-
-const trophies = (db: Kysely<Tables>, {userId, cutoff}: Slots<Span>) =>
+const trophies = (db: Kysely<Tables>, {userId}: Slots<Span>) =>
   db
     .selectFrom('userTrophies')
     .select(['code', 'unlockedAt'])
     .where('userId', '=', userId)
-    .where('unlockedAt', '<=', cutoff)
+
     .orderBy('unlockedAt');
 
 const findHistory = listsStatement((db, span: Slots<Span>, asList) =>
@@ -102,6 +125,8 @@ export const readHistory = runnable(
     const {query, result} = findHistory.step({
       to: '9999',
       cutoff: Number.MAX_SAFE_INTEGER,
+      openWeek: FIRST_WEEK,
+      tappedBefore: 0,
       ...span,
     });
     return {

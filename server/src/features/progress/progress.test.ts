@@ -3,7 +3,6 @@ import {addDays} from '@group-fitness/domain/dates';
 import {DAY, toIso} from '@group-fitness/domain/time';
 import {expect} from 'vitest';
 import {test} from '../../../test/worldTest';
-import {figuresAsOf} from './figures';
 
 const workout = (date, more = {}) => ({
   id: randomUUID(),
@@ -193,33 +192,45 @@ test('entries that arrive at once are all counted', async ({world}) => {
   });
 });
 
-test('figures as of a cutoff reveal nothing that arrived later', async ({
+test("a day's entries come in the order that they happened", async ({
   world,
 }) => {
   const tribe = await world.createTribe();
-  const ana = await tribe.addStudent(
-    await world.signUp('Ana', {weeklyGoal: 1}),
-  );
-  await log(ana, '2027-03-09');
-  world.setTime('2027-03-15T00:00');
-  const cutoff = world.now();
-  const figures = () =>
-    figuresAsOf(world.services.read, ana.id, cutoff, world.now());
-  const seen = await figures();
-  expect(seen).toEqual({
-    streak: {current: 1, best: 1},
-    trophies: [],
-    month: {id: '2027-03', classes: 0, disciplines: 0},
-  });
+  const ana = await tribe.addStudent();
+  const order = ['a', 'b', 'c', 'd', 'e', 'f'];
+  for (const [index, discipline] of order.entries()) {
+    world.setTime(`2027-03-09T${13 + index}:00`);
+    if (index % 2) await log(ana, '2027-03-09', {discipline});
+    else
+      await ana.post(
+        `/classes/${(await tribe.addClass({inMinutes: 0, discipline})).id}/check-ins`,
+      );
+  }
+  expect(
+    (await progress(ana)).recent.entries.map(({discipline}) => discipline),
+  ).toEqual(order);
+});
 
-  world.setTime('2027-03-16T12:00');
-  await ana.post(
-    `/classes/${(await tribe.addClass({inMinutes: 0})).id}/check-ins`,
-    {},
-  );
-  await log(ana, '2027-03-07', {loggedAt: '2027-03-08T12:00:00Z'});
-  expect((await progress(ana)).streak.current).toBe(3);
-  expect(await figures()).toEqual(seen);
-  world.setTime('2027-03-22T00:00');
-  expect((await figures()).streak).toEqual({current: 0, best: 1});
+test('a class counts once, whether by check-in or by the workout logged in its place', async ({
+  world,
+}) => {
+  const tribe = await world.createTribe({plan: 'pro'});
+  const ana = await tribe.addStudent();
+  const {id: standsFor} = await tribe.addClass({inMinutes: 0});
+  const kinds = async () =>
+    (await progress(ana)).recent.entries.map(({kind}) => kind);
+  const first = workout('2027-03-09', {standsFor});
+  await ana.post('/workouts', first);
+  await log(ana, '2027-03-09', {standsFor});
+  expect(await kinds()).toEqual(['workout']);
+
+  await tribe.owner.post(`/classes/${standsFor}/attendance-changes`, {
+    userId: ana.id,
+    action: 'add',
+    reason: 'Was here',
+  });
+  expect(await kinds()).toEqual(['class']);
+  await ana.post('/workouts', first);
+  await log(ana, '2027-03-09', {standsFor});
+  expect(await kinds()).toEqual(['class']);
 });

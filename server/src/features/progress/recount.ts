@@ -19,17 +19,15 @@ import type {Transaction} from '../../platform/database/transaction';
 import {celebrateAchievement} from '../feed/achievements';
 import {readHistory, type StoredHistory} from './history';
 
-const saveTotals = statement(
-  (db, row: Slots<Totals & {userId: string; countedAt: number}>) => {
-    const figures = pick(row, ['run', 'best', 'classes', 'countedAt']);
-    return db
-      .insertInto('weekTotals')
-      .values({userId: row.userId, week: row.week, ...figures})
-      .onConflict(conflict =>
-        conflict.columns(['userId', 'week']).doUpdateSet(figures),
-      );
-  },
-);
+const saveTotals = statement((db, row: Slots<Totals & {userId: string}>) => {
+  const figures = pick(row, ['run', 'best', 'classes']);
+  return db
+    .insertInto('weekTotals')
+    .values({userId: row.userId, week: row.week, ...figures})
+    .onConflict(conflict =>
+      conflict.columns(['userId', 'week']).doUpdateSet(figures),
+    );
+});
 
 async function award(
   tx: Transaction,
@@ -63,8 +61,7 @@ async function countFrom(
   };
 
   const totals = runningTotals(history);
-  for (const row of totals)
-    tx.sendAlong(saveTotals.step({userId, countedAt: tx.now, ...row}));
+  for (const row of totals) tx.sendAlong(saveTotals.step({userId, ...row}));
 
   const latest = totals.at(-1);
   const won = (latest ? trophiesReached(latest, ofMonths) : []).filter(
@@ -75,7 +72,7 @@ async function countFrom(
   return {history, totals, won};
 }
 
-/** Runs the insert of an entry in `week`, and counts it. Gives the inserted row, if there is one. */
+/** Runs the insert of an entry in `week`, and counts it. A check-in replaces the workout that stood in for it. Gives the inserted row, if there is one. */
 export async function addEntry<Row>(
   tx: Transaction,
   userId: string,
@@ -87,8 +84,29 @@ export async function addEntry<Row>(
     holdUser.step({id: userId}),
     readHistory.step(spanFrom(userId, week)),
   );
-  if (inserted) await countEntry(tx, userId, week, stored);
+  if (!inserted) return undefined;
+  const attended = new Set(stored.entries.map(({classId}) => classId));
+  const standIn = stored.entries.find(
+    ({standsFor}) => standsFor && attended.has(standsFor),
+  );
+  if (standIn)
+    await removeWorkout(tx, userId, standIn.id, earlierOf(week, standIn.week));
+  else await countEntry(tx, userId, week, stored);
   return inserted;
+}
+
+export const earlierOf = (week: string, other: string): string =>
+  week < other ? week : other;
+
+export async function removeWorkout(
+  tx: Transaction,
+  userId: string,
+  id: string,
+  fromWeek: string,
+): Promise<void> {
+  await tx.db.deleteFrom('workouts').where('id', '=', id).execute();
+  await tx.db.insertInto('deletedWorkouts').values({userId, id}).execute();
+  await recountFrom(tx, userId, fromWeek);
 }
 
 async function countEntry(

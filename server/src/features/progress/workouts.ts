@@ -7,11 +7,12 @@ import {DAY} from '@group-fitness/domain/time';
 import {WORKOUT_DAYS_BACK, workoutDates} from '@group-fitness/domain/workouts';
 import type {Caller} from '../../platform/access/caller';
 import {lockUser} from '../../platform/database/locks';
+import type {Reader} from '../../platform/database/queryRunner';
 import {pick, statement, type Slots} from '../../platform/database/statement';
 import type {Tables} from '../../platform/database/tables/all';
 import type {Transaction} from '../../platform/database/transaction';
 import {invalidInput, orNotFound} from '../../platform/refusal';
-import {addEntry, recountFrom} from './recount';
+import {addEntry, earlierOf, recountFrom, removeWorkout} from './recount';
 
 type Details = OutputOf<'PUT /workouts/:id', 'body'>;
 
@@ -56,18 +57,38 @@ const insertWorkout = statement((db, row: Slots<Tables['workouts']>) =>
         'discipline',
         'durationMin',
         'receivedAt',
+        'standsFor',
       ]),
     )
     .onConflict(conflict => conflict.doNothing())
     .returning('id'),
 );
 
+async function countsAlready(
+  {db}: Reader,
+  userId: string,
+  classId: string,
+): Promise<boolean> {
+  const entry = await db
+    .selectFrom('checkIns')
+    .select('id')
+    .where(eb => eb.and({userId, classId}))
+    .unionAll(
+      db
+        .selectFrom('workouts')
+        .select('id')
+        .where(eb => eb.and({userId, standsFor: classId})),
+    )
+    .executeTakeFirst();
+  return entry !== undefined;
+}
+
 export async function logWorkout(
   tx: Transaction,
   caller: Caller,
-  details: Details & {id: string},
+  details: OutputOf<'POST /workouts', 'body'>,
 ): Promise<{workout: Workout; isNew: boolean}> {
-  const {id, date, discipline, durationMin} = details;
+  const {id, date, discipline, durationMin, standsFor = null} = details;
   const known = await lockAndFind(tx, caller.id, id);
   if (known) return {workout: known, isNew: false};
   const workout = {id, date, discipline, durationMin};
@@ -77,10 +98,17 @@ export async function logWorkout(
     .where('userId', '=', caller.id)
     .where('id', '=', id)
     .executeTakeFirst();
-  if (deleted) return {workout, isNew: false};
+  if (deleted || (standsFor && (await countsAlready(tx, caller.id, standsFor))))
+    return {workout, isNew: false};
   checkDate(details, caller, tx.now);
   const week = weekOf(date);
-  const row = {...workout, week, userId: caller.id, receivedAt: tx.now};
+  const row = {
+    ...workout,
+    week,
+    userId: caller.id,
+    receivedAt: tx.now,
+    standsFor,
+  };
   if (!(await addEntry(tx, caller.id, week, insertWorkout.step(row))))
     throw invalidInput({id: problem('idTaken')});
   return {workout, isNew: true};
@@ -100,10 +128,12 @@ export async function editWorkout(
     .updateTable('workouts')
     .set({date, week, discipline, durationMin})
     // The public page must not show a move before it would show a new entry.
-    .$if(date !== known.date, query => query.set({receivedAt: tx.now}))
+    .$if(week !== known.week, query => query.set({receivedAt: tx.now}))
+    // On another day it is another workout.
+    .$if(date !== known.date, query => query.set({standsFor: null}))
     .where('id', '=', id)
     .execute();
-  await recountFrom(tx, caller.id, week < known.week ? week : known.week);
+  await recountFrom(tx, caller.id, earlierOf(week, known.week));
   return {id, date, discipline, durationMin};
 }
 
@@ -113,7 +143,5 @@ export async function deleteWorkout(
   id: string,
 ): Promise<void> {
   const {week} = orNotFound(await lockAndFind(tx, userId, id));
-  await tx.db.deleteFrom('workouts').where('id', '=', id).execute();
-  await tx.db.insertInto('deletedWorkouts').values({userId, id}).execute();
-  await recountFrom(tx, userId, week);
+  await removeWorkout(tx, userId, id, week);
 }

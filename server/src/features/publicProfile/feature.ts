@@ -38,6 +38,8 @@ export function publicProfileFeature(services: Services): ServerFeature {
       readProfile(read, caller.id, now).then(describe),
     'PUT /me/public-profile': ({caller, body}) =>
       write(tx => saveSwitches(tx, caller.id, body)).then(describe),
+    'PATCH /me/public-profile': ({caller, body}) =>
+      write(tx => saveSwitches(tx, caller.id, body)).then(describe),
     'POST /me/public-profile/link': {
       first: (tx, {caller}) => replaceLink(tx, caller.id).then(describe),
       again: ({caller, now}) =>

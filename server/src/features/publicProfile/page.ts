@@ -53,7 +53,7 @@ function personCard({name, avatarId, streak}: PublicView, url: string): string {
 function monthCard({month}: PublicView): string {
   if (!month) return '';
   const {id, classes, disciplines} = month;
-  return `<section><h2>In ${monthName(id)}</h2><ul class="pair"><li><b>${classes}</b> ${plural(classes, 'class', 'classes')}</li><li><b>${disciplines}</b> ${plural(disciplines, 'discipline')}</li></ul></section>`;
+  return `<section><h2>In ${monthName(id)}</h2><ul class="pair"><li><b>${classes}</b> ${plural(classes, 'class', 'classes')}</li><li><b>${disciplines}</b> ${plural(disciplines, 'discipline')} in class</li></ul></section>`;
 }
 
 function trophyCard({trophies}: PublicView): string {

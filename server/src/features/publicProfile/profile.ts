@@ -1,20 +1,23 @@
 import {planAt, planIncludes} from '@group-fitness/domain/plans';
 import {
-  figuresCutoff,
+  disclosedAt,
   publicViewOf,
   revealsMore,
   type ProfileSwitches,
   type PublicView,
 } from '@group-fitness/domain/publicProfile';
 import {homeZoneOf} from '../../platform/access/caller';
-import {replacePrivateLink} from '../../platform/access/privateLinks';
+import {
+  removePrivateLink,
+  replacePrivateLink,
+} from '../../platform/access/privateLinks';
 import {lockUser} from '../../platform/database/locks';
 import type {Reader} from '../../platform/database/queryRunner';
 import {statement, type Slots} from '../../platform/database/statement';
 import type {Transaction} from '../../platform/database/transaction';
 import {toFlag} from '../../platform/database/values';
 import {orNotFound, Refusal} from '../../platform/refusal';
-import {figuresAsOf} from '../progress/figures';
+import {disclosedFigures} from '../progress/figures';
 
 const findProfile = statement((db, {userId}: Slots<{userId: string}>) =>
   db
@@ -57,10 +60,11 @@ export interface Profile {
   person: {name: string; avatarId: string | null};
   switches: ProfileSwitches;
   available: boolean;
-  hasLink: boolean;
+
   /** Null unless strangers can open it. */
   liveToken: string | null;
-  cutoff: number;
+  sharedAt: number;
+  homeZone: string;
 }
 
 export async function readProfile(
@@ -72,8 +76,7 @@ export async function readProfile(
   const available = [row, ...(await findOwnersPlans(read, {userId}))].some(
     paid => planIncludes(planAt(paid, now), 'publicProfile'),
   );
-  const hasLink = row.token !== null;
-  const enabled = hasLink && row.enabled === 1;
+  const enabled = row.token !== null && row.enabled === 1;
   return {
     person: {name: row.name, avatarId: row.avatarId},
     switches: {
@@ -84,9 +87,9 @@ export async function readProfile(
       showAvatar: row.showAvatar === 1,
     },
     available,
-    hasLink,
     liveToken: enabled && available ? row.token : null,
-    cutoff: figuresCutoff(row.sharedAt ?? 0, homeZoneOf(row), now),
+    sharedAt: row.sharedAt ?? 0,
+    homeZone: homeZoneOf(row),
   };
 }
 
@@ -96,7 +99,7 @@ export async function readPublicView(
   userId: string,
   now: number,
 ): Promise<PublicView | undefined> {
-  const {person, switches, liveToken, cutoff} = await readProfile(
+  const {person, switches, liveToken, sharedAt, homeZone} = await readProfile(
     read,
     userId,
     now,
@@ -105,17 +108,22 @@ export async function readPublicView(
   return publicViewOf(
     person,
     switches,
-    await figuresAsOf(read, userId, cutoff, now),
+    await disclosedFigures(
+      read,
+      {id: userId, homeZone},
+      disclosedAt(sharedAt, homeZone, now),
+    ),
   );
 }
 
 export async function saveSwitches(
   tx: Transaction,
   userId: string,
-  switches: ProfileSwitches,
+  changes: Partial<ProfileSwitches>,
 ): Promise<Profile> {
   await lockUser(tx, userId);
   const before = await readProfile(tx, userId, tx.now);
+  const switches = {...before.switches, ...changes};
   if (!before.available && revealsMore(before.switches, switches))
     throw new Refusal('plan_required');
   const row = {
@@ -131,7 +139,8 @@ export async function saveSwitches(
     .values({userId, ...row})
     .onConflict(conflict => conflict.column('userId').doUpdateSet(row))
     .execute();
-  if (switches.enabled && !before.hasLink)
+  if (!switches.enabled) await removePrivateLink(tx, userId, 'publicProfile');
+  else if (!before.switches.enabled)
     await replacePrivateLink(tx, userId, 'publicProfile');
   tx.changed('publicProfile', {userIds: [userId]});
   return readProfile(tx, userId, tx.now);
@@ -143,7 +152,7 @@ export async function replaceLink(
 ): Promise<Profile> {
   await lockUser(tx, userId);
   // A first link would switch on a profile that reads as off.
-  if ((await readProfile(tx, userId, tx.now)).hasLink)
+  if ((await readProfile(tx, userId, tx.now)).switches.enabled)
     await replacePrivateLink(tx, userId, 'publicProfile');
   tx.changed('publicProfile', {userIds: [userId]});
   return readProfile(tx, userId, tx.now);

@@ -235,3 +235,19 @@ test('the preview is what a stranger gets', async ({world}) => {
     (await student.get(`${PROFILE}/picture`)).equals(Buffer.from(picture)),
   ).toBe(true);
 });
+
+test('off ends the link for good, and one switch changes no other', async ({
+  world,
+}) => {
+  const {student} = await regular(world);
+  const before = await student.put(PROFILE, ALL);
+  await student.patch(PROFILE, {enabled: false});
+  expect(await student.patch(PROFILE, {showStreak: false})).toMatchObject({
+    ...ALL,
+    enabled: false,
+    showStreak: false,
+  });
+  const after = await student.patch(PROFILE, {enabled: true});
+  expect((await open(before.url)).status).toBe(404);
+  expect((await open(after.url)).status).toBe(200);
+});

@@ -1,4 +1,5 @@
 import {Readable} from 'node:stream';
+import {wasAddedLater} from '@group-fitness/domain/attendance';
 import {instantOf, localDateTime} from '@group-fitness/domain/time';
 import {stringify} from 'csv-stringify/sync';
 import type {TribeScope} from '../../platform/access/guard';
@@ -51,7 +52,16 @@ async function* chunks(
     const checkIns = await db
       .selectFrom('checkIns')
       .innerJoin('users', 'users.id', 'checkIns.userId')
-      .select(['classId', 'name', 'at', 'source', 'walkIn'])
+      .innerJoin('classes', 'classes.id', 'checkIns.classId')
+      .select([
+        'classId',
+        'name',
+        'at',
+        'source',
+        'walkIn',
+        'classes.startsAt',
+        'durationMin',
+      ])
       .where('classId', 'in', ids)
       .$narrowType<{classId: string}>()
       .where('isStaff', '=', 0)
@@ -68,13 +78,15 @@ async function* chunks(
       .execute();
 
     const people = new Map(ids.map(classId => [classId, [] as string[][]]));
-    for (const {classId, name, at, source, walkIn} of checkIns)
+    for (const {classId, name, at, source, walkIn, ...times} of checkIns)
       people
         .get(classId)
         ?.push([
           name,
           walkIn ? 'Walk-in' : 'Attended',
-          localDateTime(at, timezone).replace('T', ' '),
+          wasAddedLater({source, at}, times)
+            ? ''
+            : localDateTime(at, timezone).replace('T', ' '),
           source === 'self' ? 'Member' : 'Staff',
         ]);
     for (const {classId, name} of noShows)

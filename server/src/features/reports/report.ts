@@ -86,9 +86,9 @@ export async function attendanceReport(
         'users.name',
         eb.fn.countAll<number>().as('count'),
       ])
-      .groupBy(['users.id', 'users.name'])
+      .groupBy(['users.id', 'users.name', 'searchName'])
       .orderBy('count', 'desc')
-      .orderBy('users.name')
+      .orderBy('searchName')
       .limit(REPORT_NO_SHOWS)
       .execute(),
   ]);

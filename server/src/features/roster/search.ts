@@ -1,8 +1,12 @@
-import {searchKey} from '@group-fitness/domain/text';
-import {sql, type Expression, type SqlBool} from 'kysely';
+import {searchWords} from '@group-fitness/domain/search';
+import {type Expression, sql, type SqlBool} from 'kysely';
 
-/** For a query on `users`: part of the name, regardless of case and accents. */
+/** For a query on `users`: `hasWords` as a filter. */
 export function nameHas(search: string): Expression<SqlBool> {
-  const pattern = `%${searchKey(search).replace(/[!%_]/g, '!$&')}%`;
-  return sql`${sql.ref('searchName')} like ${pattern} escape '!'`;
+  if (search === '') return sql`true`;
+  const tests = searchWords(search).map(
+    word =>
+      sql`${sql.ref('searchName')} like ${`%${word.replace(/[!%_]/g, '!$&')}%`} escape '!'`,
+  );
+  return sql`(${sql.join(tests, sql` and `)})`;
 }

@@ -1,7 +1,8 @@
 import {DAY, HOUR, toIso} from '@group-fitness/domain/time';
-import {expect} from 'vitest';
+import {expect, vi} from 'vitest';
 import {allPages, many, newNotices} from '../../../test/people';
 import {test} from '../../../test/worldTest';
+import {keepSeriesLaidOut} from './series';
 
 async function weekly(world, localStart = '2027-03-09T18:00') {
   const tribe = await world.createTribe();
@@ -298,4 +299,21 @@ test('an instant is read in each form that date libraries write', async ({
     expect((await at(time)).body.items, time).toMatchObject([{id}]);
   for (const time of ['17:00', '17:00:00', '25:00Z', '17:00-99'])
     expect((await at(time)).status, time).toBe(400);
+});
+
+test('the job takes no lock on a frozen tribe, and lays it out once it thaws', async ({
+  world,
+}) => {
+  const {owner} = await world.createTribe({plan: 'pro'});
+  const second = await world.createTribe({owner});
+  await second.addClass({repeatWeekly: true});
+  await world.grantPlan(owner, 'pro', world.now() + 1);
+  world.setTime('2027-03-30T12:00');
+  const write = vi.fn(world.services.write);
+  const run = () => keepSeriesLaidOut({...world.services, write});
+  await run();
+  expect(write).not.toHaveBeenCalled();
+  await world.grantPlan(owner, 'pro');
+  await run();
+  expect(write).toHaveBeenCalledOnce();
 });

@@ -5,7 +5,7 @@ import {DAY, instantOf} from '@group-fitness/domain/time';
 import {lockTribe, type TribeRow} from '../../platform/database/locks';
 import type {Transaction} from '../../platform/database/transaction';
 import type {Job} from '../../platform/feature';
-import {quotaOf} from '../roster/quota';
+import {isFrozen, oldestTribeId, quotaOf} from '../roster/quota';
 
 const LAID_OUT = WEEKS_LAID_OUT * 7 * DAY;
 
@@ -75,11 +75,23 @@ export async function layOutSeries(
 
 export const keepSeriesLaidOut: Job = async ({read, write, clock}) => {
   const due = await read.db
-    .selectFrom('classSeries')
-    .select('tribeId')
-    .distinct()
-    .where('nextStartsAt', '<=', clock() + LAID_OUT)
+    .selectFrom('tribes')
+    .innerJoin('users', 'users.id', 'tribes.ownerId')
+    .select([
+      'tribes.id',
+      'proUntil',
+      'eliteUntil',
+      oldestTribeId.as('oldestTribeId'),
+    ])
+    .where(
+      'tribes.id',
+      'in',
+      read.db
+        .selectFrom('classSeries')
+        .select('tribeId')
+        .where('nextStartsAt', '<=', clock() + LAID_OUT),
+    )
     .execute();
-  for (const {tribeId} of due)
+  for (const {id: tribeId} of due.filter(tribe => !isFrozen(tribe, clock())))
     await write(async tx => layOutSeries(tx, await lockTribe(tx, tribeId)));
 };

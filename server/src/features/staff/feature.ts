@@ -17,6 +17,10 @@ export function staffFeature({read, write}: Services): ServerFeature {
       write(tx =>
         setPermissions(tx, call, call.params.id, call.body.permissions),
       ),
+    'PATCH /memberships/:id/permissions': call =>
+      write(tx =>
+        setPermissions(tx, call, call.params.id, call.body.permissions),
+      ),
     'DELETE /memberships/:id/permissions': call =>
       write(tx => setPermissions(tx, call, call.params.id, null)),
   };

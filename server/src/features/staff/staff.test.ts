@@ -57,3 +57,20 @@ test('an invitation that passed the guard just before a transfer is refused', as
     ),
   ).rejects.toMatchObject({code: 'permission_denied'});
 });
+
+test('changing one flag leaves the others', async ({world}) => {
+  const tribe = await world.createTribe();
+  const staff = await tribe.addStaff({attendance: true, fees: true});
+  await Promise.all(
+    [{members: true}, {fees: false}].map(permissions =>
+      tribe.owner.patch(`/memberships/${staff.membershipId}/permissions`, {
+        permissions,
+      }),
+    ),
+  );
+  expect((await staff.get('/me')).tribes[0].permissions).toMatchObject({
+    attendance: true,
+    members: true,
+    fees: false,
+  });
+});

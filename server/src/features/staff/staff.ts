@@ -12,7 +12,7 @@ import {
   packPermissions,
   unpackPermissions,
 } from '../../platform/database/values';
-import {Refusal} from '../../platform/refusal';
+import {orNotFound, Refusal} from '../../platform/refusal';
 import {recountFutureBookings} from '../booking/follow';
 import {unusedCode} from '../tribes/codes';
 import {lockOwnTribe} from '../tribes/tribes';
@@ -97,19 +97,31 @@ export async function withdrawInvite(
   tx.changed('staff', {tribeId});
 }
 
-/** With null, the co-instructor becomes a student. */
+/** Changes the flags given. With null, the co-instructor becomes a student. */
 export async function setPermissions(
   tx: Transaction,
   {tribe, caller}: TribeCaller,
   membershipId: string,
-  permissions: Permissions | null,
+  permissions: Partial<Permissions> | null,
 ): Promise<void> {
   await lockOwnTribe(tx, tribe.id, caller.id);
+  const before = orNotFound(
+    await tx.db
+      .selectFrom('memberships')
+      .select('permissions')
+      .where('id', '=', membershipId)
+      .executeTakeFirst(),
+  );
   const changed = await tx.db
     .updateTable('memberships')
     .set(
       permissions
-        ? {permissions: packPermissions(permissions)}
+        ? {
+            permissions: packPermissions({
+              ...unpackPermissions(before.permissions),
+              ...permissions,
+            }),
+          }
         : {role: 'student', permissions: ''},
     )
     .where('id', '=', membershipId)

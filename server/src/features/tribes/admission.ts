@@ -4,6 +4,7 @@ import type {Role} from '@group-fitness/domain/permissions';
 import type {TribeRow} from '../../platform/database/locks';
 import type {Transaction} from '../../platform/database/transaction';
 import {Refusal} from '../../platform/refusal';
+import {greetLatecomers} from '../greetings/birthdays';
 import {withdrawNotices} from '../notices/notify';
 
 /** Makes a membership pending, reusing the row of someone who was here before. */
@@ -69,5 +70,6 @@ export async function admit(
     tribeId: tribe.id,
     userId: userIds,
   });
+  await greetLatecomers(tx, userIds);
   return userIds;
 }

@@ -1,5 +1,5 @@
 import type {OutputOf} from '@group-fitness/domain/api/routes';
-import {MEMBER_LIMITS, planIncludes} from '@group-fitness/domain/plans';
+import {MAX_PENDING, planIncludes} from '@group-fitness/domain/plans';
 import {throttleGuess} from '../../platform/access/throttle';
 import type {Database} from '../../platform/database/database';
 import {lockTribe, type TribeRow} from '../../platform/database/locks';
@@ -13,7 +13,6 @@ import {findInvitation} from './codes';
 // Per 15 minutes. A whole studio shares one network address.
 const WRONG_PER_ACCOUNT = 10;
 const WRONG_PER_ADDRESS = 2000;
-const MAX_PENDING = MEMBER_LIMITS.elite;
 
 interface Joined {
   id: string;

@@ -21,6 +21,7 @@ const findMemberships = statement((db, {userId}: Slots<{userId: string}>) =>
       'tribes.disciplines',
       'tribes.timezone',
       'tribes.inviteCode',
+      'tribes.inheritedPlan',
       'owners.proUntil',
       'owners.eliteUntil',
       'memberships.id as membershipId',

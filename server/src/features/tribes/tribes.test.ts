@@ -311,3 +311,15 @@ test('a change to a tribe keeps what it leaves out, and a name must show', async
     {name: 'Salsa Sur', disciplines: ['Dance fitness', 'Yoga']},
   ]);
 });
+
+test('a code is found in a pasted message, unless it holds two', async ({
+  world,
+}) => {
+  const {inviteCode} = await world.createTribe();
+  const ana = await world.signUp();
+  const join = code => ana.send('POST', '/tribes/join', {code});
+  expect((await join(`${inviteCode} or K7M2QX`)).body.fields).toEqual({
+    code: `That could be ${inviteCode} or K7M2QX. Enter one code`,
+  });
+  expect((await join(`Code: ${inviteCode}.`)).status).toBe(201);
+});

@@ -89,6 +89,7 @@ export function tribeGuard(
           'tribes.name',
           'tribes.timezone',
           'tribes.ownerId',
+          'tribes.inheritedPlan',
           'owners.proUntil',
           'owners.eliteUntil',
           'memberships.id as membershipId',

@@ -32,7 +32,7 @@ const refuseAs = (code: 'not_an_image' | 'image_damaged') => (): never => {
 async function openImage(bytes: Buffer): Promise<Sharp> {
   if (bytes.length === 0) throw new Refusal('not_an_image');
   const image = sharp(bytes, {limitInputPixels: false, failOn: 'error'});
-  const {format, compression, width, height} = await image
+  const {format, compression, width, height, icc} = await image
     .metadata()
     .catch(refuseAs('not_an_image'));
   const isHeic = compression === 'hevc';
@@ -40,7 +40,9 @@ async function openImage(bytes: Buffer): Promise<Sharp> {
     throw new Refusal('not_an_image');
   if (width * height > MAX_IMAGE_MEGAPIXELS * 1e6)
     throw new Refusal('image_too_large');
-  return isHeic ? decodeHeic(bytes).catch(refuseAs('image_damaged')) : image;
+  return isHeic
+    ? decodeHeic(bytes, icc).catch(refuseAs('image_damaged'))
+    : image;
 }
 
 /** An upright JPEG with no metadata. `load` is called only when it is this image's turn. */

@@ -18,12 +18,41 @@ function isCutShort(file: Buffer): boolean {
   return true;
 }
 
+const PROFILE_BYTES_PER_SEGMENT = 65_000;
+
+/** sharp converts to sRGB from a profile inside a file, and raw pixels can carry none. So they pass through a JPEG. */
+async function withProfile(pixels: Sharp, profile: Buffer): Promise<Sharp> {
+  const jpeg = await pixels
+    .flatten({background: 'white'})
+    .jpeg({quality: 100, chromaSubsampling: '4:4:4', optimiseCoding: false})
+    .toBuffer();
+  const count = Math.ceil(profile.length / PROFILE_BYTES_PER_SEGMENT);
+  const segments = Array.from({length: count}, (_, index) => {
+    const segment = Buffer.concat([
+      Buffer.from('\xff\xe2\0\0ICC_PROFILE\0', 'latin1'),
+      Buffer.from([index + 1, count]),
+      profile.subarray(
+        index * PROFILE_BYTES_PER_SEGMENT,
+        (index + 1) * PROFILE_BYTES_PER_SEGMENT,
+      ),
+    ]);
+    segment.writeUInt16BE(segment.length - 2, 2);
+    return segment;
+  });
+  return sharp(
+    Buffer.concat([jpeg.subarray(0, 2), ...segments, jpeg.subarray(2)]),
+  );
+}
+
 /**
  * sharp's prebuilt binary cannot decode HEIC. The decoder that can blocks its
  * thread for a second or more and never gives its memory back, so each image
  * gets a thread that ends with it.
  */
-export async function decodeHeic(buffer: Buffer): Promise<Sharp> {
+export async function decodeHeic(
+  buffer: Buffer,
+  profile?: Buffer,
+): Promise<Sharp> {
   if (isCutShort(buffer)) throw new Error('The HEIC file is cut short');
   const thread = new Piscina<{buffer: Buffer}, Pixels>({
     filename: createRequire(import.meta.url).resolve('heic-decode'),
@@ -32,7 +61,8 @@ export async function decodeHeic(buffer: Buffer): Promise<Sharp> {
   });
   try {
     const {data, width, height} = await thread.run({buffer});
-    return sharp(data, {raw: {width, height, channels: 4}});
+    const pixels = sharp(data, {raw: {width, height, channels: 4}});
+    return profile ? await withProfile(pixels, profile) : pixels;
   } finally {
     await thread.destroy();
   }

@@ -6,6 +6,7 @@ export default {
     passwordHint: 'At least {{min}} characters',
     currentPassword: 'Current password',
     newPassword: 'New password',
+    newEmail: 'New email',
     birthday: 'Birthday (optional)',
     birthdayHint: 'So that your tribe can greet you. The year is never shown.',
     weeklyGoal: 'Weekly goal',
@@ -81,6 +82,20 @@ export default {
     action: 'Save password',
     skip: 'Not now',
     saved: 'Password saved',
+    tooLate: 'Your password was not changed',
+    tooLateHint:
+      'A link lets you choose a password for {{minutes}} minutes, and that time is over.',
+    erased: 'Your old password no longer works',
+    erasedHint:
+      'It was set before this address was confirmed, so anyone could have chosen it. Other devices are signed out, and your calendar and profile links have ended.',
+  },
+  changeEmail: {
+    title: 'Change email',
+    heading: 'Use another address',
+    hint: '{{email}} stays yours until you open the link that we send to the new one.',
+    same: 'That is your address already',
+    sentHint:
+      'Open the link that we sent to {{email}}, signed in to this account.',
   },
   settings: 'Settings',
   privacy: 'Privacy and contact',

@@ -78,7 +78,9 @@ export default {
     none: 'Nobody has changed this list by hand.',
     add: 'Added {{name}}',
     remove: 'Removed {{name}}',
+    overruled: 'not applied: something later stands',
   },
+  nearer: {message: '{{name}} is on now or next.', open: 'Open'},
   postPhoto: 'Post class photo',
   report: 'Reports and export',
 } as const;

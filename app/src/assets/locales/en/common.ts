@@ -5,6 +5,9 @@ export default {
   close: 'Close',
   retry: 'Retry',
   save: 'Save',
+  undo: 'Undo',
+  cannotOpen: 'Nothing on this phone could open that link.',
+  notYours: 'This needs a permission or a plan that you do not have here',
   loading: 'Loading',
   loadFailed: 'This did not load',
   discard: {
@@ -66,6 +69,7 @@ export default {
     email: 'Enter an email address, like name@example.com',
     emailLetters: 'Use an address with no accents, and no letters but a to z',
     date: 'Choose a date',
+    halfDate: 'Finish the date, or clear it',
     tooEarly: 'Choose {{date}} or later',
     tooLate: 'Choose {{date}} or earlier',
     time: 'Choose a time',

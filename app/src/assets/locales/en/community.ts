@@ -51,6 +51,7 @@ export default {
       "Your requests, their answers and your instructors' messages appear here.",
     to: 'To {{name}}',
     myRequest: 'Your request',
+    answeredBy: '{{name}} answered: {{text}}',
     inAnswerTo: 'In answer to: {{text}}',
     open: 'Waiting',
     answered: 'Answered',

@@ -1,3 +1,5 @@
+import {NO_LONGER_NAMED} from '@group-fitness/domain/fees';
+
 export default {
   title: 'Fees',
   hint: 'Your own records. The app takes no payments.',
@@ -36,6 +38,12 @@ export default {
   markPaid: 'Mark paid',
   markPaidFor: 'Mark paid: {{name}}, {{month}}',
   markedPaid: '{{name}} has paid for {{month}}',
+  markedUnpaid: '{{name}}’s fee for {{month}} is unpaid again',
+  second: {
+    question: '{{name}} already has a fee for {{month}}',
+    confirm: 'Record another',
+  },
+  deletedAccount: NO_LONGER_NAMED,
   delete: 'Delete fee',
   deleteFor: 'Delete fee: {{name}}, {{month}}',
   deleteQuestion: 'Delete {{name}}’s fee for {{month}}?',

@@ -40,6 +40,10 @@ export default {
     deleted: 'Photo deleted',
   },
   picker: {
+    leftOut_one:
+      'The last photo that you chose was left out: there is no room for it.',
+    leftOut_other:
+      'The last {{count}} photos that you chose were left out: there is no room for them.',
     denied: {
       library:
         'The app may not open your photos. Allow it in Settings, then choose again.',

@@ -7,7 +7,8 @@ export default {
     showMonthly: 'Monthly summary',
     showAvatar: 'Profile photo',
   },
-  enabledHint: 'Anyone with your link can see it',
+  enabledHint:
+    'Anyone with your link can see it. Turning this off ends the link for good.',
   promise:
     'A page with your name and the parts that you choose. It never shows where or when you train.',
   locked:
@@ -29,7 +30,7 @@ export default {
   offHint: 'Turn on “Share my progress” in Profile to get a link.',
   strangerSees: 'What a stranger sees',
   figuresHint:
-    'So that nobody can tell when you train, the figures change only on Mondays and when you update or share them.',
+    'So that nobody can tell when you train, this week joins the figures on Monday, or when you update or share them.',
   update: 'Update figures now',
   updated: 'Your figures are up to date',
   open: 'Open the page',

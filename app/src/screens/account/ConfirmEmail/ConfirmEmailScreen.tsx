@@ -9,6 +9,7 @@ import {Screen} from '../../../components/layout/Screen';
 import {Skeleton} from '../../../components/layout/Skeleton';
 import {useMe} from '../../../hooks/useMe';
 import {confirmEmail} from '../../../services/accounts.api';
+import {withRereads} from '../../../services/request';
 import {codeOf, errorText, isTemporary} from '../../../utils/apiError';
 import {UnconfirmedNotice} from '../../../widgets/account/UnconfirmedNotice';
 import {useFrame} from '../../../widgets/frame/useFrame';
@@ -19,9 +20,11 @@ export function ConfirmEmailScreen({
 }: StaticScreenProps<{token: string}>): ReactElement {
   const {t} = useTranslation('accounts');
   const navigation = useNavigation();
-  const {email, emailConfirmed} = useMe();
+  const {email} = useMe();
   const {mutate, error, isSuccess} = useMutation({
-    mutationFn: confirmEmail,
+    // The words below name the address, so they wait until it is the new one.
+    mutationFn: async (token: string) =>
+      (await withRereads(confirmEmail(token))).shown,
   });
   useEffect(() => mutate(params.token), [mutate, params.token]);
   const carryOn = {
@@ -30,7 +33,7 @@ export function ConfirmEmailScreen({
   };
 
   const outcome = (): ReactElement => {
-    if (isSuccess || (emailConfirmed && codeOf(error) === 'link_expired')) {
+    if (isSuccess) {
       return (
         <EmptyState
           icon="email-check-outline"

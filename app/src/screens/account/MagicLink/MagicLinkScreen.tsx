@@ -1,3 +1,4 @@
+import {TOKEN_PREFIXES} from '@group-fitness/domain/links';
 import {useNavigation, type StaticScreenProps} from '@react-navigation/native';
 import {Formik} from 'formik';
 import {useState, type ReactElement} from 'react';
@@ -41,7 +42,11 @@ function Landing({token}: {token: string}): ReactElement {
         <Button
           label={t('magicLink.askAgain')}
           onPress={() =>
-            navigation.navigate(signedIn ? 'ForgotPassword' : 'EmailLink')
+            navigation.navigate(
+              signedIn || token.startsWith(TOKEN_PREFIXES.resetPassword)
+                ? 'ForgotPassword'
+                : 'EmailLink',
+            )
           }
         />
       </AuthScreen>

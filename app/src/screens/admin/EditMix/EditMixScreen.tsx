@@ -3,9 +3,12 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Loaded} from '../../../components/layout/Loaded';
 import {Screen} from '../../../components/layout/Screen';
+import {useTribe} from '../../../hooks/useMe';
 import {useOnce} from '../../../hooks/useOnce';
 import {useRead} from '../../../hooks/useRead';
-import {createMix, mixQuery, replaceMix} from '../../../services/mixes.api';
+import {changeMix, createMix, mixQuery} from '../../../services/mixes.api';
+import {mayWriteIn} from '../../../widgets/admin/adminTabs';
+import {LockedScreen} from '../../../widgets/admin/LockedScreen';
 import {useFrame} from '../../../widgets/frame/useFrame';
 import {MixForm} from './MixForm';
 
@@ -15,7 +18,10 @@ function SavedMixForm({id}: {id: string}): ReactElement {
   return (
     <Loaded card query={mix}>
       {saved => (
-        <MixForm initial={saved} save={changed => replaceMix(id, changed)} />
+        <MixForm
+          initial={saved}
+          save={(_, changes) => changeMix(id, changes)}
+        />
       )}
     </Loaded>
   );
@@ -28,8 +34,13 @@ export function EditMixScreen({
   const {t} = useTranslation('mixes');
 
   const once = useOnce();
+  const frame = useFrame(t(mixId ? 'edit' : 'new'));
+  const tribe = useTribe(tribeId);
+  if (!tribe || !mayWriteIn(tribe, 'mixes'))
+    return <LockedScreen frame={frame} />;
+
   return (
-    <Screen {...useFrame(t(mixId ? 'edit' : 'new'))}>
+    <Screen {...frame}>
       {mixId ? (
         <SavedMixForm id={mixId} />
       ) : (

@@ -13,6 +13,7 @@ import {TextField} from '../../../components/form/TextField';
 import {Card} from '../../../components/layout/Card';
 import {showToast} from '../../../components/overlays/toast';
 import {submitWith} from '../../../hooks/submitWith';
+import {useEdits} from '../../../hooks/useEdits';
 import {textRule, wholeNumberRule} from '../../../utils/fieldRules';
 import {TrackFields} from './TrackFields';
 
@@ -46,10 +47,11 @@ export function MixForm({
   save,
 }: {
   initial: MixInput;
-  save: (mix: MixInput) => Promise<unknown>;
+  save: (mix: MixInput, changes: Partial<MixInput>) => Promise<unknown>;
 }): ReactElement {
   const {t} = useTranslation('mixes');
   const navigation = useNavigation();
+  const [opened, changesIn] = useEdits(toMix(toValues(initial)));
   const rules = object({
     title: textRule(mixLimits.title),
     playlistUrl: textRule(mixLimits.link).test(
@@ -62,14 +64,17 @@ export function MixForm({
 
   return (
     <Formik
-      initialValues={toValues(initial)}
+      initialValues={toValues(opened)}
       validationSchema={rules}
-      onSubmit={submitWith((values: Values) => save(toMix(values)), {
-        onSuccess() {
-          showToast(t('saved'));
-          navigation.goBack();
+      onSubmit={submitWith(
+        (values: Values) => save(toMix(values), changesIn(toMix(values))),
+        {
+          onSuccess() {
+            showToast(t('saved'));
+            navigation.goBack();
+          },
         },
-      })}>
+      )}>
       {({values: {rows}}) => (
         <Card>
           <TextField name="title" label={t('title')} />

@@ -12,7 +12,7 @@ import {itemsOf} from '../../../services/reads';
 import {dateLabel} from '../../../utils/format';
 import {MarkPaidButton} from '../../../widgets/fees/feeButtons';
 import {FeeRow} from '../../../widgets/fees/FeeRow';
-import {FeeSheet} from '../../../widgets/fees/FeeSheet';
+import {NewFeeSheet} from '../../../widgets/fees/NewFeeSheet';
 
 const LATEST_SHOWN = 3;
 
@@ -63,7 +63,7 @@ export function MemberFeesCard({tribe, membershipId}: Props): ReactElement {
         }
       </Loaded>
       {recording && (
-        <FeeSheet
+        <NewFeeSheet
           tribe={tribe}
           payer={membershipId}
           like={fees[0]}

@@ -1,4 +1,5 @@
 import type {MyTribe} from '@group-fitness/domain/api/tribes';
+import {personTag} from '@group-fitness/domain/namesakes';
 import {localDate} from '@group-fitness/domain/time';
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
@@ -45,7 +46,11 @@ export function RecordCard({tribe, member}: Props): ReactElement {
 
   return (
     <Card>
-      <MemberRow member={member} zone={tribe.timezone} />
+      <MemberRow
+        member={member}
+        zone={tribe.timezone}
+        tag={personTag(member.userId)}
+      />
       <FigurePair
         left={{label: t('record.noShows'), value: member.noShows}}
         right={{label: t('record.classes'), value: member.classesAttended}}

@@ -25,6 +25,8 @@ import {useTribe} from '../../../hooks/useMe';
 import {useOnce} from '../../../hooks/useOnce';
 import {startPoll} from '../../../services/community.api';
 import {dateRule, textRule, timeRule} from '../../../utils/fieldRules';
+import {mayWriteIn} from '../../../widgets/admin/adminTabs';
+import {LockedScreen} from '../../../widgets/admin/LockedScreen';
 import {useFrame} from '../../../widgets/frame/useFrame';
 
 const {question, option, options: optionCount} = communityLimits;
@@ -44,11 +46,16 @@ export function NewPollScreen({
   const {t} = useTranslation('community');
   const navigation = useNavigation();
   const once = useOnce();
-  const today = localDate(serverNow(), useTribe(tribeId)?.timezone ?? 'UTC');
+  const frame = useFrame(t('polls.new'));
+  const tribe = useTribe(tribeId);
+  if (!tribe || !mayWriteIn(tribe, 'community'))
+    return <LockedScreen frame={frame} />;
+
+  const today = localDate(serverNow(), tribe.timezone);
   const days = {min: today, max: addDays(today, LONGEST_POLL_DAYS - 1)};
 
   return (
-    <Screen {...useFrame(t('polls.new'))}>
+    <Screen {...frame}>
       <Formik<Values>
         initialValues={{
           question: '',

@@ -1,4 +1,3 @@
-import {planIncludes} from '@group-fitness/domain/plans';
 import {useNavigation, type StaticScreenProps} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -12,6 +11,7 @@ import {useTribe} from '../../../hooks/useMe';
 import {usePagedRead} from '../../../hooks/useRead';
 import {deletePoll, pollsQuery} from '../../../services/community.api';
 import {itemsOf} from '../../../services/reads';
+import {mayWriteIn} from '../../../widgets/admin/adminTabs';
 import {useFrame} from '../../../widgets/frame/useFrame';
 import {PollBallot} from '../../../widgets/polls/PollBallot';
 
@@ -41,7 +41,7 @@ export function PollsScreen({
       keyOf={poll => poll.id}
       above={
         tribe &&
-        planIncludes(tribe.plan, 'polls') && (
+        mayWriteIn(tribe, 'community') && (
           <Card>
             <Button
               icon="plus"

@@ -1,3 +1,4 @@
+import type {MyTribe} from '@group-fitness/domain/api/tribes';
 import {useNavigation, type StaticScreenProps} from '@react-navigation/native';
 import {Formik} from 'formik';
 import type {ReactElement} from 'react';
@@ -12,6 +13,7 @@ import {Rows} from '../../../components/layout/Rows';
 import {Screen} from '../../../components/layout/Screen';
 import {showToast} from '../../../components/overlays/toast';
 import {submitWith} from '../../../hooks/submitWith';
+import {useEdits} from '../../../hooks/useEdits';
 import {useTribe} from '../../../hooks/useMe';
 import {changeTribe} from '../../../services/tribes.api';
 import {zonePlace} from '../../../utils/format';
@@ -20,10 +22,38 @@ import {useFrame} from '../../../widgets/frame/useFrame';
 import {OwnershipCard} from '../../../widgets/leaving/OwnershipCard';
 import {TribeFields, tribeSchema} from '../../../widgets/tribes/tribeForm';
 
+function TribeDetails({
+  tribe: {id, name, disciplines},
+}: {
+  tribe: MyTribe;
+}): ReactElement {
+  const {t} = useTranslation(['tribes', 'common']);
+  const navigation = useNavigation();
+  const [opened, changesIn] = useEdits({name, disciplines});
+  return (
+    <Formik
+      initialValues={opened}
+      validationSchema={tribeSchema}
+      onSubmit={submitWith(values => changeTribe(id, changesIn(values)), {
+        onSuccess() {
+          showToast(t('settings.saved'));
+          navigation.goBack();
+        },
+      })}>
+      <Card>
+        <TribeFields />
+        <AskBeforeDiscarding />
+        <FormError />
+        <SubmitButton label={t('common:save')} />
+      </Card>
+    </Formik>
+  );
+}
+
 export function TribeSettingsScreen({
   route,
 }: StaticScreenProps<{tribeId: string}>): ReactElement {
-  const {t} = useTranslation(['tribes', 'common', 'plans']);
+  const {t} = useTranslation(['tribes', 'plans']);
   const navigation = useNavigation();
   const frame = useFrame(t('settings.title'));
   const tribe = useTribe(route.params.tribeId);
@@ -34,22 +64,7 @@ export function TribeSettingsScreen({
 
   return (
     <Screen key={tribe.id} {...frame}>
-      <Formik
-        initialValues={{name: tribe.name, disciplines: tribe.disciplines}}
-        validationSchema={tribeSchema}
-        onSubmit={submitWith(values => changeTribe(tribe.id, values), {
-          onSuccess() {
-            showToast(t('settings.saved'));
-            navigation.goBack();
-          },
-        })}>
-        <Card>
-          <TribeFields />
-          <AskBeforeDiscarding />
-          <FormError />
-          <SubmitButton label={t('common:save')} />
-        </Card>
-      </Formik>
+      <TribeDetails tribe={tribe} />
       <Card>
         <Rows>
           <ListRow

@@ -1,6 +1,5 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Linking} from 'react-native';
 import {Text} from '../../../components/basics/Text';
 import {Button} from '../../../components/controls/Button';
 import {ButtonRow} from '../../../components/controls/ButtonRow';
@@ -10,6 +9,7 @@ import {Loaded} from '../../../components/layout/Loaded';
 import {Screen} from '../../../components/layout/Screen';
 import type {Question} from '../../../components/overlays/ConfirmDialog';
 import {showToast} from '../../../components/overlays/toast';
+import {openLink} from '../../../hooks/openLink';
 import {copyLink} from '../../../hooks/shareLink';
 import {useConfirmedWrite} from '../../../hooks/useConfirmedWrite';
 import {useRead} from '../../../hooks/useRead';
@@ -72,9 +72,7 @@ export function CalendarFeedScreen(): ReactElement {
   const feed = useRead(calendarFeedQuery);
   const start = useWrite(replaceCalendarFeed);
   const subscribe = (url: string): Promise<void> =>
-    Linking.openURL(url.replace(/^https?/, 'webcal')).catch(() =>
-      showToast(t('noCalendar'), {kind: 'error'}),
-    );
+    openLink(url.replace(/^https?/, 'webcal'), t('noCalendar'));
 
   return (
     <Screen {...useFrame(t('title'))}>

@@ -11,6 +11,7 @@ import {Card} from '../../../components/layout/Card';
 import {Screen} from '../../../components/layout/Screen';
 import {showToast} from '../../../components/overlays/toast';
 import {submitWith} from '../../../hooks/submitWith';
+import {useEdits} from '../../../hooks/useEdits';
 import {useMe} from '../../../hooks/useMe';
 import {changeMe} from '../../../services/accounts.api';
 import {BirthdayField, newcomerRules} from '../../../widgets/account/newcomer';
@@ -22,16 +23,26 @@ const schema = object(newcomerRules);
 export function EditProfileScreen(): ReactElement {
   const {t} = useTranslation(['publicProfile', 'accounts', 'common']);
   const navigation = useNavigation();
-  const {name, birthday} = useMe();
+  const me = useMe();
+  const [opened, changesIn] = useEdits({
+    name: me.name,
+    birthday: me.birthday ?? '',
+  });
 
   return (
     <Screen {...useFrame(t('edit.title'))}>
       <AvatarCard />
       <Formik
-        initialValues={{name, birthday: birthday ?? ''}}
+        initialValues={opened}
         validationSchema={schema}
         onSubmit={submitWith(
-          values => changeMe({...values, birthday: values.birthday || null}),
+          values => {
+            const {name, birthday} = changesIn(values);
+            return changeMe({
+              name,
+              birthday: birthday === '' ? null : birthday,
+            });
+          },
           {
             onSuccess() {
               showToast(t('edit.saved'));

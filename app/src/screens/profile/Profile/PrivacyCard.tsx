@@ -1,13 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {SwitchRow} from '../../../components/controls/SwitchRow';
 import {Card} from '../../../components/layout/Card';
 import {ListRow} from '../../../components/layout/ListRow';
 import {Rows} from '../../../components/layout/Rows';
 import {useMe} from '../../../hooks/useMe';
-import {useWrite} from '../../../hooks/useWrite';
 import {changeMe} from '../../../services/accounts.api';
+import {SavedSwitch} from '../../../widgets/frame/SavedSwitch';
 
 function Preference({
   name,
@@ -15,15 +14,12 @@ function Preference({
   name: 'celebrated' | 'prefersNoPhotos';
 }): ReactElement {
   const {t} = useTranslation('moderation');
-  const saved = useMe()[name];
-  const change = useWrite((on: boolean) => changeMe({[name]: on}));
-
   return (
-    <SwitchRow
+    <SavedSwitch
       label={t(`${name}.label`)}
       hint={t(`${name}.hint`)}
-      value={change.isPending ? change.variables : saved}
-      onChange={change.mutate}
+      value={useMe()[name]}
+      save={on => changeMe({[name]: on})}
     />
   );
 }

@@ -1,3 +1,4 @@
+import {personTag} from '@group-fitness/domain/namesakes';
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {Card} from '../../../components/layout/Card';
@@ -5,6 +6,7 @@ import {ListRow} from '../../../components/layout/ListRow';
 import {Rows} from '../../../components/layout/Rows';
 import {Screen} from '../../../components/layout/Screen';
 import {useMe} from '../../../hooks/useMe';
+import {dotted} from '../../../utils/format';
 import {MyAvatar} from '../../../widgets/account/MyAvatar';
 import {UnconfirmedNotice} from '../../../widgets/account/UnconfirmedNotice';
 import {homeFrame} from '../../../widgets/frame/useFrame';
@@ -19,7 +21,7 @@ import {WeeklyGoalCard} from './WeeklyGoalCard';
 
 export function ProfileScreen(): ReactElement {
   const navigation = useNavigation();
-  const {name, email} = useMe();
+  const {id, name, email} = useMe();
 
   return (
     <Screen {...homeFrame}>
@@ -28,7 +30,7 @@ export function ProfileScreen(): ReactElement {
           <ListRow
             leading={<MyAvatar size={64} />}
             title={name}
-            subtitle={email}
+            subtitle={dotted(email, personTag(id))}
             onPress={() => navigation.navigate('EditProfile')}
           />
         </Rows>

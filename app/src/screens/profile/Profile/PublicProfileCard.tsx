@@ -9,62 +9,53 @@ import {useTranslation} from 'react-i18next';
 import {Text} from '../../../components/basics/Text';
 import {Button} from '../../../components/controls/Button';
 import {ButtonRow} from '../../../components/controls/ButtonRow';
-import {SwitchRow} from '../../../components/controls/SwitchRow';
 import {Banner} from '../../../components/layout/Banner';
 import {Card} from '../../../components/layout/Card';
 import {Loaded} from '../../../components/layout/Loaded';
 import {Rows} from '../../../components/layout/Rows';
 import {useRead} from '../../../hooks/useRead';
-import {useWrite} from '../../../hooks/useWrite';
 import {
+  changeSwitches,
   publicProfileQuery,
-  saveSwitches,
 } from '../../../services/publicProfile.api';
-import {takingTurns} from '../../../utils/turns';
+import {SavedSwitch} from '../../../widgets/frame/SavedSwitch';
 import {ShareLinkButton} from '../../../widgets/publicProfile/ShareLinkButton';
-
-// The last flip must be the one that stands.
-const inTurn = takingTurns();
 
 function Switches({profile}: {profile: MyPublicProfile}): ReactElement {
   const {t} = useTranslation('publicProfile');
   const navigation = useNavigation();
-  const {available, url} = profile;
-  const save = useWrite((switches: ProfileSwitches) =>
-    inTurn(() => saveSwitches(switches)),
-  );
-  const shown = save.isPending ? save.variables : profile;
+  const {available, enabled, url} = profile;
   const row = (name: keyof ProfileSwitches, hint?: string): ReactElement => (
-    <SwitchRow
+    <SavedSwitch
       key={name}
       label={t(`switches.${name}`)}
       hint={hint}
-      value={shown[name]}
-      disabled={!available && !shown[name]}
-      onChange={value => save.mutate({...shown, [name]: value})}
+      value={profile[name]}
+      disabled={!available && !profile[name]}
+      save={value => changeSwitches({[name]: value})}
     />
   );
 
   return (
     <>
-      {!shown.enabled && <Text color="muted">{t('promise')}</Text>}
+      {!enabled && <Text color="muted">{t('promise')}</Text>}
       {!available && (
         <Banner
           icon="lock-outline"
-          message={t(shown.enabled ? 'lapsed' : 'locked')}
+          message={t(enabled ? 'lapsed' : 'locked')}
           action={{
             label: t('seePlans'),
             onPress: () => navigation.navigate('Plan'),
           }}
         />
       )}
-      {(available || shown.enabled) && (
+      {(available || enabled) && (
         <Rows>
           {row('enabled', available ? t('enabledHint') : undefined)}
-          {shown.enabled && PROFILE_PARTS.map(part => row(part))}
+          {enabled && PROFILE_PARTS.map(part => row(part))}
         </Rows>
       )}
-      {shown.enabled && url !== null && (
+      {enabled && url !== null && (
         <ButtonRow>
           <Button
             variant="outline"

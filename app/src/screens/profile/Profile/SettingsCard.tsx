@@ -52,10 +52,16 @@ export function SettingsCard(): ReactElement {
           onPress={() => navigation.navigate('ChangePassword')}
         />
         <Tile
+          icon="email-edit-outline"
+          label={t('changeEmail.title')}
+          onPress={() => navigation.navigate('ChangeEmail')}
+        />
+        <Tile
           icon="download"
           label={t(
             download.busy ? 'leaving:download.busy' : 'leaving:download.action',
           )}
+          busy={download.busy}
           onPress={download.start}
         />
         <Tile

@@ -1,7 +1,6 @@
 import {TROPHIES} from '@group-fitness/domain/trophies';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Linking} from 'react-native';
 import {Avatar} from '../../../components/basics/Avatar';
 import {Stack} from '../../../components/basics/Stack';
 import {Text} from '../../../components/basics/Text';
@@ -9,6 +8,7 @@ import {Button} from '../../../components/controls/Button';
 import {Card} from '../../../components/layout/Card';
 import {TileGrid} from '../../../components/layout/TileGrid';
 import {showToast} from '../../../components/overlays/toast';
+import {openLink} from '../../../hooks/openLink';
 import {useWrite} from '../../../hooks/useWrite';
 import type {Reply} from '../../../services/http';
 import {refreshFigures} from '../../../services/publicProfile.api';
@@ -60,7 +60,7 @@ export function StrangerCard({
         variant="outline"
         icon="open-in-new"
         label={t('open')}
-        onPress={() => Linking.openURL(url)}
+        onPress={() => openLink(url)}
       />
       <Button
         variant="text"

@@ -13,6 +13,7 @@ import {Rows} from '../../../components/layout/Rows';
 import {Sheet} from '../../../components/overlays/Sheet';
 import type {MyProgress} from '../../../hooks/useProgress';
 import {dotted} from '../../../utils/format';
+import {useFirstWeek} from '../../../widgets/progress/useFirstWeek';
 import {WeekSheet} from '../../../widgets/progress/WeekSheet';
 import {weekName, weekResult} from '../../../widgets/progress/weekWords';
 
@@ -25,13 +26,15 @@ export function RecentWeeks({
   const {t} = useTranslation('progress');
   const [listing, setListing] = useState(false);
   const [openId, setOpenId] = useState<string>();
-  const weeks = Array.from({length: RECENT_WEEKS}, (_, back) =>
+  const charted = Array.from({length: RECENT_WEEKS}, (_, back) =>
     weekIn(recent, addWeeks(week.id, -back)),
   );
+  const firstWeek = useFirstWeek(recent.entries);
+  const weeks = charted.filter(({id}) => id >= firstWeek || id === week.id);
   const met = weeks.filter(isMet).length;
-  const title = t('lastWeeks', {all: weeks.length});
+  const title = t('lastWeeks', {count: weeks.length});
   const verdict =
-    met > 0 ? t('metWeeks', {met, all: weeks.length}) : t('firstWeek');
+    met > 0 ? t('metWeeks', {met, count: weeks.length}) : t('firstWeek');
 
   return (
     <>
@@ -41,7 +44,7 @@ export function RecentWeeks({
         <Stack aria-hidden gap="xs">
           <BarChart
             scaleTo={week.goal}
-            bars={weeks
+            bars={charted
               .map(each => ({
                 key: each.id,
                 value: each.count,

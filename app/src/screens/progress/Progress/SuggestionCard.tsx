@@ -17,8 +17,17 @@ export function SuggestionCard({
   const classes = useClassesWithTaps(recent.entries);
   const suggestion = suggestClass(week, classes ?? [], useNow());
   if (!suggestion) return null;
+  const {short, bookable} = suggestion;
+  const words =
+    bookable < short
+      ? {
+          title: t('suggestion.few', {count: bookable}),
+          subtitle: t('suggestion.fewHint', {short}),
+        }
+      : {title: t('suggestion.title', {count: short})};
+
   return (
-    <Card title={t('suggestion.title', {count: suggestion.short})}>
+    <Card {...words}>
       <ClassRow
         key={suggestion.session.id}
         session={suggestion.session}

@@ -1,5 +1,5 @@
 import {isDate} from '@group-fitness/domain/dates';
-import {type StaticScreenProps, useNavigation} from '@react-navigation/native';
+import {useNavigation, type StaticScreenProps} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../../components/controls/Button';
@@ -7,6 +7,7 @@ import {Card} from '../../../components/layout/Card';
 import {EmptyState} from '../../../components/layout/EmptyState';
 import {Loaded} from '../../../components/layout/Loaded';
 import {Screen} from '../../../components/layout/Screen';
+import {leaveWithoutAsking} from '../../../components/overlays/discard';
 import {showToast} from '../../../components/overlays/toast';
 import {useConfirmedWrite} from '../../../hooks/useConfirmedWrite';
 import {enqueue} from '../../../services/queue/queue';
@@ -51,7 +52,7 @@ function Editor({id, date}: Params): ReactElement {
     },
     onSuccess() {
       showToast(t('workout.deleted'));
-      navigation.goBack();
+      leaveWithoutAsking(() => navigation.goBack());
     },
   });
 

@@ -21,8 +21,10 @@ interface Props {
   session: ClassSession;
   now: number;
   tribeName?: string;
-  /** Other windows are open too, so the button names its class. */
+  /** Other classes have a card too, so the button names its own. */
   oneOfSeveral: boolean;
+  /** I booked the one above and not this, so the big button is that one's. */
+  minor: boolean;
   underRing?: boolean;
 }
 
@@ -31,6 +33,7 @@ export const CheckInCard = memo(function CheckInCard({
   now,
   tribeName,
   oneOfSeveral,
+  minor,
   underRing,
 }: Props): ReactElement {
   const {t} = useTranslation('today');
@@ -64,8 +67,8 @@ export const CheckInCard = memo(function CheckInCard({
         tribeName={tribeName}
       />
       <Button
-        size="large"
-        variant={mine ? 'outline' : 'primary'}
+        size={minor ? 'regular' : 'large'}
+        variant={mine || minor ? 'outline' : 'primary'}
         icon={icon()}
         label={label()}
         disabled={!open}

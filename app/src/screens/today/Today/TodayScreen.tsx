@@ -25,14 +25,14 @@ import {NoTribeCard} from '../../../widgets/tribes/NoTribeCard';
 import {AdminEntryCard} from './AdminEntryCard';
 import {CheckInCard} from './CheckInCard';
 import {NoClasses} from './NoClasses';
-import {RefusedTaps} from './RefusedTaps';
+import {Refusals} from './Refusals';
 
 // Made once, so that a change to a class does not redraw them.
 const HERO = <WeekHero />;
 const NOTICES = (
   <>
-    <RefusedTaps />
-    <AdminEntryCard />
+    {' '}
+    <Refusals /> <AdminEntryCard />
   </>
 );
 
@@ -51,8 +51,7 @@ export function TodayScreen(): ReactElement {
     return (
       <Screen {...homeFrame}>
         {HERO}
-        <NoTribeCard underRing />
-        <RefusedTaps />
+        <NoTribeCard underRing /> <Refusals />
       </Screen>
     );
   }
@@ -82,6 +81,10 @@ export function TodayScreen(): ReactElement {
               tribeName={tribeNameOf(session.tribeId)}
               underRing={index === 0}
               oneOfSeveral={featured.length > 1}
+              minor={
+                featured[0]?.myBooking === 'booked' &&
+                session.myBooking !== 'booked'
+              }
             />
           ))}
           {featured.length > 0 && NOTICES}

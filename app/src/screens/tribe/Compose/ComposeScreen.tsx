@@ -12,6 +12,7 @@ import {Card} from '../../../components/layout/Card';
 import {Screen} from '../../../components/layout/Screen';
 import {showToast} from '../../../components/overlays/toast';
 import {submitWith} from '../../../hooks/submitWith';
+import {useMe} from '../../../hooks/useMe';
 import {useOnce} from '../../../hooks/useOnce';
 import {usePagedRead} from '../../../hooks/useRead';
 import {
@@ -21,6 +22,8 @@ import {
 } from '../../../services/community.api';
 import {itemsOf} from '../../../services/reads';
 import {textRule} from '../../../utils/fieldRules';
+import {mayWriteIn} from '../../../widgets/admin/adminTabs';
+import {LockedScreen} from '../../../widgets/admin/LockedScreen';
 import {useFrame} from '../../../widgets/frame/useFrame';
 import {Quote} from '../../../widgets/messages/Quote';
 
@@ -51,8 +54,17 @@ export function ComposeScreen({
   const navigation = useNavigation();
   const once = useOnce();
 
+  const frame = useFrame(t([`compose.${kind}.title`, 'messages.title']));
+  const {tribes} = useMe();
+  const mayWrite =
+    kind === 'request'
+      ? tribes.some(tribe => tribe.id === id)
+      : ['answer', 'message'].includes(kind) &&
+        tribes.some(tribe => mayWriteIn(tribe, 'community'));
+  if (!mayWrite) return <LockedScreen frame={frame} />;
+
   return (
-    <Screen {...useFrame(t(`compose.${kind}.title`))}>
+    <Screen {...frame}>
       <Formik
         initialValues={{body: ''}}
         validationSchema={object({body: textRule(communityLimits.message)})}

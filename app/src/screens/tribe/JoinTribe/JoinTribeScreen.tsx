@@ -1,4 +1,4 @@
-import {CODE_LENGTH, tidyCode} from '@group-fitness/domain/codes';
+import {CODE_LENGTH, codesIn} from '@group-fitness/domain/codes';
 import type {StaticScreenProps} from '@react-navigation/native';
 import {Formik} from 'formik';
 import {useState, type ReactElement} from 'react';
@@ -24,7 +24,7 @@ const schema = object({
   code: string().test(
     'length',
     () => i18n.t('tribes:join.wrongLength', {length: CODE_LENGTH}),
-    (typed = '') => tidyCode(typed).length >= CODE_LENGTH,
+    (typed = '') => codesIn(typed)[0].length >= CODE_LENGTH,
   ),
 });
 
@@ -54,7 +54,8 @@ function JoinCard({
           once(id =>
             joinTribe(id, {
               code,
-              referral: ref === '1' && tidyCode(code) === tidyCode(invitedCode),
+              referral:
+                ref === '1' && codesIn(code)[0] === codesIn(invitedCode)[0],
             }),
           ),
         {

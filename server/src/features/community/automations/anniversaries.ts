@@ -7,6 +7,7 @@ import {localDate} from '@group-fitness/domain/time';
 import type {TribeRow} from '../../../platform/database/locks';
 import type {Transaction} from '../../../platform/database/transaction';
 import {addPosts} from '../../feed/posts';
+import {greetBirthday} from '../../greetings/birthdays';
 import {notify} from '../../notices/notify';
 import {membersWith} from '../../roster/active';
 
@@ -20,7 +21,7 @@ export async function markAnniversaries(
     celebration: CelebrationKind,
     userId: string | null,
     years?: number,
-  ): Promise<void> =>
+  ): Promise<number> =>
     addPosts(tx, [
       {
         tribeId,
@@ -44,27 +45,12 @@ export async function markAnniversaries(
   for (const {userId, birthday, joinedAt, role} of members) {
     const joined = localDate(joinedAt, timezone);
     if (joined > date) continue;
-    const them = {userIds: [userId], tribeId};
-    if (birthday && anniversaryYears(birthday, date) > 0) {
-      await post('birthday', userId);
-      await notify(tx, them, 'birthday');
-      const staff = await membersWith(tx, tribeId, 'community');
-      await notify(
-        tx,
-        {
-          userIds: staff.filter(id => id !== userId),
-          tribeId,
-          aboutUserId: userId,
-        },
-        'member_birthday',
-        {date},
-      );
-    }
+    await greetBirthday(tx, {tribeId, timezone, userId, birthday}, date);
     const years = anniversaryYears(joined, date);
     // The owner's is the tribe's own.
     if (years > 0 && role !== 'owner') {
       await post('anniversary', userId, years);
-      await notify(tx, them, 'join_anniversary', {
+      await notify(tx, {userIds: [userId], tribeId}, 'join_anniversary', {
         year: Number(joined.slice(0, 4)),
       });
     }

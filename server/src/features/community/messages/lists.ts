@@ -1,4 +1,4 @@
-import type {Message} from '@group-fitness/domain/api/community';
+import type {MemberRequest, Message} from '@group-fitness/domain/api/community';
 import type {OutputOf} from '@group-fitness/domain/api/routes';
 import {toIso} from '@group-fitness/domain/time';
 import {expressionBuilder, type Expression, type SqlBool} from 'kysely';
@@ -48,7 +48,7 @@ const messagesFor = ({db}: Reader, userId: string, requestsOf?: string) =>
     )
     .where('messages.fromUserId', 'not in', blockedBy(db, userId));
 
-export async function countOpenRequests(
+async function countOpenRequests(
   read: Reader,
   userId: string,
   tribeId: string,
@@ -69,7 +69,11 @@ export async function listMessages(
   const rows = await messagesFor(read, userId, requestsOf)
     .innerJoin('users as senders', 'senders.id', 'messages.fromUserId')
     .leftJoin('users as recipients', 'recipients.id', 'messages.toUserId')
-    .leftJoin('messages as requests', 'requests.id', 'messages.requestId')
+    .leftJoin('messages as requests', join =>
+      join
+        .onRef('requests.id', '=', 'messages.requestId')
+        .on('requests.fromUserId', 'not in', blockedBy(read.db, userId)),
+    )
     .select([
       'messages.id',
       'messages.tribeId',
@@ -103,4 +107,38 @@ export async function listMessages(
       };
     },
   );
+}
+
+export async function listRequests(
+  read: Reader,
+  userId: string,
+  tribeId: string,
+  query: OutputOf<'GET /tribes/:id/requests', 'query'>,
+): Promise<Page<MemberRequest> & {openCount: number}> {
+  const {items, nextCursor} = await listMessages(read, userId, query, tribeId);
+  const openCount = await countOpenRequests(read, userId, tribeId);
+  if (items.length === 0) return {items: [], nextCursor, openCount};
+  const answers = await read.db
+    .selectFrom('messages')
+    .innerJoin('users', 'users.id', 'fromUserId')
+    .select(['messages.id', 'requestId', 'name as fromName', 'body', 'sentAt'])
+    .where(
+      'requestId',
+      'in',
+      items.map(({id}) => id),
+    )
+    .where('fromUserId', 'not in', blockedBy(read.db, userId))
+    .orderBy('sentAt')
+    .orderBy('messages.id')
+    .execute();
+  return {
+    items: items.map(request => ({
+      ...request,
+      answers: answers
+        .filter(({requestId}) => requestId === request.id)
+        .map(answer => ({...answer, sentAt: toIso(answer.sentAt)})),
+    })),
+    nextCursor,
+    openCount,
+  };
 }

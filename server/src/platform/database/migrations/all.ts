@@ -14,6 +14,11 @@ import {doneWrites} from './013-doneWrites';
 import {commandSignals} from './014-commandSignals';
 import {facts} from './015-facts';
 import {passwordSetAt} from './016-passwordSetAt';
+import {searchKeys} from './017-searchKeys';
+import {lastingFees} from './018-lastingFees';
+import {inheritedPlan} from './019-inheritedPlan';
+import {lateEntries} from './020-lateEntries';
+import {emailChanges} from './021-emailChanges';
 import type {Migration} from './ddl';
 
 /** Applied in this order. A released migration never changes: add another. */
@@ -34,4 +39,9 @@ export const migrations: Record<string, Migration> = {
   '014-commandSignals': commandSignals,
   '015-facts': facts,
   '016-passwordSetAt': passwordSetAt,
+  '017-searchKeys': searchKeys,
+  '018-lastingFees': lastingFees,
+  '019-inheritedPlan': inheritedPlan,
+  '020-lateEntries': lateEntries,
+  '021-emailChanges': emailChanges,
 };

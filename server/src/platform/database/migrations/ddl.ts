@@ -55,3 +55,15 @@ export async function createTable(
     await (unique.includes(key) ? index.unique() : index).execute();
   }
 }
+
+export function addColumn(
+  {db}: QueryRunner,
+  table: string,
+  column: string,
+  definition: string,
+): Promise<void> {
+  return db.schema
+    .alterTable(table)
+    .addColumn(column, sql.raw(definition))
+    .execute();
+}

@@ -38,6 +38,13 @@ export interface AccountTables {
     purpose: 'signIn' | 'resetPassword' | 'confirm';
     expiresAt: number;
   };
+  /** The address that someone asked to move to. It stays after its link is used, so that a repeat succeeds. */
+  emailChanges: {
+    userId: string;
+    email: string;
+    tokenHash: string;
+    expiresAt: number;
+  };
   /** Addresses that work without signing in. Not hashed, since the app shows them again. */
   privateLinks: {
     token: string;

@@ -74,6 +74,8 @@ export interface ClassTables {
     action: 'add' | 'remove' | 'undo';
     reason: string;
     byUserId: string | null;
+    /** It arrived after a later act, and is only a record. */
+    overruled: Flag;
     at: number;
     /** The class's revision when it arrived, which orders changes with the same `at`. */
     turn: number;

@@ -5,7 +5,8 @@ export interface FeesTables {
   fees: FeeDetails & {
     id: string;
     tribeId: string;
-    membershipId: string;
-    userId: string;
+    /** Both are null once the account is deleted. */
+    membershipId: string | null;
+    userId: string | null;
   };
 }

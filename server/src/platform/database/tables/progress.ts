@@ -8,7 +8,10 @@ export interface ProgressTables {
     week: string;
     discipline: string;
     durationMin: number;
+    /** When it came into its week. */
     receivedAt: number;
+    /** The class that it was logged in place of, after a refused tap. */
+    standsFor: string | null;
   };
   /** Keeps a late retry from bringing back a workout that another device deleted. */
   deletedWorkouts: {userId: string; id: string};
@@ -20,7 +23,6 @@ export interface ProgressTables {
     run: number;
     best: number;
     classes: number;
-    countedAt: number;
   };
   userTrophies: {userId: string; code: TrophyCode; unlockedAt: number};
 }

@@ -1,5 +1,6 @@
 import type {NoticeKind} from '@group-fitness/domain/messages/all';
 import type {MembershipStatus, Role} from '@group-fitness/domain/permissions';
+import type {Plan} from '@group-fitness/domain/plans';
 import type {Generated} from 'kysely';
 import type {Flag} from '../values';
 
@@ -12,6 +13,8 @@ export interface TribeTables {
     disciplines: string;
     timezone: string;
     inviteCode: string;
+    /** The highest plan that it had under earlier owners, whose data stays readable. */
+    inheritedPlan: Generated<Plan>;
     createdAt: number;
   };
   memberships: {

@@ -1,10 +1,9 @@
-import type {ClassSession} from '@group-fitness/domain/api/schedule';
-import {windowState} from '@group-fitness/domain/checkIn';
-import {classTimes} from '@group-fitness/domain/schedule';
 import {useNavigation} from '@react-navigation/native';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {times} from '../../../../components/basics/times';
 import {Button} from '../../../../components/controls/Button';
+import {Banner} from '../../../../components/layout/Banner';
 import {Card} from '../../../../components/layout/Card';
 import {EmptyState} from '../../../../components/layout/EmptyState';
 import {Loaded} from '../../../../components/layout/Loaded';
@@ -12,21 +11,12 @@ import {Screen} from '../../../../components/layout/Screen';
 import {useNow} from '../../../../hooks/useNow';
 import {useRead} from '../../../../hooks/useRead';
 import {myClassesQuery} from '../../../../services/classes.api';
+import {dotted} from '../../../../utils/format';
 import type {AdminTabProps} from '../../../../widgets/admin/adminTabs';
 import {useAdminLinks} from '../../../../widgets/admin/useAdminLinks';
+import {likeliestRoll} from '../../../../widgets/classes/agenda';
 import {ClassRoll} from '../../../../widgets/roll/ClassRoll';
 import {ClassChooser} from './ClassChooser';
-
-/** The latest class with an open window, else the next, else the last. */
-function likeliest(
-  classes: ClassSession[],
-  now: number,
-): ClassSession | undefined {
-  const held = classes.filter(({cancelledAt}) => cancelledAt === null);
-  const inState = (state: 'open' | 'before'): ClassSession[] =>
-    held.filter(session => windowState(classTimes(session), now) === state);
-  return inState('open').at(-1) ?? inState('before')[0] ?? held.at(-1);
-}
 
 export function AttendanceTab({tribe, frame}: AdminTabProps): ReactElement {
   const {t} = useTranslation('attendance');
@@ -34,13 +24,27 @@ export function AttendanceTab({tribe, frame}: AdminTabProps): ReactElement {
   const {schedule} = useAdminLinks(tribe);
   const now = useNow();
   const query = useRead(myClassesQuery);
-  const [chosenId, setChosenId] = useState<string>();
+  const [chosen, setChosen] = useState<{id: string; by: 'choice' | 'work'}>();
   const [choosing, setChoosing] = useState(false);
   const recent =
     query.data?.items.filter(({tribeId}) => tribeId === tribe.id) ?? [];
-  // Once shown, a list stays: the next class's start must not interrupt a roll call.
-  const classId = chosenId ?? likeliest(recent, now)?.id;
-  if (classId !== chosenId && !query.isFetching) setChosenId(classId);
+  const likeliest = likeliestRoll(recent, now);
+  const classId = chosen?.id ?? likeliest?.id;
+  // The list follows the clock until staff work on it: the next class's start must not interrupt a roll call.
+  const notice = likeliest &&
+    chosen?.by === 'work' &&
+    classId !== likeliest.id && (
+      <Banner
+        icon="clock-outline"
+        message={t('nearer.message', {
+          name: dotted(
+            likeliest.discipline,
+            times.time(likeliest.startsAt, likeliest.timezone),
+          ),
+        })}
+        action={{label: t('nearer.open'), onPress: () => setChosen(undefined)}}
+      />
+    );
   const choose = (): void => setChoosing(true);
   const report = (
     <Card>
@@ -63,6 +67,8 @@ export function AttendanceTab({tribe, frame}: AdminTabProps): ReactElement {
           classId={classId}
           frame={frame}
           onChoose={choose}
+          onWork={() => setChosen(chosen ?? {id: classId, by: 'work'})}
+          notice={notice}
           below={report}
         />
       ) : (
@@ -92,7 +98,7 @@ export function AttendanceTab({tribe, frame}: AdminTabProps): ReactElement {
           tribe={tribe}
           recent={recent}
           chosenId={classId}
-          onChoose={setChosenId}
+          onChoose={id => setChosen({id, by: 'choice'})}
           onClose={() => setChoosing(false)}
         />
       )}

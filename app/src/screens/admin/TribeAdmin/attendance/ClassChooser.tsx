@@ -88,12 +88,14 @@ export function ClassChooser({
       pinned={
         <ButtonRow>
           <Button
+            repeatable
             variant="outline"
             icon="chevron-left"
             label={t('choose.earlier')}
             onPress={() => setPage(page + 1)}
           />
           <Button
+            repeatable
             variant="outline"
             icon="chevron-right"
             label={t('choose.later')}

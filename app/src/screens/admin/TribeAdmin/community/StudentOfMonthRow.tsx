@@ -1,4 +1,3 @@
-import type {RosterEntry} from '@group-fitness/domain/api/members';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {IconDisc} from '../../../../components/basics/IconDisc';
@@ -10,7 +9,10 @@ import {
   nameStudentOfMonth,
   studentOfMonthQuery,
 } from '../../../../services/community.api';
-import {MemberPicker} from '../../../../widgets/members/MemberPicker';
+import {
+  MemberPicker,
+  type PickedMember,
+} from '../../../../widgets/members/MemberPicker';
 
 interface Props {
   tribeId: string;
@@ -22,10 +24,10 @@ export function StudentOfMonthRow({tribeId, readOnly}: Props): ReactElement {
   const [picking, setPicking] = useState(false);
   const awarded = useRead(studentOfMonthQuery(tribeId)).data;
   const award = useConfirmedWrite(
-    ({id}: RosterEntry) => nameStudentOfMonth(id),
+    ({id}: PickedMember) => nameStudentOfMonth(id),
     {
-      question: ({name}) => ({
-        title: t('question', {name}),
+      question: ({name, label}) => ({
+        title: t('question', {name: label}),
         message:
           awarded?.name && awarded.name !== name
             ? t('replaces', {name: awarded.name})

@@ -1,7 +1,9 @@
 import type {Fee} from '@group-fitness/domain/api/fees';
-import {useState, type ReactElement, type ReactNode} from 'react';
+import {namesakeTags} from '@group-fitness/domain/namesakes';
+import {useMemo, useState, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Avatar} from '../../../../components/basics/Avatar';
+import {IconDisc} from '../../../../components/basics/IconDisc';
 import {Button} from '../../../../components/controls/Button';
 import {ChoiceGroup} from '../../../../components/controls/ChoiceGroup';
 import {SearchField} from '../../../../components/controls/SearchField';
@@ -9,14 +11,17 @@ import {Card} from '../../../../components/layout/Card';
 import {EmptyState} from '../../../../components/layout/EmptyState';
 import {ListScreen} from '../../../../components/layout/ListScreen';
 import {feesQuery} from '../../../../services/fees.api';
+import {itemsOf} from '../../../../services/reads';
 import {dateLabel} from '../../../../utils/format';
 import type {AdminTabProps} from '../../../../widgets/admin/adminTabs';
+import {EditFeeSheet} from '../../../../widgets/fees/EditFeeSheet';
 import {
   DeleteFeeButton,
   MarkPaidButton,
 } from '../../../../widgets/fees/feeButtons';
+import {payerName} from '../../../../widgets/fees/feeForm';
 import {FeeRow} from '../../../../widgets/fees/FeeRow';
-import {FeeSheet} from '../../../../widgets/fees/FeeSheet';
+import {NewFeeSheet} from '../../../../widgets/fees/NewFeeSheet';
 import {useSearchedList} from '../../../../widgets/members/useSearchedList';
 
 const FILTERS = ['all', 'overdue', 'pending', 'paid'] as const;
@@ -36,6 +41,11 @@ export function FeesTab({tribe, frame, readOnly}: AdminTabProps): ReactElement {
       search,
     }),
   );
+  const tags = useMemo(
+    () => namesakeTags(itemsOf(query.data) ?? []),
+    [query.data],
+  );
+  const close = (): void => setEditing(undefined);
   const action = (fee: Fee): ReactNode =>
     readOnly ? (
       <DeleteFeeButton fee={fee} size="small" />
@@ -75,8 +85,15 @@ export function FeesTab({tribe, frame, readOnly}: AdminTabProps): ReactElement {
         renderItem={fee => (
           <FeeRow
             fee={fee}
-            title={fee.name}
-            leading={<Avatar name={fee.name} />}
+            title={payerName(fee)}
+            tag={tags.get(fee.userId)}
+            leading={
+              fee.userId ? (
+                <Avatar name={fee.name} />
+              ) : (
+                <IconDisc icon="account-off-outline" tint="neutral" />
+              )
+            }
             trailing={action(fee)}
             onPress={readOnly ? undefined : () => setEditing({fee})}
           />
@@ -95,13 +112,12 @@ export function FeesTab({tribe, frame, readOnly}: AdminTabProps): ReactElement {
           )
         }
       />
-      {editing && (
-        <FeeSheet
-          tribe={tribe}
-          {...editing}
-          onClose={() => setEditing(undefined)}
-        />
-      )}
+      {editing &&
+        (editing.fee ? (
+          <EditFeeSheet tribe={tribe} fee={editing.fee} onClose={close} />
+        ) : (
+          <NewFeeSheet tribe={tribe} like={editing.like} onClose={close} />
+        ))}
     </>
   );
 }

@@ -1,7 +1,8 @@
 import {ABSENCE_DAYS} from '@group-fitness/domain/attendance';
+import {namesakeTags} from '@group-fitness/domain/namesakes';
 import {planIncludes} from '@group-fitness/domain/plans';
 import {useNavigation} from '@react-navigation/native';
-import {useState, type ReactElement} from 'react';
+import {useMemo, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Badge} from '../../../../components/basics/Badge';
 import {ChoiceGroup} from '../../../../components/controls/ChoiceGroup';
@@ -10,6 +11,7 @@ import {EmptyState} from '../../../../components/layout/EmptyState';
 import {ListScreen} from '../../../../components/layout/ListScreen';
 import {SectionTitle} from '../../../../components/layout/SectionTitle';
 import {membersQuery} from '../../../../services/members.api';
+import {itemsOf} from '../../../../services/reads';
 import type {AdminTabProps} from '../../../../widgets/admin/adminTabs';
 import {useAdminLinks} from '../../../../widgets/admin/useAdminLinks';
 import {MemberRow} from '../../../../widgets/members/MemberRow';
@@ -31,6 +33,10 @@ export function MembersTab({tribe, frame}: AdminTabProps): ReactElement {
   const {query, items, search, field} = useSearchedList(search =>
     membersQuery(tribe.id, filter, search),
   );
+  const tags = useMemo(
+    () => namesakeTags(itemsOf(query.data) ?? []),
+    [query.data],
+  );
   const totals = query.data?.pages[0];
   const ownerAlone = totals?.activeCount === 1 && !field.value;
 
@@ -43,6 +49,7 @@ export function MembersTab({tribe, frame}: AdminTabProps): ReactElement {
       renderItem={member => (
         <MemberRow
           member={member}
+          tag={tags.get(member.userId)}
           zone={tribe.timezone}
           onPress={() =>
             navigation.navigate('MemberRecord', {
@@ -57,7 +64,7 @@ export function MembersTab({tribe, frame}: AdminTabProps): ReactElement {
           {tribe.inviteCode && !tribe.frozen && (
             <InviteCard tribe={tribe} code={tribe.inviteCode} />
           )}
-          {waiting > 0 && <PendingCard tribe={tribe} count={waiting} />}
+          {waiting > 0 && <PendingCard tribe={tribe} />}
         </>
       }
       listHeader={

@@ -9,16 +9,19 @@ import {showToast} from '../../../../components/overlays/toast';
 import {useConfirmedWrite} from '../../../../hooks/useConfirmedWrite';
 import {useWrite} from '../../../../hooks/useWrite';
 import {approveMember, rejectMember} from '../../../../services/members.api';
+import {dotted} from '../../../../utils/format';
 import {daysAgo} from '../../../../widgets/members/daysAgo';
 
 interface Props {
   member: Member;
   tribe: MyTribe;
+  tag?: string;
 }
 
 export function PendingRow({
   member: {id, name, requestedAt},
   tribe,
+  tag,
 }: Props): ReactElement {
   const {t} = useTranslation('members');
   const approve = useWrite(approveMember, {
@@ -36,9 +39,10 @@ export function PendingRow({
   return (
     <ListRow
       title={name}
-      subtitle={t('pending.asked', {
-        when: daysAgo(requestedAt, tribe.timezone),
-      })}
+      subtitle={dotted(
+        tag,
+        t('pending.asked', {when: daysAgo(requestedAt, tribe.timezone)}),
+      )}
       trailing={
         <>
           <IconButton

@@ -3,17 +3,18 @@ import type {
   SeriesScope,
 } from '@group-fitness/domain/api/schedule';
 import {Formik} from 'formik';
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Text} from '../../../../components/basics/Text';
 import {ChoiceField} from '../../../../components/form/ChoiceField';
 import {FormSheet} from '../../../../components/form/FormSheet';
 import {showToast} from '../../../../components/overlays/toast';
 import {submitWith} from '../../../../hooks/submitWith';
+import {useEdits} from '../../../../hooks/useEdits';
 import {changeClass} from '../../../../services/schedule.api';
 import {zonePlace} from '../../../../utils/format';
 import {ClassFields} from './ClassFields';
-import {changedDetails, classSchema, valuesOf} from './classForm';
+import {classSchema, detailsOf, valuesOf} from './classForm';
 import {useScopes} from './useScopes';
 
 interface Props {
@@ -31,7 +32,8 @@ export function EditClassSheet({
 }: Props): ReactElement {
   const {t} = useTranslation('schedule');
   const scopes = useScopes();
-  const before = valuesOf(session);
+  const [before] = useState(() => valuesOf(session));
+  const [, changesIn] = useEdits(detailsOf(before));
   return (
     <Formik<typeof before & {scope: SeriesScope}>
       initialValues={{...before, scope: 'this'}}
@@ -39,7 +41,7 @@ export function EditClassSheet({
       onSubmit={submitWith(
         values =>
           changeClass(session.id, {
-            ...changedDetails(before, values),
+            ...changesIn(detailsOf(values)),
             scope: values.scope,
           }),
         {

@@ -66,16 +66,3 @@ export function detailsOf(values: ClassValues): ClassDetails {
     capacity: Number(values.capacity),
   };
 }
-
-/** Only these are sent, so that "all following" keeps what was set on single classes. */
-export function changedDetails(
-  before: ClassValues,
-  after: ClassValues,
-): Partial<ClassDetails> {
-  const old = detailsOf(before);
-  return Object.fromEntries(
-    Object.entries(detailsOf(after)).filter(
-      ([field, value]) => old[field as keyof ClassDetails] !== value,
-    ),
-  );
-}

@@ -1,7 +1,6 @@
 import type {Coinstructor} from '@group-fitness/domain/api/staff';
-import type {Permissions} from '@group-fitness/domain/permissions';
 import type {Plan} from '@group-fitness/domain/plans';
-import {useState, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Avatar} from '../../../../components/basics/Avatar';
 import {Button} from '../../../../components/controls/Button';
@@ -9,30 +8,21 @@ import {Card} from '../../../../components/layout/Card';
 import {ListRow} from '../../../../components/layout/ListRow';
 import {showToast} from '../../../../components/overlays/toast';
 import {useConfirmedWrite} from '../../../../hooks/useConfirmedWrite';
-import {useWrite} from '../../../../hooks/useWrite';
-import {makeStudent, setPermissions} from '../../../../services/staff.api';
-import {takingTurns} from '../../../../utils/turns';
+import {changePermissions, makeStudent} from '../../../../services/staff.api';
+import {dotted} from '../../../../utils/format';
+import {SavedSwitch} from '../../../../widgets/frame/SavedSwitch';
 import {FlagSwitches} from './FlagSwitches';
 
 export function CoinstructorCard({
   person: {id, name, permissions},
   plan,
+  tag,
 }: {
   plan: Plan;
+  tag?: string;
   person: Coinstructor;
 }): ReactElement {
   const {t} = useTranslation('members');
-  // Each save carries all five flags, so quick toggles must arrive in order.
-  const [inTurn] = useState(takingTurns);
-  const save = useWrite((flags: Permissions) =>
-    inTurn(() => setPermissions(id, flags)),
-  );
-  const [unsaved, setUnsaved] = useState<Permissions>();
-  const change = (flags: Permissions): void => {
-    setUnsaved(flags);
-    // Called for the latest save only.
-    save.mutate(flags, {onSettled: () => setUnsaved(undefined)});
-  };
   const demote = useConfirmedWrite(makeStudent, {
     question: {
       title: t('staff.demoteQuestion', {name}),
@@ -47,13 +37,17 @@ export function CoinstructorCard({
       <ListRow
         leading={<Avatar name={name} />}
         title={name}
-        subtitle={t('staff.mayUse')}
+        subtitle={dotted(tag, t('staff.mayUse'))}
       />
-      <FlagSwitches
-        plan={plan}
-        value={unsaved ?? permissions}
-        onChange={change}
-      />
+      <FlagSwitches plan={plan}>
+        {(flag, words) => (
+          <SavedSwitch
+            {...words}
+            value={permissions[flag]}
+            save={granted => changePermissions(id, {[flag]: granted})}
+          />
+        )}
+      </FlagSwitches>
       <Button
         variant="dangerText"
         label={t('staff.demote')}

@@ -1,23 +1,29 @@
-import {PERMISSIONS, type Permissions} from '@group-fitness/domain/permissions';
+import {
+  PERMISSIONS,
+  type Permission,
+  type Permissions,
+} from '@group-fitness/domain/permissions';
 import {
   FEATURE_PLANS,
   planIncludes,
   type Plan,
 } from '@group-fitness/domain/plans';
-import type {ReactElement} from 'react';
+import {Fragment, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {SwitchRow} from '../../../../components/controls/SwitchRow';
 import {Rows} from '../../../../components/layout/Rows';
 import {dotted} from '../../../../utils/format';
 import {TAB_FEATURES} from '../../../../widgets/admin/adminTabs';
 
 interface Props {
   plan: Plan;
-  value: Permissions;
-  onChange: (permissions: Permissions) => void;
+  /** Draws one flag's switch with its words. */
+  children: (
+    flag: Permission,
+    words: {label: string; hint: string},
+  ) => ReactElement;
 }
 
-export function FlagSwitches({plan, value, onChange}: Props): ReactElement {
+export function FlagSwitches({plan, children}: Props): ReactElement {
   const {t} = useTranslation(['members', 'plans']);
   const needs = (flag: keyof Permissions): string | undefined => {
     const feature = TAB_FEATURES[flag];
@@ -28,13 +34,12 @@ export function FlagSwitches({plan, value, onChange}: Props): ReactElement {
   return (
     <Rows>
       {PERMISSIONS.map(flag => (
-        <SwitchRow
-          key={flag}
-          label={t(`staff.flags.${flag}`)}
-          hint={dotted(t(`staff.flagHints.${flag}`), needs(flag))}
-          value={value[flag]}
-          onChange={granted => onChange({...value, [flag]: granted})}
-        />
+        <Fragment key={flag}>
+          {children(flag, {
+            label: t(`staff.flags.${flag}`),
+            hint: dotted(t(`staff.flagHints.${flag}`), needs(flag)),
+          })}
+        </Fragment>
       ))}
     </Rows>
   );

@@ -4,6 +4,7 @@ import {permissionsWhere} from '@group-fitness/domain/permissions';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../../../components/controls/Button';
+import {SwitchRow} from '../../../../components/controls/SwitchRow';
 import {Sheet} from '../../../../components/overlays/Sheet';
 import {useOnce} from '../../../../hooks/useOnce';
 import {useWrite} from '../../../../hooks/useWrite';
@@ -33,11 +34,17 @@ export function InviteStaffSheet({tribe, onClose}: Props): ReactElement {
       title={t('staff.invite')}
       subtitle={t('staff.inviteHint', {days: STAFF_INVITE_DAYS})}
       onClose={onClose}>
-      <FlagSwitches
-        plan={tribe.plan}
-        value={permissions}
-        onChange={setPermissions}
-      />
+      <FlagSwitches plan={tribe.plan}>
+        {(flag, words) => (
+          <SwitchRow
+            {...words}
+            value={permissions[flag]}
+            onChange={granted =>
+              setPermissions({...permissions, [flag]: granted})
+            }
+          />
+        )}
+      </FlagSwitches>
       <Button
         label={t('staff.create')}
         busy={invite.isPending}

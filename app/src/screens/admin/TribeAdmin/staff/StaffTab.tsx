@@ -1,3 +1,4 @@
+import {namesakeTags} from '@group-fitness/domain/namesakes';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../../../components/controls/Button';
@@ -44,6 +45,7 @@ export function StaffTab({tribe, frame}: AdminTabProps): ReactElement {
               <CoinstructorCard
                 key={person.id}
                 person={person}
+                tag={namesakeTags(items).get(person.userId)}
                 plan={tribe.plan}
               />
             ))}

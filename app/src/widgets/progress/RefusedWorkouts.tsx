@@ -1,11 +1,11 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Banner} from '../../../components/layout/Banner';
-import {useQueue} from '../../../hooks/useQueue';
-import {useWrite} from '../../../hooks/useWrite';
-import {dropItem} from '../../../services/queue/items';
-import {codeText} from '../../../utils/apiError';
-import {dateLabel} from '../../../utils/format';
+import {Banner} from '../../components/layout/Banner';
+import {useQueue} from '../../hooks/useQueue';
+import {useWrite} from '../../hooks/useWrite';
+import {dropItem} from '../../services/queue/items';
+import {codeText} from '../../utils/apiError';
+import {dateLabel} from '../../utils/format';
 
 export function RefusedWorkouts(): ReactNode {
   const {t} = useTranslation('progress');

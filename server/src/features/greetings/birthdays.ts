@@ -1,0 +1,63 @@
+import {anniversaryYears, morningOf} from '@group-fitness/domain/community';
+import {localDate} from '@group-fitness/domain/time';
+import type {Transaction} from '../../platform/database/transaction';
+import {addPosts} from '../feed/posts';
+import {notify} from '../notices/notify';
+import {membersWith} from '../roster/active';
+
+interface Member {
+  tribeId: string;
+  timezone: string;
+  userId: string;
+  birthday: string | null;
+}
+
+/** Greets them if `date` is their birthday, and only once. */
+export async function greetBirthday(
+  tx: Transaction,
+  {tribeId, timezone, userId, birthday}: Member,
+  date: string,
+): Promise<void> {
+  if (!birthday || anniversaryYears(birthday, date) === 0) return;
+  const added = await addPosts(tx, [
+    {
+      tribeId,
+      userId,
+      celebration: 'birthday',
+      occasion: `birthday ${userId} ${date}`,
+      shownAt: morningOf(date, timezone),
+    },
+  ]);
+  if (added === 0) return;
+  await notify(tx, {userIds: [userId], tribeId}, 'birthday');
+  const staff = await membersWith(tx, tribeId, 'community');
+  await notify(
+    tx,
+    {userIds: staff.filter(id => id !== userId), tribeId, aboutUserId: userId},
+    'member_birthday',
+    {date},
+  );
+  tx.changed('feed', {tribeId});
+}
+
+/** Call when people join, or change their birthday or their wish to be celebrated: this morning's greetings may have gone already. */
+export async function greetLatecomers(
+  tx: Transaction,
+  userIds: string[],
+): Promise<void> {
+  const members = await tx.db
+    .selectFrom('memberships')
+    .innerJoin('users', 'users.id', 'userId')
+    .innerJoin('tribes', 'tribes.id', 'tribeId')
+    .select(['tribeId', 'timezone', 'userId', 'birthday'])
+    .where('userId', 'in', userIds)
+    .where('status', '=', 'active')
+    .where('celebrated', '=', 1)
+    .where('birthday', 'is not', null)
+    .execute();
+  for (const member of members) {
+    const today = localDate(tx.now, member.timezone);
+    if (morningOf(today, member.timezone) <= tx.now)
+      await greetBirthday(tx, member, today);
+  }
+}

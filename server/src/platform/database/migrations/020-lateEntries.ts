@@ -1,0 +1,10 @@
+import {addColumn, type Migration, ZERO} from './ddl';
+
+export const lateEntries: Migration = async schema => {
+  await addColumn(schema, 'attendanceChanges', 'overruled', ZERO);
+  await addColumn(schema, 'workouts', 'standsFor', 'text');
+  await schema.db.schema
+    .alterTable('weekTotals')
+    .dropColumn('countedAt')
+    .execute();
+};
