@@ -225,6 +225,7 @@ test('Profile and what it leads to', async ({world, phones}) => {
   await visit(page, 'Blocked people', 'Blocked people', 'Unblock');
   await visit(page, 'Calendar feed', 'Calendar feed', 'Your private link');
   await visit(page, 'Change password', 'Change password', 'Current password');
+  await visit(page, 'Change email', 'Change email', 'New email');
   await page.goto('/confirm/stale');
   await check(page, 'Confirm email', 'Not confirmed');
   await page.goto(url);

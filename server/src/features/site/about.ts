@@ -14,7 +14,7 @@ import {document} from './document';
 
 const DELETION = `
 <p>You need no phone: <a href="/profile">sign in here</a>, open Profile and choose Delete account. If you have lost your password, ask for a sign-in link.</p>
-<p>Your sign-ins, public profile, bookings, memberships, history and picture are removed at once. Tribes that you own must first be transferred or deleted. A subscription is cancelled in the store where you bought it.</p>`;
+<p>Your sign-ins, public profile, bookings, memberships, history and picture are removed at once. A tribe keeps the amount, month and status of your fees, without your name or any note. Tribes that you own must first be transferred or deleted. A subscription is cancelled in the store where you bought it.</p>`;
 
 const page = (title: string, body: string): string =>
   document(
