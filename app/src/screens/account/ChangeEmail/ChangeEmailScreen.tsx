@@ -42,11 +42,10 @@ function FreshLink(): ReactElement {
 
   return (
     <>
-      {' '}
       <Banner
         tint={ask.data?.mailConfigured ? 'success' : 'warning'}
         message={ask.data ? sent : codeText('fresh_link_needed')}
-      />{' '}
+      />
       <Button
         variant="outline"
         label={t('signIn.byLink')}

@@ -89,7 +89,7 @@ function RefusedClass({
           variant="outline"
           label={t('dismiss')}
           onPress={() => dismiss.mutate()}
-        />{' '}
+        />
         {canLog && (
           <Button
             label={t('refused.logWorkout')}

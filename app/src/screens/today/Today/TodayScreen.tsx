@@ -31,8 +31,8 @@ import {Refusals} from './Refusals';
 const HERO = <WeekHero />;
 const NOTICES = (
   <>
-    {' '}
-    <Refusals /> <AdminEntryCard />
+    <Refusals />
+    <AdminEntryCard />
   </>
 );
 
@@ -51,7 +51,8 @@ export function TodayScreen(): ReactElement {
     return (
       <Screen {...homeFrame}>
         {HERO}
-        <NoTribeCard underRing /> <Refusals />
+        <NoTribeCard underRing />
+        <Refusals />
       </Screen>
     );
   }
