@@ -9,6 +9,8 @@ test.each([
   '“K7M2QX”',
   'Code: K7M2QX',
   'code:k7m2qx',
+  'Code: k7m-2qx',
+  'K7M2QX. Call 655 234 987',
   'Use K7M 2QX please',
   'Thanks! It is K7M2QX, see you the 2nd',
   'Join Salsa Norte on Group Fitness with the code K7M2QX. https://example.com/join/K7M2QX?ref=1',

@@ -13,7 +13,9 @@ const IS_CODE = new RegExp(`^[${CODE_ALPHABET}]{${CODE_LENGTH}}$`, 'i');
 
 /** An ordinary word can be made of a code's letters, but is seldom in capitals and has no digit. */
 function likeliestIn(text: string): string[] {
-  const words = text.split(/[^\p{L}\p{N}]+/u);
+  const words = text
+    .replace(/\b(\w{3})\p{Pd}(\w{3})\b/gu, '$1$2')
+    .split(/[^\p{L}\p{N}]+/u);
   const whole = words.filter(word => IS_CODE.test(word));
   const halved = words
     .map((word, index) => word + (words[index + 1] ?? ''))
@@ -27,7 +29,9 @@ function likeliestIn(text: string): string[] {
     ...whole.filter(word => word === word.toUpperCase() || /\d/.test(word)),
     ...halved,
   ];
-  return likely.length > 0 ? likely : whole;
+  // Digits alone are more often a phone number.
+  const lettered = likely.filter(word => /\D/.test(word));
+  return [lettered, likely].find(found => found.length > 0) ?? whole;
 }
 
 /** The codes that typed or pasted text may mean, without regard to case and punctuation. With none, it gives the text itself. */

@@ -2,6 +2,7 @@ import {code} from 'currency-codes';
 import symbolOf from 'currency-symbol-map';
 import type {Fee, FeeInput} from './api/fees';
 import type {Problem} from './messages/problems';
+import {searchKey} from './search';
 import {asTyped} from './text';
 
 export const FEE_STATUSES = ['paid', 'pending', 'overdue'] as const;
@@ -60,7 +61,10 @@ function parseNumber(text: string, decimals: number): number | AmountProblem {
 
 /** What people write at home, beside the library's symbols. */
 const LOCAL_SIGNS: Record<string, string> = {
+  BRL: 'REAIS',
   CHF: 'FR',
+  RUB: 'РУБ',
+  TRY: 'TL',
   CNY: '元',
   INR: 'RS',
   JPY: '円',
@@ -69,28 +73,26 @@ const LOCAL_SIGNS: Record<string, string> = {
 
 /** Its code, symbol or name: `EUR`, `€` or `euros`, and both `US$` and `$`. */
 function isSignOf(currency: string, typed: string): boolean {
-  const plain = (text = ''): string => text.replace(/\./g, '').toUpperCase();
+  const plain = (text = ''): string => searchKey(text).toUpperCase();
   const sign = plain(typed);
   const symbol = plain(symbolOf(currency));
   const [, country, mark = ''] = /^([A-Z]*)(\p{Sc})$/u.exec(sign) ?? [];
   return (
-    [currency, symbol, LOCAL_SIGNS[currency]].includes(sign) ||
+    [currency, symbol, plain(LOCAL_SIGNS[currency])].includes(sign) ||
     (country !== undefined &&
       currency.startsWith(country) &&
       symbol.endsWith(mark)) ||
     plain(code(currency)?.currency)
       .split(' ')
-      .slice(-1)
+
       .some(name => sign === name || sign === `${name}S`)
   );
 }
 
 const SIGN = '((?:[\\p{L}\\p{Sc}]+\\.?)?)';
-/** A dash in place of the decimals stands for none, as in `45,-`. */
-const SIGNED_NUMBER = new RegExp(
-  `^${SIGN}([\\d.,]+?)(?:[.,:][-–—]{1,2})?${SIGN}$`,
-  'u',
-);
+const SIGNED_NUMBER = new RegExp(`^${SIGN}([\\d.,]+)${SIGN}$`, 'u');
+/** As in `45,-`. */
+const DASH_FOR_DECIMALS = /(?:([.,])|:)[-–—]+(?![-–—\d])/;
 
 /** Gives whole minor units, or why the text cannot be read. */
 export function parseAmount(
@@ -100,7 +102,11 @@ export function parseAmount(
   const currency = tidyCurrency(typedCurrency);
   const decimals = decimalsOf(currency);
   const [, before, digits = '', after] =
-    SIGNED_NUMBER.exec(asTyped(typed).replace(/\s|['’](?=\d{3})/g, '')) ?? [];
+    SIGNED_NUMBER.exec(
+      asTyped(typed)
+        .replace(/\s|['’](?=\d{3})/g, '')
+        .replace(DASH_FOR_DECIMALS, '$1'),
+    ) ?? [];
   // `Fr.45` is forty-five, but `€.45` is not.
   const point = /\p{Sc}\.$/u.test(before ?? '') ? '.' : '';
   const amount = parseNumber(point + digits, decimals ?? 2);

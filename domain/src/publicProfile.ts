@@ -1,4 +1,5 @@
-import {mondayOf, weekOf} from './dates';
+import {morningOf} from './community';
+import {addDays, mondayOf, weekOf} from './dates';
 import {instantOf, localDate} from './time';
 import type {TrophyCode} from './trophies';
 
@@ -53,8 +54,8 @@ export interface Disclosed {
   cutoff: number;
   /** And whatever belongs to an earlier week than this, however late it came. */
   openWeek: string;
-  /** Except for a tap since then, at a class that ran past the week's end. It waits for the next day. */
-  tappedBefore: number;
+  /** Except a check-in made since then, at or just after a class that ran past the week's end. It waits for 08:00. */
+  settledAt: number;
 }
 
 export function disclosedAt(
@@ -64,11 +65,14 @@ export function disclosedAt(
 ): Disclosed {
   const today = localDate(now, zone);
   const openWeek = weekOf(today);
-  const monday = mondayOf(openWeek);
+  const weekStart = instantOf(mondayOf(openWeek), zone);
+  const mornings = [today, addDays(today, -1)].map(date =>
+    morningOf(date, zone),
+  );
   return {
-    cutoff: Math.max(sharedAt, instantOf(monday, zone)),
+    cutoff: Math.max(sharedAt, weekStart),
     openWeek,
-    tappedBefore: instantOf(today, zone),
+    settledAt: Math.max(weekStart, ...mornings.filter(at => at <= now)),
   };
 }
 

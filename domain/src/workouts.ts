@@ -11,3 +11,11 @@ export function workoutDates(loggedAt: number, homeZone: string): string[] {
     addDays(today, -back),
   );
 }
+
+/** An edit that changes more than the minutes makes it another workout, which no longer stands for a class. */
+export function isSameSession(
+  a: {date: string; discipline: string},
+  b: typeof a,
+): boolean {
+  return a.date === b.date && a.discipline === b.discipline;
+}

@@ -114,6 +114,20 @@ test.each(Object.keys(FORMS))(
   },
 );
 
+test('a change whose reply was lost can still be taken back', async () => {
+  const {fees, open} = await withFee();
+  await open();
+  await press(/^Ana Ruiz/);
+  await fill('Amount', '50');
+  for (let tries = 0; tries < 3; tries++) signal.loseReply(/^PATCH/);
+  await press('Save');
+  await screen.findByText(/^No connection/);
+  await fill('Amount', '45.00');
+  await press('Save');
+  await screen.findByText('Fee saved');
+  expect(await fees()).toMatchObject([{amountMinor: 4500}]);
+});
+
 test('an overdue fee that is moved to a coming month is pending', async () => {
   const {fees, open} = await withFee();
   await open();

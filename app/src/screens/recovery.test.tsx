@@ -3,6 +3,7 @@ import {screen, waitFor} from '@testing-library/react-native';
 import {Linking} from 'react-native';
 import {fill, openApp, openLink, press} from '../../test/app';
 import {call, newPerson, PASSWORD, server, START} from '../../test/server';
+import {signal} from '../../test/signal';
 
 const LATER = START + 20 * MINUTE;
 
@@ -81,4 +82,12 @@ test('a link that nothing can open says so', async () => {
   Linking.openURL.mockRejectedValueOnce(new Error('No browser'));
   await press('Privacy and contact');
   await screen.findByText('Nothing on this phone could open that link.');
+});
+
+test('an account is known to be deleted, though the reply was lost', async () => {
+  await openApp({as: await newPerson('Ana'), path: '/delete-account'});
+  signal.loseReply(/^DELETE/);
+  await press('Delete my account');
+  await press('Delete for good');
+  await screen.findByText('Your account is deleted');
 });

@@ -17,7 +17,12 @@ import {useConnection} from '../core/connection';
 import {noteServerTime} from '../core/serverClock';
 import {currentAccount, expireToken, type Account} from '../core/signedIn';
 import {serverUrl} from '../device/serverUrl';
-import {ApiError, codeOf, isTemporary} from '../utils/apiError';
+import {
+  ApiError,
+  codeOf,
+  isTemporary,
+  type FailureCode,
+} from '../utils/apiError';
 import {backoff, pause} from '../utils/turns';
 
 const TIMEOUT = 12_000;
@@ -134,6 +139,12 @@ async function sendOnce(
   return response.status === 204 ? undefined : response.data;
 }
 
+/** What a `DELETE` answers when it has been done already. A deleted account takes its token with it. */
+function codeOnceDeleted(route: Route): FailureCode | undefined {
+  if (route === 'DELETE /me') return 'unauthorized';
+  return route.startsWith('DELETE ') ? 'not_found' : undefined;
+}
+
 /** Calls any route, and again with backoff while the failure is temporary. */
 export async function send(
   route: Route,
@@ -151,8 +162,7 @@ export async function send(
     } catch (error) {
       const code = codeOf(error);
       // The try whose reply was lost has removed it.
-      if (failures > 0 && code === 'not_found' && route.startsWith('DELETE '))
-        return undefined;
+      if (failures > 0 && code === codeOnceDeleted(route)) return undefined;
       if (code === 'unauthorized' && account) expireToken(account.token);
       const {hasNetwork} = useConnection.getState();
       const mayRetry = !input.neverRetry && hasNetwork && failures < RETRIES;

@@ -1,6 +1,7 @@
 import type {Entry} from '@group-fitness/domain/api/progress';
 import {weekOf} from '@group-fitness/domain/dates';
 import {localDate} from '@group-fitness/domain/time';
+import {isSameSession} from '@group-fitness/domain/workouts';
 import type {QueueItem} from './queue/items';
 
 const ENTRY_KINDS = [
@@ -62,7 +63,13 @@ function afterItem(entries: Entry[], item: EntryChange): Entry[] {
       };
       // A corrected one keeps its place in its day.
       return entries.some(entry => entry.id === id)
-        ? entries.map(entry => (entry.id === id ? workout : entry))
+        ? entries.map(entry =>
+            entry.id !== id
+              ? entry
+              : isSameSession(entry, workout)
+                ? {...entry, durationMin}
+                : workout,
+          )
         : [...entries, workout];
     }
     case 'undoCheckIn':

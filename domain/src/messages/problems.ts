@@ -49,7 +49,7 @@ export const PROBLEMS = {
 
   currency: 'Enter a currency code, such as EUR or USD',
   otherCurrency:
-    'The amount is marked {{sign}}, but the currency is {{currency}}',
+    '{{sign}} is not a known sign of {{currency}}. Leave it out, or change the currency',
   notANumber: 'Enter an amount, such as 45 or 86.40',
   ambiguousThousandths:
     'That mark could mean thousands or decimals. Leave out a thousands mark, or put a 0 first, as in 01.250',

@@ -85,6 +85,7 @@ function OpenViewer({
           <View style={styles.side}>
             {index > 0 && (
               <IconButton
+                repeatable
                 icon="chevron-left"
                 color="inverse"
                 label={t('viewer.previous')}
@@ -98,6 +99,7 @@ function OpenViewer({
           <View style={styles.side}>
             {index < photos.length - 1 && (
               <IconButton
+                repeatable
                 icon="chevron-right"
                 color="inverse"
                 label={t('viewer.next')}

@@ -9,7 +9,7 @@ import {lockUser} from '../../platform/database/locks';
 import type {Transaction} from '../../platform/database/transaction';
 import {toFlag} from '../../platform/database/values';
 import {invalidInput, Refusal} from '../../platform/refusal';
-import {greetLatecomers} from '../greetings/birthdays';
+import {greetLatecomers, withdrawGreetings} from '../greetings/birthdays';
 import {changeGoal, startGoal} from '../progress/goals';
 import {announceName, tribesKnowing} from '../roster/names';
 
@@ -76,6 +76,11 @@ export async function updateUser(
   tx.changed('account', {userIds: [caller.id]});
   if (name !== undefined && name !== before.name)
     await announceName(tx, caller.id);
+  if (
+    birthday !== undefined &&
+    birthday?.slice(5) !== before.birthday?.slice(5)
+  )
+    await withdrawGreetings(tx, caller.id);
   if (birthday || celebrated) await greetLatecomers(tx, [caller.id]);
   if (prefersNoPhotos === undefined && celebrated === undefined) return;
   for (const tribeId of await tribesKnowing(tx, caller.id)) {

@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import {HOUR, MINUTE, toIso} from '@group-fitness/domain/time';
 import {expect} from 'vitest';
 import {test} from '../../../test/worldTest';
@@ -41,6 +42,40 @@ test('a removal that waited offline leaves a later check-in, and bars no tap', a
   ]);
   await ana.post(`${path}/check-ins/undo`, {id});
   expect(await ana.outcome('POST', `${path}/check-ins`)).toBe('201');
+});
+
+test.for(['taps', 'is added'])(
+  'an older removal gives way when she %s again, though that found her in',
+  async (act, {world}) => {
+    const {ana, path, change, present} = await underWay(world);
+    await change('add');
+    const early = world.now() + MINUTE;
+    world.advance(20 * MINUTE);
+    await expect(
+      act === 'taps' ? ana.post(`${path}/check-ins`) : change('add'),
+    ).rejects.toThrow('already_checked_in');
+    await change('remove', early);
+    expect(await present()).toBe(1);
+    await change('remove');
+    expect(await present()).toBe(0);
+  },
+);
+
+test('an older addition gives way to her undo, and no undo can bar a later one', async ({
+  world,
+}) => {
+  const {ana, path, change, present} = await underWay(world);
+  const early = world.now();
+  world.advance(MINUTE);
+  await ana.post(`${path}/check-ins/undo`, await ana.post(`${path}/check-ins`));
+  await change('add', early);
+  expect(await present()).toBe(0);
+  await ana.post(`${path}/check-ins/undo`, {
+    id: randomUUID(),
+    at: toIso(world.now() + HOUR),
+  });
+  await change('add');
+  expect(await present()).toBe(1);
 });
 
 test('a removal outranks a tap from a clock that runs ahead, and she is told until she is added back', async ({

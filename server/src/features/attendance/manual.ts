@@ -8,37 +8,17 @@ import {
 } from '@group-fitness/domain/checkIn';
 import {takesPlace} from '@group-fitness/domain/schedule';
 import type {TribeCaller} from '../../platform/access/guard';
-import {lockClass, type ClassRow} from '../../platform/database/locks';
+import {lockClass} from '../../platform/database/locks';
 import type {Transaction} from '../../platform/database/transaction';
 import {toFlag} from '../../platform/database/values';
 import {orNotFound, Refusal} from '../../platform/refusal';
 import {classFacts} from '../classes/announce';
-import {notify, withdrawNotices} from '../notices/notify';
+import {notify} from '../notices/notify';
 import {announcePhotos} from '../photos/audience';
-import {changesOf, lastByStaff, recordChange} from './changes';
+import {recordChange} from './changes';
+import {isOverruled} from './laterActs';
 import {wasMemberAt} from './membershipAt';
 import {addCheckIn, countArrival, removeCheckIn} from './rows';
-
-/** A change that waited offline does not overrule what was done since, by staff or by the person. */
-async function isOverruled(
-  tx: Transaction,
-  row: ClassRow,
-  {userId, action, at}: {userId: string; action: 'add' | 'remove'; at: number},
-): Promise<boolean> {
-  const previous = lastByStaff(await changesOf(tx, row, userId));
-  if (previous && previous.at > at) return true;
-  if (action === 'add') return false;
-  const laterTap = await tx.db
-    .selectFrom('checkIns')
-    .select('id')
-    .where('classId', '=', row.id)
-    .where('userId', '=', userId)
-    .where('at', '>', at)
-    // A phone's clock may run a little ahead.
-    .where('receivedAt', '>', at)
-    .executeTakeFirst();
-  return laterTap !== undefined;
-}
 
 /** Staff may correct a class at any time after its start. */
 export async function changeAttendance(
@@ -111,11 +91,7 @@ export async function changeAttendance(
     source: 'manual',
     isStaff,
   });
-  await withdrawNotices(tx, {
-    kind: 'check_in_removed',
-    subject: classId,
-    userId,
-  });
+
   return {id, isRepeat: false};
 }
 

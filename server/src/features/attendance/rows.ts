@@ -131,6 +131,12 @@ export async function addCheckIn(
   const inserted = await addEntry(tx, userId, week, insert);
   if (!inserted) throw new Refusal('already_checked_in');
   announce(tx, 'checkin.added', row, userId);
+  if (row.corrections > 0)
+    await withdrawNotices(tx, {
+      kind: 'check_in_removed',
+      subject: classId,
+      userId,
+    });
   if (inserted.hasPhotos) await announcePhotos(tx, {tribeId, classId});
 }
 

@@ -91,7 +91,7 @@ export async function undoTap(
       reason: '',
       byUserId: userId,
       overruled: 0,
-      at,
+      at: Math.min(at, tx.now),
     }))
   )
     return;

@@ -78,18 +78,28 @@ function announce(tx: Transaction, fee: Tables['fees'] | undefined): void {
   tx.changed('fees', {tribeId, userIds: userId ? [userId] : []});
 }
 
-/** Makes the new details from the fee as it stands, under its lock. */
+function lockFee(
+  {db}: Transaction,
+  id: string,
+): Promise<Tables['fees'] | undefined> {
+  return db
+    .updateTable('fees')
+    .set(eb => ({note: eb.ref('note')}))
+    .where('id', '=', id)
+    .returningAll()
+    .executeTakeFirst();
+}
+
+/** Makes the new details from the fee as it stands. */
 async function updateFee(
   tx: Transaction,
   id: string,
   detailsFor: (fee: Fee) => FeeDetails,
 ): Promise<Fee> {
-  const row = tx.db.updateTable('fees').where('id', '=', id).returningAll();
-  announce(
-    tx,
-    await row.set(eb => ({note: eb.ref('note')})).executeTakeFirst(),
-  );
-  await row.set(detailsFor(await findFee(tx, id, tx.now))).execute();
+  const locked = await lockFee(tx, id);
+  const details = detailsFor(await findFee(tx, id, tx.now));
+  await tx.db.updateTable('fees').set(details).where('id', '=', id).execute();
+  announce(tx, locked);
   return findFee(tx, id, tx.now);
 }
 

@@ -87,7 +87,10 @@ test('changes to different fields all stand, even at once', async ({world}) => {
   });
   expect(
     (await owner.send('PATCH', path, {amount: '$45'})).body.fields,
-  ).toEqual({amount: 'The amount is marked $, but the currency is JPY'});
+  ).toEqual({
+    amount:
+      '$ is not a known sign of JPY. Leave it out, or change the currency',
+  });
 });
 
 test('overdue is stored only when staff choose it', async ({world}) => {

@@ -39,3 +39,13 @@ test('one entered before 08:00 waits for the morning', async ({world}) => {
   await world.runJobs();
   expect(await greetings(ana)).toBe(1);
 });
+
+test('a mistyped birthday takes its greetings with it', async ({world}) => {
+  const tribe = await world.createTribe();
+  const ana = await tribe.addStudent();
+  await ana.patch('/me', {birthday});
+  await ana.patch('/me', {birthday: '1990-09-03'});
+  expect(await greetings(ana)).toBe(0);
+  expect(await newNotices(tribe.owner)).toEqual([]);
+  expect((await ana.get('/me/feed')).items).toEqual([]);
+});

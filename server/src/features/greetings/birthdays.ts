@@ -2,7 +2,7 @@ import {anniversaryYears, morningOf} from '@group-fitness/domain/community';
 import {localDate} from '@group-fitness/domain/time';
 import type {Transaction} from '../../platform/database/transaction';
 import {addPosts} from '../feed/posts';
-import {notify} from '../notices/notify';
+import {notify, withdrawNotices} from '../notices/notify';
 import {membersWith} from '../roster/active';
 
 interface Member {
@@ -59,5 +59,27 @@ export async function greetLatecomers(
     const today = localDate(tx.now, member.timezone);
     if (morningOf(today, member.timezone) <= tx.now)
       await greetBirthday(tx, member, today);
+  }
+}
+
+/** Call when a birthday turns out to be on another day. */
+export async function withdrawGreetings(
+  tx: Transaction,
+  userId: string,
+): Promise<void> {
+  const greeted = await tx.db
+    .deleteFrom('posts')
+    .where('userId', '=', userId)
+    .where('celebration', '=', 'birthday')
+    .returning('tribeId')
+    .execute();
+  for (const {tribeId} of greeted) {
+    await withdrawNotices(tx, {kind: 'birthday', tribeId, userId});
+    await withdrawNotices(tx, {
+      kind: 'member_birthday',
+      tribeId,
+      aboutUserId: userId,
+    });
+    tx.changed('feed', {tribeId});
   }
 }

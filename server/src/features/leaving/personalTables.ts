@@ -126,7 +126,7 @@ export const PERSONAL_TABLES: {
       'photosSeen',
       'reaction',
     ],
-    instants: ['at', 'receivedAt', 'startsAt'],
+    instants: ['at', 'receivedAt', 'affirmedAt', 'startsAt'],
   },
   attendanceChanges: {
     whose,

@@ -19,7 +19,7 @@ import {
 } from '@group-fitness/domain/trophies';
 import type {Caller} from '../../platform/access/caller';
 import type {Reader} from '../../platform/database/queryRunner';
-import {readHistory} from './history';
+import {readHistory, spanFrom} from './history';
 
 export async function readProgress(
   read: Reader,
@@ -82,9 +82,7 @@ export async function disclosedFigures(
     addWeeks(openWeek, -1),
   ].sort();
   const {trophies, ...history} = await readHistory(read, {
-    userId,
-    week,
-    from: mondayOf(week),
+    ...spanFrom(userId, week),
     ...disclosed,
   });
   const {streak, classes: allClasses} = standingIn(history, openWeek);

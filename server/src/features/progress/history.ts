@@ -1,5 +1,7 @@
 // The read that every count starts from. It goes no further back than it is asked to.
 import type {Entry} from '@group-fitness/domain/api/progress';
+import {WINDOW_AFTER_END} from '@group-fitness/domain/checkIn';
+import {mondayOf, monthOf} from '@group-fitness/domain/dates';
 import type {Disclosed} from '@group-fitness/domain/publicProfile';
 import {FIRST_WEEK, type History} from '@group-fitness/domain/streak';
 import type {TrophyCode} from '@group-fitness/domain/trophies';
@@ -21,25 +23,27 @@ interface Span extends Disclosed {
   to: string;
 }
 
-function entries(
-  db: Kysely<Tables>,
-  {userId, from, to, cutoff, openWeek, tappedBefore}: Slots<Span>,
-) {
-  const within = (
-    table: 'checkIns' | 'workouts',
-    isPast: Expression<SqlBool>,
-  ) =>
+/** `Disclosed` as a condition on a row of that table. */
+function isDisclosed(
+  table: 'checkIns' | 'workouts',
+  {cutoff, openWeek, settledAt}: Slots<Span>,
+): Expression<SqlBool> {
+  const isSettled =
+    table === 'checkIns'
+      ? sql`(at < ${settledAt} or "startsAt" + ${sql.lit(WINDOW_AFTER_END)} < ${settledAt})`
+      : sql`true`;
+  return sql`("receivedAt" <= ${cutoff} or (week < ${openWeek} and ${isSettled}))`;
+}
+
+function entries(db: Kysely<Tables>, span: Slots<Span>) {
+  const within = (table: 'checkIns' | 'workouts') =>
     db
       .selectFrom(table)
       .select(['id', 'week', 'date', 'discipline'])
-      .where('userId', '=', userId)
-      .where('date', '>=', from)
-      .where('date', '<=', to)
-      .where(eb =>
-        eb('receivedAt', '<=', cutoff).or(
-          eb('week', '<', openWeek).and(isPast),
-        ),
-      );
+      .where('userId', '=', span.userId)
+      .where('date', '>=', span.from)
+      .where('date', '<=', span.to)
+      .where(isDisclosed(table, span));
   const columns = (
     kind: Entry['kind'],
     own: Record<'classId' | 'minutes' | 'standsFor' | 'time', string>,
@@ -50,7 +54,7 @@ function entries(
     sql.raw<string | null>(own.standsFor).as('standsFor'),
     sql.raw<number>(own.time).as('time'),
   ];
-  return within('checkIns', sql`(source = 'manual' or at < ${tappedBefore})`)
+  return within('checkIns')
     .select(
       columns('class', {
         classId: '"classId"',
@@ -60,7 +64,7 @@ function entries(
       }),
     )
     .unionAll(
-      within('workouts', sql`true`).select(
+      within('workouts').select(
         columns('workout', {
           classId: 'null',
           minutes: '"durationMin"',
@@ -114,6 +118,16 @@ const findHistory = listsStatement((db, span: Slots<Span>, asList) =>
   ]),
 );
 
+/** The challenge needs the whole of the month in which the week begins. */
+export const spanFrom = (
+  userId: string,
+  week: string,
+): Pick<Span, 'userId' | 'week' | 'from'> => ({
+  userId,
+  week,
+  from: `${monthOf(mondayOf(week))}-01`,
+});
+
 export interface StoredHistory extends History<Entry> {
   trophies: {code: TrophyCode; unlockedAt: number}[];
 }
@@ -126,7 +140,7 @@ export const readHistory = runnable(
       to: '9999',
       cutoff: Number.MAX_SAFE_INTEGER,
       openWeek: FIRST_WEEK,
-      tappedBefore: 0,
+      settledAt: 0,
       ...span,
     });
     return {

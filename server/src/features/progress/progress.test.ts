@@ -234,3 +234,18 @@ test('a class counts once, whether by check-in or by the workout logged in its p
   await log(ana, '2027-03-09', {standsFor});
   expect(await kinds()).toEqual(['class']);
 });
+
+test('a workout that is edited into another no longer stands for the class', async ({
+  world,
+}) => {
+  const tribe = await world.createTribe();
+  const ana = await tribe.addStudent();
+  const {id: standsFor} = await tribe.addClass({inMinutes: 0});
+  const {id} = await log(ana, '2027-03-09', {standsFor});
+  await ana.put(
+    `/workouts/${id}`,
+    workout('2027-03-09', {discipline: 'Swimming'}),
+  );
+  await ana.post(`/classes/${standsFor}/check-ins`);
+  expect((await progress(ana)).week.count).toBe(2);
+});

@@ -1,5 +1,4 @@
 // Keeps the cached totals and the trophies in step with the entries. It locks the person, so call it after other locks.
-import {mondayOf, monthOf} from '@group-fitness/domain/dates';
 import {
   isStreakMilestone,
   runningTotals,
@@ -17,7 +16,7 @@ import {
 } from '../../platform/database/statement';
 import type {Transaction} from '../../platform/database/transaction';
 import {celebrateAchievement} from '../feed/achievements';
-import {readHistory, type StoredHistory} from './history';
+import {readHistory, spanFrom, type StoredHistory} from './history';
 
 const saveTotals = statement((db, row: Slots<Totals & {userId: string}>) => {
   const figures = pick(row, ['run', 'best', 'classes']);
@@ -40,13 +39,6 @@ async function award(
     .execute();
   await celebrateAchievement(tx, userId, {kind: 'trophy', code});
 }
-
-/** The challenge needs the whole of the month in which the week begins. */
-const spanFrom = (userId: string, week: string) => ({
-  userId,
-  week,
-  from: `${monthOf(mondayOf(week))}-01`,
-});
 
 async function countFrom(
   tx: Transaction,

@@ -4,7 +4,11 @@ import {isBelievableTime, TAP_MAX_AGE} from '@group-fitness/domain/checkIn';
 import {weekOf} from '@group-fitness/domain/dates';
 import {problem} from '@group-fitness/domain/messages/problems';
 import {DAY} from '@group-fitness/domain/time';
-import {WORKOUT_DAYS_BACK, workoutDates} from '@group-fitness/domain/workouts';
+import {
+  isSameSession,
+  WORKOUT_DAYS_BACK,
+  workoutDates,
+} from '@group-fitness/domain/workouts';
 import type {Caller} from '../../platform/access/caller';
 import {lockUser} from '../../platform/database/locks';
 import type {Reader} from '../../platform/database/queryRunner';
@@ -129,8 +133,7 @@ export async function editWorkout(
     .set({date, week, discipline, durationMin})
     // The public page must not show a move before it would show a new entry.
     .$if(week !== known.week, query => query.set({receivedAt: tx.now}))
-    // On another day it is another workout.
-    .$if(date !== known.date, query => query.set({standsFor: null}))
+    .$if(!isSameSession(details, known), query => query.set({standsFor: null}))
     .where('id', '=', id)
     .execute();
   await recountFrom(tx, caller.id, earlierOf(week, known.week));

@@ -4,6 +4,13 @@ import {test} from '../../../test/worldTest';
 
 const workout = date => ({date, discipline: 'Running', durationMin: 30});
 
+const addByHand = ({owner}, classId, person) =>
+  owner.post(`/classes/${classId}/attendance-changes`, {
+    userId: person.id,
+    action: 'add',
+    reason: 'Was here',
+  });
+
 /** With a goal of one, she has met three weeks. It is then Monday 5 April, after a week with nothing yet. */
 async function afterThreeWeeks(world) {
   const tribe = await world.createTribe({plan: 'elite'});
@@ -54,15 +61,39 @@ test('nothing of the week under way shows, even a workout moved into it', async 
   expect(await page()).toEqual(seen);
 });
 
-test("a tap after midnight at Sunday's class does not show as it is made", async ({
+test.for(['tap', 'roll call'])(
+  "a %s after midnight at Sunday's class shows at 08:00, not as it is made",
+  async (by, {world}) => {
+    const {tribe, ana, page} = await afterThreeWeeks(world);
+    world.setTime('2027-04-05T00:15');
+    const {id} = await tribe.addClass({inMinutes: -60});
+    const seen = await page();
+    await (by === 'tap'
+      ? ana.post(`/classes/${id}/check-ins`)
+      : addByHand(tribe, id, ana));
+    expect(await page()).toEqual(seen);
+    world.setTime('2027-04-05T08:00');
+    expect((await page()).streak.current).toBe(4);
+  },
+);
+
+test("a correction to last week's roll shows at once, with the trophy that it earns", async ({
   world,
 }) => {
   const {tribe, ana, page} = await afterThreeWeeks(world);
-  world.setTime('2027-04-05T00:15');
-  const {id} = await tribe.addClass({inMinutes: -60});
-  const seen = await page();
-  await ana.post(`/classes/${id}/check-ins`);
-  expect(await page()).toEqual(seen);
-  world.setTime('2027-04-06T00:00');
-  expect((await page()).streak.current).toBe(4);
+  for (const [discipline, day] of [
+    ['Yoga', 30],
+    ['Salsa', 31],
+  ])
+    await addByHand(
+      tribe,
+      (await tribe.addClass({discipline, localStart: `2027-03-${day}T18:00`}))
+        .id,
+      ana,
+    );
+  expect((await page()).trophies.map(({code}) => code)).toEqual([
+    'first_class',
+    'streak_4',
+    'disciplines_3',
+  ]);
 });

@@ -53,6 +53,8 @@ export interface ClassTables {
     tribeId: string | null;
     at: number;
     receivedAt: number;
+    /** The latest tap or addition that found them in already; 0 if there was none. */
+    affirmedAt: Generated<number>;
     source: 'self' | 'manual';
     startsAt: number;
     week: string;

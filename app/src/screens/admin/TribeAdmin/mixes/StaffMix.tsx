@@ -3,12 +3,11 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../../../components/controls/Button';
 import {ButtonRow} from '../../../../components/controls/ButtonRow';
-import {SwitchRow} from '../../../../components/controls/SwitchRow';
 import {Card} from '../../../../components/layout/Card';
 import {showToast} from '../../../../components/overlays/toast';
 import {useConfirmedWrite} from '../../../../hooks/useConfirmedWrite';
-import {useWrite} from '../../../../hooks/useWrite';
 import {deleteMix, setMixShared} from '../../../../services/mixes.api';
+import {SavedSwitch} from '../../../../widgets/frame/SavedSwitch';
 import {Playlist} from '../../../../widgets/mixes/Playlist';
 
 export function StaffMix({
@@ -19,7 +18,7 @@ export function StaffMix({
   onEdit: () => void;
 }): ReactElement {
   const {t} = useTranslation('mixes');
-  const sharing = useWrite((shared: boolean) => setMixShared(mix.id, shared));
+
   const remove = useConfirmedWrite(deleteMix, {
     question: {
       title: t('deleteQuestion', {title: mix.title}),
@@ -32,10 +31,10 @@ export function StaffMix({
   return (
     <Card>
       <Playlist mix={mix} />
-      <SwitchRow
+      <SavedSwitch
         label={t('shared')}
-        value={sharing.isPending ? sharing.variables : mix.sharedAt !== null}
-        onChange={sharing.mutate}
+        value={mix.sharedAt !== null}
+        save={shared => setMixShared(mix.id, shared)}
       />
       <ButtonRow>
         <Button

@@ -3,7 +3,7 @@ import type {
   SeriesScope,
 } from '@group-fitness/domain/api/schedule';
 import {Formik} from 'formik';
-import {useState, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Text} from '../../../../components/basics/Text';
 import {ChoiceField} from '../../../../components/form/ChoiceField';
@@ -32,7 +32,7 @@ export function EditClassSheet({
 }: Props): ReactElement {
   const {t} = useTranslation('schedule');
   const scopes = useScopes();
-  const [before] = useState(() => valuesOf(session));
+  const before = valuesOf(session);
   const [, changesIn] = useEdits(detailsOf(before));
   return (
     <Formik<typeof before & {scope: SeriesScope}>
