@@ -56,8 +56,8 @@ export function CommunityTab({
           tribeId={tribeId}
           title={t('chooseMember')}
           offers={({userId}) => userId !== me.id}
-          onPick={({id, name}) =>
-            navigation.navigate('Compose', {kind: 'message', id, to: name})
+          onPick={({id, label}) =>
+            navigation.navigate('Compose', {kind: 'message', id, to: label})
           }
           onClose={() => setPicking(false)}
         />
