@@ -106,6 +106,7 @@ test('a week with an owner, a co-instructor and three students', async ({
     await phones.travelTo('2027-03-09T19:25');
     await Promise.all([ana.reload(), dov.goto(`${admin}/schedule`)]);
     await press(dov, /^Dance fitness/);
+    await press(dov, 'Open the roll');
     await press(ana, /^Check in/);
     await expect(shown(olga, '1 checked in')).toBeVisible();
     await expect(shown(dov, 'Cai Wen')).toBeVisible();

@@ -55,6 +55,10 @@ body {
   box-shadow: 0 0 40px var(--shadow);
 }
 
+:root[data-whole-width] #root {
+  max-width: none;
+}
+
 /*
  * A screen under another, and a tab that is not chosen. Left to the navigators,
  * the first is laid out anew on Back and its list, measuring nothing, draws

@@ -30,6 +30,7 @@ const EVERY_QUARTER_HOUR: WatchedRoute[] = [
   'GET /me/public-profile/preview',
   'GET /tribes/:id/fees',
   'GET /tribes/:id/members',
+  'GET /tribes/:id/overview',
   'GET /tribes/:id/photos',
   'GET /tribes/:id/attendance-report',
   'GET /tribes/:id/student-of-the-month',

@@ -4,10 +4,12 @@ import {NOTICE_PHRASES} from './messages/classes';
 import {blanksIn, fill} from './messages/message';
 import {endOf} from './schedule';
 import {formatDate, formatInZone} from './time';
+import {classTitle} from './timetable';
 
 /** What each kind stores. Names of tribes and people are looked up when it is shown. */
 interface Stored {
-  class_cancelled: 'classes';
+  class_cancelled: 'classes' | 'reason';
+  class_restored: 'classes';
   class_changed: 'before' | 'classes';
   check_in_removed: 'classes';
   waitlist_promoted: 'classes';
@@ -27,34 +29,54 @@ export type StoredFacts<Kind extends NoticeKind> = Kind extends keyof Stored
   ? Required<Pick<NoticeFacts, Stored[Kind]>>
   : unknown;
 
-/** Such as "Yoga on Tue 23 Mar, 18:00–19:00 (Studio 2)". */
+/** Such as "Yoga on Tue 23 Mar, 18:00–19:00 (Studio 2)". Teacher and address are named where they differ from `other`. */
 function describeClass(
-  {discipline, room, durationMin, ...session}: ClassFacts,
+  session: ClassFacts,
   zone: string,
+  other = session,
 ): string {
-  const {classIn, classWithoutRoom, start, end} = NOTICE_PHRASES;
+  const {classAt, withTeacher, inPlace, start, end} = NOTICE_PHRASES;
   const startsAt = Date.parse(session.startsAt);
-  return fill(room ? classIn : classWithoutRoom, {
-    discipline,
-    room,
+  const changed = (field: 'teacher' | 'address'): string | undefined =>
+    session[field] === other[field] ? undefined : session[field];
+  const teacher = changed('teacher');
+  const place = [session.room, changed('address')].filter(Boolean).join(', ');
+  let words = fill(classAt, {
+    name: classTitle(session),
     start: formatInZone(startsAt, zone, start),
-    end: formatInZone(endOf({startsAt, durationMin}), zone, end),
+    end: formatInZone(endOf({...session, startsAt}), zone, end),
   });
+  if (teacher) words = fill(withTeacher, {class: words, teacher});
+  return place ? fill(inPlace, {class: words, place}) : words;
 }
 
 /** The text for each blank in the kind's title and body. */
 export function noticeParams(
   kind: NoticeKind,
-  {timezone = 'UTC', classes, before, date, month, ...plain}: NoticeFacts,
+  {
+    timezone = 'UTC',
+    classes,
+    before,
+    date,
+    month,
+    reason,
+    ...plain
+  }: NoticeFacts,
 ): Record<string, string> {
-  const list = (sessions?: ClassFacts[]): string | undefined =>
-    sessions?.map(each => describeClass(each, timezone)).join('; ');
-  const listed = list(classes);
+  const list = (
+    sessions?: ClassFacts[],
+    others?: ClassFacts[],
+  ): string | undefined =>
+    sessions
+      ?.map((each, index) => describeClass(each, timezone, others?.[index]))
+      .join('; ');
+  const listed = list(classes, before);
   const values: Record<string, string | number | undefined> = {
     ...plain,
     class: listed,
     classes: listed ?? plain.classCount,
-    before: list(before),
+    before: list(before, classes),
+    because: reason && fill(NOTICE_PHRASES.because, {reason}),
     after: listed,
     disciplines: plain.disciplineCount,
     day: date && formatDate(date, NOTICE_PHRASES.day),

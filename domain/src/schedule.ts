@@ -1,7 +1,7 @@
 import type {Role} from './permissions';
 import {DAY, HOUR, MINUTE} from './time';
 
-/** How far ahead a weekly class is always laid out. */
+/** How far ahead a weekly class is always laid out. Later weeks are laid out when someone looks at them. */
 export const WEEKS_LAID_OUT = 8;
 export const CLASS_BACKDATE_DAYS = 7;
 export const CLASS_AHEAD_DAYS = 366;

@@ -32,6 +32,7 @@ const POLL = ['GET /me/feed', 'GET /polls/:id'] as const;
 const MIXES = ['GET /tribes/:id/mixes', 'GET /mixes/:id'] as const;
 const HONOUR = 'GET /tribes/:id/student-of-the-month';
 const REQUESTS = 'GET /tribes/:id/requests';
+const OVERVIEW = 'GET /tribes/:id/overview';
 
 export const TOPICS = {
   // One person's own
@@ -51,7 +52,13 @@ export const TOPICS = {
   offers: {person: ['GET /me/transfers']},
   messages: {person: ['GET /me/messages']},
   blocks: {
-    person: ['GET /me/blocks', 'GET /me/photos', 'GET /me/messages', REQUESTS],
+    person: [
+      'GET /me/blocks',
+      'GET /me/photos',
+      'GET /me/messages',
+      REQUESTS,
+      OVERVIEW,
+    ],
   },
 
   // What a tribe sees of a person
@@ -85,6 +92,7 @@ export const TOPICS = {
   },
   plan: {
     member: ['GET /me', ...PROFILE],
+    staff: [OVERVIEW],
     members: RECORDS,
     attendance: ROLL,
     fees: ['GET /tribes/:id/fees'],
@@ -99,7 +107,7 @@ export const TOPICS = {
   /** Who is active, and in which role. Someone who is not shows in no feed, audience or offer. */
   roster: {
     member: ['GET /me/feed', 'GET /me/photos'],
-    staff: ['GET /tribes/:id/roster'],
+    staff: ['GET /tribes/:id/roster', OVERVIEW],
     members: ['GET /me', ...RECORDS],
     community: [...ALBUMS, REQUESTS, HONOUR],
     owner: [
@@ -110,22 +118,28 @@ export const TOPICS = {
   },
   staff: {owner: ['GET /tribes/:id/staff']},
   schedule: {
-    member: [...CLASSES, 'GET /me/photos'],
+    member: [...CLASSES, 'GET /me/photos', 'GET /tribes/:id/closures'],
+    staff: [OVERVIEW],
+    schedule: ['GET /tribes/:id/class-defaults'],
     members: RECORDS,
     attendance: ATTENDANCE,
     community: ALBUMS,
   },
   /** For staff alone: other students learn only the count, from the class's event. */
-  checkIns: {members: RECORDS, attendance: ATTENDANCE, community: ALBUMS},
+  checkIns: {
+    members: [...RECORDS, OVERVIEW],
+    attendance: ATTENDANCE,
+    community: ALBUMS,
+  },
   roll: {attendance: ROLL},
-  photos: {person: ['GET /me/photos'], community: ALBUMS},
-  fees: {person: ['GET /me/fees'], fees: ['GET /tribes/:id/fees']},
+  photos: {person: ['GET /me/photos'], community: [...ALBUMS, OVERVIEW]},
+  fees: {person: ['GET /me/fees'], fees: ['GET /tribes/:id/fees', OVERVIEW]},
   mixes: {schedule: MIXES},
   feed: {member: ['GET /me/feed'], community: [HONOUR]},
   polls: {member: POLL, community: ['GET /tribes/:id/polls']},
   /** Results show to those who have voted, and to staff. */
   votes: {person: POLL, community: [...POLL, 'GET /tribes/:id/polls']},
-  requests: {community: [REQUESTS]},
+  requests: {community: [REQUESTS, OVERVIEW]},
 } as const satisfies Record<string, Affected>;
 
 export type Topic = keyof typeof TOPICS;

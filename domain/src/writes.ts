@@ -35,7 +35,12 @@ export const WRITES: Record<WriteRoute, readonly Topic[] | 'everything'> = {
   'POST /tribes/:id/transfer/accept': 'everything',
 
   'POST /tribes/:id/classes': ['schedule'],
+  'POST /tribes/:id/class-preview': [],
   'POST /tribes/:id/cancel-dates': ['schedule', 'inbox'],
+  'DELETE /closures/:id': ['schedule', 'inbox'],
+  'POST /classes/:id/edit-preview': [],
+  'DELETE /classes/:id': ['schedule'],
+  'POST /classes/:id/restore': ['schedule', 'inbox'],
   'PATCH /classes/:id': ['schedule', 'progress', 'inbox'],
   'POST /classes/:id/cancel': ['schedule', 'inbox'],
   'POST /classes/:id/booking': ['myClasses'],

@@ -1,5 +1,7 @@
 // What each released format stored opens, whole, with today's code. See releases/README.md.
 import {readdir} from 'node:fs/promises';
+import {addLocalDays} from '@group-fitness/domain/dates';
+import {localDateTime} from '@group-fitness/domain/time';
 import {describe, expect, onTestFinished, test} from 'vitest';
 import {client} from './client';
 import {RELEASES, startRelease} from './release';
@@ -35,6 +37,39 @@ describe.for(
           `${name}: ${path}`,
         ).toMatchObject(withoutNullSubjects(answer));
       }
+  });
+
+  test('each weekly class carries on where it was', async () => {
+    const world = await open(format, source);
+    const owner = client(
+      world.url,
+      Object.values(world.release.people)[0].token,
+    );
+    const {items} = await owner.get(
+      '/me/classes?limit=500&to=2027-12-31T00:00Z',
+    );
+    const weekly = Object.values(
+      items
+        .filter(({seriesId}) => seriesId)
+        .reduce(
+          (all, each) => ({
+            ...all,
+            [each.seriesId]: [...(all[each.seriesId] ?? []), each],
+          }),
+          {},
+        ),
+    ).filter(series => series.at(-1).startsAt > '2027-12');
+    expect(weekly).not.toEqual([]);
+    for (const series of weekly) {
+      const local = series
+        .slice(4)
+        .map(({startsAt, timezone}) =>
+          localDateTime(Date.parse(startsAt), timezone),
+        );
+      expect(local).toEqual(
+        local.map((_, week) => addLocalDays(local[0], 7 * week)),
+      );
+    }
   });
 
   test('passwords, links and files work, and so do new writes', async () => {

@@ -49,5 +49,37 @@ const wholeListOfApplicants: Upgrade<SavedRead> = saved => {
   };
 };
 
+const NO_TEXTS = {
+  title: '',
+  teacher: '',
+  address: '',
+  note: '',
+  cancelReason: '',
+};
+
+/** Version 3's classes had none of these. */
+const classTexts: Upgrade<SavedRead> = saved => {
+  const data = saved.data as {items: object[]; class: object};
+  switch (saved.queryKey[0]) {
+    case 'GET /me/classes':
+    case 'GET /tribes/:id/classes':
+      return {
+        ...saved,
+        data: {
+          ...data,
+          items: data.items.map(session => ({...NO_TEXTS, ...session})),
+        },
+      };
+    case 'GET /classes/:id/attendance':
+      return {...saved, data: {...data, class: {...NO_TEXTS, ...data.class}}};
+    default:
+      return saved;
+  }
+};
+
 /** Add a step when a saved reply changes shape, so that the app still opens without signal after an update. */
-export const CACHE_UPGRADES = [celebrationFacts, wholeListOfApplicants];
+export const CACHE_UPGRADES = [
+  celebrationFacts,
+  wholeListOfApplicants,
+  classTexts,
+];

@@ -92,6 +92,7 @@ test('editing all following keeps what was set on a single class', async () => {
   await fill('Places', ' 12 ');
   await press('This and all following', 'radio');
   await press('Save changes');
+  await press('Save for all following');
   await screen.findByText(/0 of 12 booked/);
   expect((await classesOf(tribe)).slice(0, 3)).toMatchObject([
     {capacity: 12, room: 'Hall'},

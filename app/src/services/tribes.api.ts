@@ -1,5 +1,7 @@
+import type {Overview} from '@group-fitness/domain/api/overview';
 import type {InputOf} from '@group-fitness/domain/api/routes';
 import type {Reply} from './http';
+import {read, type Read} from './reads';
 import {request} from './request';
 
 export function createTribe(
@@ -26,4 +28,8 @@ export function joinTribe(
 /** Leaves a tribe, withdraws an application or removes a member. */
 export function endMembership(id: string): Promise<void> {
   return request('DELETE /memberships/:id', {params: {id}});
+}
+
+export function overviewQuery(id: string): Read<Overview> {
+  return read('GET /tribes/:id/overview', {params: {id}});
 }

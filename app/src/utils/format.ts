@@ -2,11 +2,18 @@ import {daysBetween} from '@group-fitness/domain/dates';
 import {formatDate} from '@group-fitness/domain/time';
 import {commonText} from './commonText';
 
-type DateStyle = 'weekday' | 'day' | 'date' | 'fullDate' | 'month';
+type DateStyle =
+  | 'weekday'
+  | 'fullWeekday'
+  | 'dayOfMonth'
+  | 'day'
+  | 'date'
+  | 'fullDate'
+  | 'month';
 
 const NEARBY_DAYS = ['yesterday', 'today', 'tomorrow'] as const;
 
-/** `2027-03-23` as "Tue", "Tue 23 Mar", "23 Mar 2027", in full, or "March 2027". */
+/** `2027-03-23` in one of the patterns of `common.patterns`, such as "Tue 23 Mar". */
 export function dateLabel(date: string, style: DateStyle = 'day'): string {
   return formatDate(date, commonText()(`patterns.${style}`));
 }

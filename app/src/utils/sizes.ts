@@ -30,6 +30,10 @@ export const TOUCH_TARGET = 44;
 /** The app's width on a tablet or in a wide window. */
 export const COLUMN_WIDTH = 520;
 
+/** From this width a week fits in seven columns, and it grows up to the second. */
+export const WIDE_FROM = 900;
+export const WIDE_WIDTH = 1280;
+
 export const RING_SIZE = scaled(132);
 /** How far the ring reaches into the card under it. */
 export const RING_OVERLAP = scaled(52);

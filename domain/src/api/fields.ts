@@ -88,6 +88,14 @@ export const wallClock = z
     issue('localTime'),
   );
 
+export const clockTime = z
+  .string()
+  .trim()
+  .overwrite(text =>
+    text.replace(/^(\d):/, '0$1:').replace(/^(.{5}):00$/, '$1'),
+  )
+  .refine(text => /^([01]\d|2[0-3]):[0-5]\d$/.test(text), issue('clockTime'));
+
 export const timezone = z
   .string()
   .trim()

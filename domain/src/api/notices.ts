@@ -3,12 +3,15 @@ import {NOTICE_KINDS} from '../messages/all';
 import {instant, listOf, pageQuery} from './fields';
 import type {RouteSpecs} from './route';
 
-const classFacts = z.object({
+export const classFacts = z.object({
   id: z.string(),
   discipline: z.string(),
   startsAt: instant,
   durationMin: z.int(),
   room: z.string(),
+  title: z.string().optional(),
+  teacher: z.string().optional(),
+  address: z.string().optional(),
 });
 export type ClassFacts = z.output<typeof classFacts>;
 
@@ -19,6 +22,7 @@ const facts = z
     name: z.string().describe('Of the person whom it is about'),
     classes: z.array(classFacts),
     before: z.array(classFacts).describe('The classes before a change'),
+    reason: z.string(),
     question: z.string(),
     discipline: z.string(),
     date: z.string(),

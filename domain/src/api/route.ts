@@ -21,6 +21,7 @@ export type TribeTable =
   | 'memberships'
   | 'staffInvites'
   | 'classes'
+  | 'closures'
   | 'fees'
   | 'mixes'
   | 'polls'

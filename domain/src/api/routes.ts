@@ -11,6 +11,7 @@ import {memberRoutes} from './members';
 import {mixesRoutes} from './mixes';
 import {moderationRoutes} from './moderation';
 import {noticeRoutes} from './notices';
+import {overviewRoutes} from './overview';
 import {photosRoutes} from './photos';
 import {progressRoutes} from './progress';
 import {publicProfileRoutes} from './publicProfile';
@@ -40,6 +41,7 @@ export const routesByArea = {
   mixes: mixesRoutes,
   community: communityRoutes,
   moderation: moderationRoutes,
+  overview: overviewRoutes,
 };
 
 type Area = keyof typeof routesByArea;

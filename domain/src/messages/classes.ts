@@ -7,6 +7,10 @@ export const classes = {
       status: 409,
       message: 'Someone has checked in, so this class cannot be moved.',
     },
+    class_in_use: {
+      status: 409,
+      message: 'Someone has booked or come, so this can only be cancelled.',
+    },
     booking_closed: {
       status: 422,
       message: 'Booking closed when the class started.',
@@ -38,7 +42,13 @@ export const classes = {
   notices: {
     class_cancelled: {
       title: 'Class cancelled',
-      body: '{{tribe}} cancelled {{classes}}.',
+      body: '{{tribe}} cancelled {{classes}}.{{because}}',
+      opens: 'class',
+      mail: true,
+    },
+    class_restored: {
+      title: 'Class back on',
+      body: '{{tribe}} will hold {{classes}} after all. Your booking stands: cancel it if you cannot come.',
       opens: 'class',
       mail: true,
     },
@@ -70,8 +80,10 @@ export const classes = {
 
 /** How notices write classes and dates. The last four are moment's tokens. */
 export const NOTICE_PHRASES = {
-  classIn: '{{discipline}} on {{start}}–{{end}} ({{room}})',
-  classWithoutRoom: '{{discipline}} on {{start}}–{{end}}',
+  classAt: '{{name}} on {{start}}–{{end}}',
+  withTeacher: '{{class}} with {{teacher}}',
+  inPlace: '{{class}} ({{place}})',
+  because: ' Reason: {{reason}}',
   start: 'ddd D MMM, HH:mm',
   end: 'HH:mm',
   day: 'D MMMM',

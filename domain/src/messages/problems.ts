@@ -35,6 +35,7 @@ export const PROBLEMS = {
   date: 'Must be a date such as 2027-03-23',
   month: 'Must be a month such as 2027-03',
   localTime: 'Must be a local time such as 2027-03-23T18:00',
+  clockTime: 'Must be a time such as 18:00',
   instant: 'Must be an instant such as 2027-03-23T17:00:00Z',
   timezone: 'Must be a time zone such as Europe/Madrid',
   inFuture: 'Must not be in the future',
@@ -44,8 +45,10 @@ export const PROBLEMS = {
   withinNextDays: 'Must be within the next {{days}} days',
   withinLastDays: 'Must be within the last {{days}} days',
   workoutDate: 'Must be today or up to {{days}} days back',
-  notLaidOut:
-    'Choose a day before {{date}}: weekly classes stop there until the plan is renewed',
+  bookedInPast:
+    'People have booked this class, so it cannot move into the past',
+  needsRepeat: 'Needs repeatWeekly',
+  beforeFirstClass: 'Must not be before the first class',
 
   currency: 'Enter a currency code, such as EUR or USD',
   otherCurrency:

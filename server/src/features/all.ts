@@ -14,6 +14,7 @@ import {membersFeature} from './members/feature';
 import {mixesFeature} from './mixes/feature';
 import {moderationFeature} from './moderation/feature';
 import {noticesFeature} from './notices/feature';
+import {overviewFeature} from './overview/feature';
 import {photosFeature} from './photos/feature';
 import {progressFeature} from './progress/feature';
 import {publicProfileFeature} from './publicProfile/feature';
@@ -47,6 +48,7 @@ export function createFeatures(
     mixesFeature(services),
     communityFeature(services),
     moderationFeature(services),
+    overviewFeature(services),
     appLinksFeature(services),
     siteFeature(services),
   ];

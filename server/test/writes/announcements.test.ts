@@ -11,7 +11,7 @@ import {unannounced, watch} from './watch';
 
 /** These show in no read. Any other scenario that changes none would prove nothing. */
 const UNSEEN =
-  /^POST \/auth\/(sign-up|sign-in|magic-link$)|email-(confirmation|change)$|password|deliver|reported-messages/;
+  /^POST \/auth\/(sign-up|sign-in|magic-link$)|email-(confirmation|change)$|password|preview|deliver|reported-messages/;
 
 describe('a write announces every answer that it changes', () => {
   test.for(scenarios.map(each => [each.name, each]))(

@@ -236,6 +236,31 @@ const classes = {
     as: owner,
     body: {from: '2027-03-09', to: '2027-03-20'},
   }),
+  'POST /tribes/:id/class-preview': ({owner}) => ({as: owner, body: CLASS}),
+  'POST /classes/:id/edit-preview': ({owner, weekly}) => ({
+    as: owner,
+    id: weekly.id,
+    body: {localTime: '10:00', scope: 'following'},
+  }),
+  async 'DELETE /closures/:id'({owner, tribe}) {
+    const id = randomUUID();
+    await owner.post(`/tribes/${tribe.id}/cancel-dates`, {
+      id,
+      from: '2027-03-09',
+      to: '2027-03-20',
+    });
+    return {as: owner, id, again: GONE};
+  },
+  async 'POST /classes/:id/restore'({owner, weekly}) {
+    const body = {scope: 'following'};
+    await owner.post(`/classes/${weekly.id}/cancel`, body);
+    return {as: owner, id: weekly.id, body};
+  },
+  'DELETE /classes/:id': async ({schedule, tribe}) => ({
+    as: schedule,
+    id: (await tribe.addClass()).id,
+    again: GONE,
+  }),
   'PATCH /classes/:id (a series)': ({owner, weekly}) => ({
     as: owner,
     id: weekly.id,

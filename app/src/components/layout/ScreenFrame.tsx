@@ -2,7 +2,7 @@ import {useState, type ReactElement, type ReactNode} from 'react';
 import {RefreshControl, View, type ScrollViewProps} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {themedStyles, useColors} from '../../utils/colors';
-import {COLUMN_WIDTH, radius, space} from '../../utils/sizes';
+import {COLUMN_WIDTH, radius, space, WIDE_WIDTH} from '../../utils/sizes';
 import {Backdrop} from './Backdrop';
 import {Header} from './Header';
 
@@ -16,6 +16,8 @@ export interface FrameProps {
   banner?: ReactNode;
   /** Pull to refresh. The spinner stays until the promise settles. */
   onRefresh?: () => unknown;
+  /** The content may be wider than the column. */
+  wide?: boolean;
 }
 
 interface Props extends FrameProps {
@@ -30,6 +32,7 @@ export function ScreenFrame({
   subHeader,
   banner,
   onRefresh,
+  wide,
   children,
 }: Props): ReactElement {
   const colors = useColors();
@@ -57,6 +60,7 @@ export function ScreenFrame({
           contentContainerStyle: [
             styles.column,
             styles.content,
+            wide && styles.wide,
             // The tab bar's rounded corners overlap the end of the content.
             {paddingBottom: bottom + radius.bar + space.md},
           ],
@@ -79,6 +83,7 @@ const useStyles = themedStyles(colors => ({
   header: {zIndex: 1},
   body: {flex: 1},
   column: {width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center'},
+  wide: {maxWidth: WIDE_WIDTH},
   banner: {top: 6, gap: space.xs, paddingHorizontal: space.edge, zIndex: 1},
   content: {paddingTop: space.md, paddingHorizontal: space.edge},
 }));

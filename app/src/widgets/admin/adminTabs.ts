@@ -9,6 +9,8 @@ export interface AdminTabProps {
   frame: FrameProps;
   /** The plan that this tab needs has lapsed, and the frame says so. */
   readOnly: boolean;
+  /** What the tab's list opens narrowed to. */
+  filter?: 'overdue' | 'atRisk';
 }
 
 const TABS = [

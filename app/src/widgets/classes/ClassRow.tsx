@@ -1,4 +1,5 @@
 import type {ClassSession} from '@group-fitness/domain/api/schedule';
+import {classTitle} from '@group-fitness/domain/timetable';
 import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Badge} from '../../components/basics/Badge';
@@ -17,6 +18,7 @@ interface Props {
   reminder?: number;
   /** For a place where the row goes once its class is booked. */
   onBooked?: (session: ClassSession) => void;
+  onOpen?: (session: ClassSession) => void;
 }
 
 // Today draws many, and a booking changes one.
@@ -25,6 +27,7 @@ export const ClassRow = memo(function ClassRow({
   tribeName,
   reminder,
   onBooked,
+  onOpen,
 }: Props): ReactElement {
   const {t} = useTranslation('today');
   const {held, busy, book, cancel, leave} = useBooking(session, onBooked);
@@ -73,11 +76,13 @@ export const ClassRow = memo(function ClassRow({
       leading={
         <TimeTile time={clock} day={dateLabel(dateOf(session), 'weekday')} />
       }
-      title={discipline}
+      title={classTitle(session)}
+      onPress={onOpen && (() => onOpen(session))}
       titleColor={cancelled ? 'muted' : undefined}
       subtitle={dotted(
         !cancelled && myPlace,
         room,
+        session.teacher,
         tribeName,
         zonedTime !== clock && zonedTime,
       )}

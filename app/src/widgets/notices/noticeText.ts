@@ -13,6 +13,6 @@ export function noticeText(
   part: 'title' | 'body',
 ): string {
   return translate(`notices:${kind}.${part}`, {
-    replace: facts ? noticeParams(kind, facts) : params,
+    replace: {...noticeParams(kind, facts ?? {}), ...(!facts && params)},
   });
 }

@@ -1,6 +1,7 @@
 import type {Roll} from '@group-fitness/domain/api/attendance';
 import type {ClassSession} from '@group-fitness/domain/api/schedule';
 import {localDate} from '@group-fitness/domain/time';
+import {classTitle} from '@group-fitness/domain/timetable';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -33,13 +34,13 @@ export function RollHeader({
   const {t: todayText} = useTranslation('today');
   const live = useConnection(connection => connection.live);
 
-  const {discipline, startsAt, timezone, room} = session;
+  const {startsAt, timezone, room} = session;
   const felt = reactions.filter(({count}) => count > 0);
 
   return (
     <>
       <SectionTitle
-        title={dotted(discipline, times.time(startsAt, timezone))}
+        title={dotted(classTitle(session), times.time(startsAt, timezone))}
         subtitle={dotted(
           dayLabel(dateOf(session), localDate(now, timezone)),
           room,

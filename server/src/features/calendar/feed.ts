@@ -1,5 +1,6 @@
 import {endOf} from '@group-fitness/domain/schedule';
 import {DAY} from '@group-fitness/domain/time';
+import {classTitle} from '@group-fitness/domain/timetable';
 import ical, {ICalEventStatus} from 'ical-generator';
 import type {Reader} from '../../platform/database/queryRunner';
 
@@ -36,8 +37,9 @@ export async function calendarOf(
       stamp: new Date(now),
       start: new Date(row.startsAt),
       end: new Date(endOf(row)),
-      summary: `${row.discipline} · ${row.tribeName}`,
-      location: row.room || null,
+      summary: `${classTitle(row)} · ${row.tribeName}`,
+      location: [row.room, row.address].filter(Boolean).join(', ') || null,
+      description: [row.teacher, row.note].filter(Boolean).join('\n') || null,
       status:
         row.cancelledAt === null
           ? ICalEventStatus.CONFIRMED

@@ -34,6 +34,15 @@ export function announceClass(
 
 /** What a notice keeps of a class. */
 export function classFacts(row: ClassRow): ClassFacts {
-  const {id, discipline, durationMin, room} = row;
-  return {id, discipline, startsAt: toIso(row.startsAt), durationMin, room};
+  const {id, discipline, title, teacher, durationMin, room, address} = row;
+  return {
+    id,
+    discipline,
+    title,
+    teacher,
+    startsAt: toIso(row.startsAt),
+    durationMin,
+    room,
+    address,
+  };
 }

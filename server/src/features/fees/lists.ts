@@ -109,6 +109,20 @@ export function listTribeFees(
   return findFees(read, conditions, paging, now);
 }
 
+export async function countOverdue(
+  {db}: Reader,
+  tribe: TribeScope,
+  now: number,
+): Promise<number> {
+  const {count} = await db
+    .selectFrom('fees')
+    .select(eb.fn.countAll<number>().as('count'))
+    .where('tribeId', '=', tribe.id)
+    .where(hasStatus('overdue', monthOf(localDate(now, tribe.timezone))))
+    .executeTakeFirstOrThrow();
+  return count;
+}
+
 export function listMyFees(
   read: Reader,
   userId: string,

@@ -103,6 +103,19 @@ export async function listMembers(
   return {...page, activeCount, pendingCount, memberLimit};
 }
 
+export async function countAtRisk(
+  read: Reader,
+  tribeId: string,
+  now: number,
+): Promise<number> {
+  const active = await members(read)
+    .clearOrderBy()
+    .where('tribeId', '=', tribeId)
+    .where('status', '=', 'active')
+    .execute();
+  return active.filter(row => hasStoppedComing(row, now)).length;
+}
+
 export async function listRoster(
   read: Reader,
   tribeId: string,

@@ -108,16 +108,24 @@ test('editing the following classes reaches weeks not laid out, and tells each p
   expect(starts(await list()).at(-1)).toBe('2027-05-12T17:00');
 });
 
-test('a move to a time that is over is told too', async ({world}) => {
+test('a booked class cannot move into the past, and a change to one that is over is not told', async ({
+  world,
+}) => {
   const tribe = await world.createTribe();
   const path = `/classes/${(await tribe.addClass()).id}`;
   const ana = await tribe.addStudent();
   await ana.post(`${path}/booking`);
   await newNotices(ana);
-
-  await tribe.owner.patch(path, {localStart: '2027-03-09T06:00'});
+  const move = body => tribe.owner.send('PATCH', path, body);
+  expect((await move({localStart: '2027-03-08T18:00'})).body.problems).toEqual({
+    localStart: {code: 'bookedInPast'},
+  });
+  world.setTime('2027-03-09T18:10');
+  expect((await move({localDate: '2027-03-08'})).status).toBe(400);
+  expect((await move({localTime: '18:05'})).status).toBe(200);
   expect(await newNotices(ana)).toEqual(['class_changed']);
-  await tribe.owner.patch(path, {room: 'B'});
+  world.advance(DAY);
+  await move({room: 'B'});
   await tribe.owner.post(`${path}/cancel`);
   expect(await newNotices(ana)).toEqual([]);
 });
@@ -210,7 +218,7 @@ test('a holiday beyond the 8 weeks stays cancelled, both days included', async (
   ]);
 });
 
-test('a holiday that a lapsed plan cannot record is refused, not lost', async ({
+test('a holiday that is entered during a lapse holds after the renewal', async ({
   world,
 }) => {
   const {owner} = await world.createTribe();
@@ -219,13 +227,19 @@ test('a holiday that a lapsed plan cannot record is refused, not lost', async ({
   const second = await world.createTribe({owner});
   await second.addClass({localStart: '2027-03-09T18:00', repeatWeekly: true});
   world.advance(DAY);
-  const cancelUntil = to =>
-    owner.post(`/tribes/${second.id}/cancel-dates`, {from: '2027-04-27', to});
-
-  await expect(cancelUntil('2027-05-04')).rejects.toThrow(
-    /"to":"Choose a day before 2027-05-04/,
+  await owner.post(`/tribes/${second.id}/cancel-dates`, {
+    from: '2027-05-11',
+    to: '2027-05-11',
+  });
+  await world.grantPlan(owner, 'pro');
+  const {items} = await owner.get(
+    `/tribes/${second.id}/classes?from=2027-05-04T00:00Z&to=2027-05-19T00:00Z`,
   );
-  expect(await cancelUntil('2027-05-03')).toEqual({cancelled: 1});
+  expect(items.map(({status}) => status)).toEqual([
+    'scheduled',
+    'cancelled',
+    'scheduled',
+  ]);
 });
 
 test('my classes merge my tribes, and pages lose none that start together', async ({
@@ -305,6 +319,7 @@ test('the job takes no lock on a frozen tribe, and lays it out once it thaws', a
   world,
 }) => {
   const {owner} = await world.createTribe({plan: 'pro'});
+  world.advance(HOUR);
   const second = await world.createTribe({owner});
   await second.addClass({repeatWeekly: true});
   await world.grantPlan(owner, 'pro', world.now() + 1);

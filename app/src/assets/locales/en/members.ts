@@ -7,6 +7,7 @@ export default {
     emptyHint: 'Students show here once they have joined and are approved.',
   },
   invite: {
+    open: 'Invite people',
     title: 'Invitation code',
     copyCode: 'Copy code {{code}}',
     copied: 'Code copied',

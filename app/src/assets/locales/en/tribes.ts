@@ -78,8 +78,7 @@ export default {
       community: 'Community',
       staff: 'Staff',
     },
-    pending_one: '{{count}} person is waiting',
-    pending_other: '{{count}} people are waiting',
+
     openSchedule: 'Go to Schedule',
     readOnly: 'Read-only',
     lapsed:

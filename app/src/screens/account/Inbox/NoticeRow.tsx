@@ -11,6 +11,7 @@ import {useOpenNotice} from '../../../widgets/notices/useOpenNotice';
 
 const LOOKS: Partial<Record<Notice['kind'], {icon: IconName; tint: Tint}>> = {
   class_cancelled: {icon: 'calendar-remove', tint: 'danger'},
+  class_restored: {icon: 'calendar-check', tint: 'success'},
   class_changed: {icon: 'calendar-edit', tint: 'warning'},
   check_in_removed: {icon: 'account-remove-outline', tint: 'warning'},
   waitlist_promoted: {icon: 'calendar-check', tint: 'success'},

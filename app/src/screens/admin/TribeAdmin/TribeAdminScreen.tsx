@@ -1,10 +1,15 @@
 import {hasAuthority} from '@group-fitness/domain/permissions';
-import {useNavigation, type StaticScreenProps} from '@react-navigation/native';
+import {
+  useFocusEffect,
+  useNavigation,
+  type StaticScreenProps,
+} from '@react-navigation/native';
 import type {ComponentType, ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {IconButton} from '../../../components/controls/IconButton';
 import {PillTabs} from '../../../components/controls/PillTabs';
 import {TribeSwitcher} from '../../../components/overlays/TribeSwitcher';
+import {takeWholeWidth} from '../../../device/wholeWidth';
 import {useMe, useTribe} from '../../../hooks/useMe';
 import {
   adminTabsOf,
@@ -32,19 +37,28 @@ const CONTENTS: Record<AdminTab, ComponentType<AdminTabProps>> = {
   staff: StaffTab,
 };
 
-type Props = StaticScreenProps<{tribeId: string; tab?: AdminTab}>;
+type Props = StaticScreenProps<{
+  tribeId: string;
+  tab?: AdminTab;
+  filter?: AdminTabProps['filter'];
+}>;
 
 export function TribeAdminScreen({route: {params}}: Props): ReactElement {
   const {t} = useTranslation('tribes');
   const navigation = useNavigation();
   const frame = useFrame(t('admin.title'));
   const managed = useMe().tribes.filter(tribe => hasAuthority(tribe, 'staff'));
+  useFocusEffect(takeWholeWidth);
   const tribe = useTribe(params.tribeId);
   const tabs = tribe ? adminTabsOf(tribe) : [];
   const tab = tabs.find(({key}) => key === params.tab) ?? tabs[0];
   // Navigating to the screen that is showing only changes its params.
   const show = (change: Partial<typeof params>): void =>
-    navigation.navigate('TribeAdmin', {...params, ...change});
+    navigation.navigate('TribeAdmin', {
+      tribeId: params.tribeId,
+      tab: params.tab,
+      ...change,
+    });
 
   if (!tribe || !tab) {
     return (
@@ -62,6 +76,7 @@ export function TribeAdminScreen({route: {params}}: Props): ReactElement {
       key={tribe.id}
       tribe={tribe}
       readOnly={tab.readOnly}
+      filter={params.filter}
       frame={{
         ...frame,
         headerRight: (

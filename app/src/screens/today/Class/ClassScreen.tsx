@@ -1,4 +1,5 @@
 import {bookingRefusal, classTimes} from '@group-fitness/domain/schedule';
+import {classTitle} from '@group-fitness/domain/timetable';
 import type {StaticScreenProps} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -11,6 +12,7 @@ import {classQuery} from '../../../services/classes.api';
 import {dateLabel} from '../../../utils/format';
 import {dateOf} from '../../../widgets/classes/agenda';
 import {ClassRow} from '../../../widgets/classes/ClassRow';
+import {ClassTexts} from '../../../widgets/classes/ClassTexts';
 import {SubjectScreen} from '../../../widgets/frame/SubjectScreen';
 
 export function ClassScreen({
@@ -27,10 +29,11 @@ export function ClassScreen({
           title={dateLabel(dateOf(session), 'fullDate')}
           subtitle={tribe?.name}>
           {bookingRefusal(classTimes(session), now) === 'booking_closed' ? (
-            <ListRow title={session.discipline} subtitle={t('classStarted')} />
+            <ListRow title={classTitle(session)} subtitle={t('classStarted')} />
           ) : (
             <ClassRow session={session} />
           )}
+          <ClassTexts session={session} />
         </Card>
       )}
     </SubjectScreen>

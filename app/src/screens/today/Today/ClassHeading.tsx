@@ -1,6 +1,7 @@
 import type {ClassSession} from '@group-fitness/domain/api/schedule';
 import {classTimes, endOf} from '@group-fitness/domain/schedule';
 import {localDate} from '@group-fitness/domain/time';
+import {classTitle} from '@group-fitness/domain/timetable';
 import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -27,7 +28,7 @@ export const ClassHeading = memo(function ClassHeading({
   tribeName,
 }: Props): ReactElement {
   const {t} = useTranslation('today');
-  const {discipline, startsAt, durationMin, timezone, room, checkedInCount} =
+  const {teacher, startsAt, durationMin, timezone, room, checkedInCount} =
     session;
   const stage = !open
     ? 'before'
@@ -44,7 +45,7 @@ export const ClassHeading = memo(function ClassHeading({
         />
       </View>
       <Text variant="title" role="heading" centered>
-        {discipline}
+        {classTitle(session)}
       </Text>
       <Text variant="caption" centered>
         {dotted(
@@ -52,6 +53,7 @@ export const ClassHeading = memo(function ClassHeading({
           !open && dayLabel(dateOf(session), localDate(now, timezone)),
           times.range(startsAt, durationMin, timezone),
           room,
+          teacher,
           open && t('checkedInCount', {count: checkedInCount}),
         )}
       </Text>

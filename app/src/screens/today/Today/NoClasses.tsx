@@ -5,14 +5,20 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {EmptyState} from '../../../components/layout/EmptyState';
 
-export function NoClasses({tribe}: {tribe: MyTribe | undefined}): ReactElement {
+interface Props {
+  tribe: MyTribe | undefined;
+  /** There are classes, and they are all shown above. */
+  others: boolean;
+}
+
+export function NoClasses({tribe, others}: Props): ReactElement {
   const {t} = useTranslation('today');
   const navigation = useNavigation();
   const mine = tribe && hasAuthority(tribe, 'schedule') ? tribe : undefined;
   return (
     <EmptyState
       icon="calendar-blank-outline"
-      title={t('none.title')}
+      title={t(others ? 'none.noOthers' : 'none.title')}
       message={t(mine ? 'none.staff' : 'none.student')}
       action={
         mine && {

@@ -1,5 +1,7 @@
+import type {ClassSession} from '@group-fitness/domain/api/schedule';
 import {localDate} from '@group-fitness/domain/time';
-import type {ReactElement} from 'react';
+import {useNavigation} from '@react-navigation/native';
+import {useCallback, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Text} from '../../../components/basics/Text';
@@ -13,32 +15,27 @@ import {myClassesQuery} from '../../../services/classes.api';
 import {useReminderState} from '../../../services/reminders';
 import {dayLabel} from '../../../utils/format';
 import {space} from '../../../utils/sizes';
-import {
-  agendaAt,
-  comingReminder,
-  dateOf,
-} from '../../../widgets/classes/agenda';
+import {comingReminder, dateOf} from '../../../widgets/classes/agenda';
 import {ClassRow} from '../../../widgets/classes/ClassRow';
 import {homeFrame} from '../../../widgets/frame/useFrame';
 import {WeekHero} from '../../../widgets/progress/WeekHero';
 import {NoTribeCard} from '../../../widgets/tribes/NoTribeCard';
-import {AdminEntryCard} from './AdminEntryCard';
 import {CheckInCard} from './CheckInCard';
 import {NoClasses} from './NoClasses';
 import {Refusals} from './Refusals';
+import {NextToTeach} from './staff/NextToTeach';
+import {StaffCards} from './staff/StaffCards';
+import {TaughtRow} from './staff/TaughtRow';
+import {todayOf} from './todayOf';
 
 // Made once, so that a change to a class does not redraw them.
 const HERO = <WeekHero />;
-const NOTICES = (
-  <>
-    <Refusals />
-    <AdminEntryCard />
-  </>
-);
+const REFUSALS = <Refusals />;
 
 export function TodayScreen(): ReactElement {
   const {t} = useTranslation('today');
-  const {tribes} = useMe();
+  const navigation = useNavigation();
+  const {name, tribes} = useMe();
   const selected = useSelectedTribe();
   const now = useNow();
   const query = useRead(myClassesQuery);
@@ -46,13 +43,17 @@ export function TodayScreen(): ReactElement {
     ({settings, permission}) =>
       settings?.beforeClass && permission === 'granted',
   );
+  const openClass = useCallback(
+    ({id}: ClassSession) => navigation.navigate('Class', {classId: id}),
+    [navigation],
+  );
 
   if (tribes.length === 0) {
     return (
       <Screen {...homeFrame}>
         {HERO}
         <NoTribeCard underRing />
-        <Refusals />
+        {REFUSALS}
       </Screen>
     );
   }
@@ -60,7 +61,12 @@ export function TodayScreen(): ReactElement {
   const classes = query.data?.items.filter(
     ({tribeId}) => !selected || tribeId === selected.id,
   );
-  const {featured, upcoming} = agendaAt(classes ?? [], now);
+  const {staffOf, taught, day, featured, upcoming, asStudent} = todayOf(
+    name,
+    selected ? [selected] : tribes,
+    classes ?? [],
+    now,
+  );
   const tribeNameOf = (tribeId: string): string | undefined =>
     selected ? undefined : tribes.find(({id}) => id === tribeId)?.name;
   const rows = upcoming.map((session, index) => {
@@ -68,31 +74,56 @@ export function TodayScreen(): ReactElement {
     return {session, opensDay: !before || dateOf(before) !== dateOf(session)};
   });
 
+  const checkIns = featured.map((session, index) => (
+    <CheckInCard
+      key={session.id}
+      session={session}
+      now={now}
+      tribeName={tribeNameOf(session.tribeId)}
+      underRing={asStudent && index === 0}
+      oneOfSeveral={featured.length + day.open.length > 1}
+      minor={
+        staffOf.some(({id}) => id === session.tribeId) ||
+        (featured[0]?.myBooking === 'booked' && session.myBooking !== 'booked')
+      }
+    />
+  ));
+  const rest = (
+    <>
+      {day.lead && (
+        <NextToTeach
+          session={day.lead}
+          now={now}
+          tribeName={tribeNameOf(day.lead.tribeId)}
+          leads={!asStudent}
+        />
+      )}
+      {REFUSALS}
+      <StaffCards
+        tribes={staffOf}
+        day={day}
+        now={now}
+        tribeNameOf={tribeNameOf}
+      />
+    </>
+  );
+  const ringOverList = asStudent && featured.length === 0;
+
   return (
     <ListScreen
       {...homeFrame}
       above={
-        <>
-          {featured.length > 0 && HERO}
-          {featured.map((session, index) => (
-            <CheckInCard
-              key={session.id}
-              session={session}
-              now={now}
-              tribeName={tribeNameOf(session.tribeId)}
-              underRing={index === 0}
-              oneOfSeveral={featured.length > 1}
-              minor={
-                featured[0]?.myBooking === 'booked' &&
-                session.myBooking !== 'booked'
-              }
-            />
-          ))}
-          {featured.length > 0 && NOTICES}
-        </>
+        !ringOverList && (
+          <>
+            {asStudent && HERO}
+            {asStudent && checkIns}
+            {rest}
+            {!asStudent && checkIns}
+          </>
+        )
       }
-      hero={featured.length === 0 && HERO}
-      below={featured.length === 0 && NOTICES}
+      hero={ringOverList && HERO}
+      below={ringOverList && rest}
       listHeader={<SectionTitle title={t('next')} />}
       query={query}
       items={classes && rows}
@@ -109,14 +140,22 @@ export function TodayScreen(): ReactElement {
               {dayLabel(dateOf(session), localDate(now, session.timezone))}
             </Text>
           )}
-          <ClassRow
-            session={session}
-            reminder={reminds ? comingReminder(session, now) : undefined}
-            tribeName={tribeNameOf(session.tribeId)}
-          />
+          {taught.includes(session) ? (
+            <TaughtRow
+              session={session}
+              tribeName={tribeNameOf(session.tribeId)}
+            />
+          ) : (
+            <ClassRow
+              session={session}
+              reminder={reminds ? comingReminder(session, now) : undefined}
+              tribeName={tribeNameOf(session.tribeId)}
+              onOpen={openClass}
+            />
+          )}
         </>
       )}
-      empty={<NoClasses tribe={selected} />}
+      empty={<NoClasses tribe={selected} others={!!day.lead} />}
     />
   );
 }

@@ -48,7 +48,7 @@ const messagesFor = ({db}: Reader, userId: string, requestsOf?: string) =>
     )
     .where('messages.fromUserId', 'not in', blockedBy(db, userId));
 
-async function countOpenRequests(
+export async function countOpenRequests(
   read: Reader,
   userId: string,
   tribeId: string,

@@ -19,6 +19,7 @@ import {lastingFees} from './018-lastingFees';
 import {inheritedPlan} from './019-inheritedPlan';
 import {lateEntries} from './020-lateEntries';
 import {emailChanges} from './021-emailChanges';
+import {timetable} from './022-timetable';
 import type {Migration} from './ddl';
 
 /** Applied in this order. A released migration never changes: add another. */
@@ -44,4 +45,5 @@ export const migrations: Record<string, Migration> = {
   '019-inheritedPlan': inheritedPlan,
   '020-lateEntries': lateEntries,
   '021-emailChanges': emailChanges,
+  '022-timetable': timetable,
 };

@@ -1,21 +1,17 @@
 import type {Reaction} from '@group-fitness/domain/checkIn';
+import type {ClassDetails} from '@group-fitness/domain/timetable';
 import type {Generated} from 'kysely';
 import type {Flag} from '../values';
 
-interface Details {
-  id: string;
-  tribeId: string;
-  discipline: string;
-  room: string;
-  durationMin: number;
-  capacity: number;
-}
+type Details = ClassDetails & {id: string; tribeId: string};
 
 export interface ClassTables {
-  /** The pattern of a weekly class. Occurrence n is n weeks after `firstLocalStart`. */
+  /** The rule of a weekly class. Occurrence n is n weeks after `firstLocalStart`. */
   classSeries: Details & {
     firstLocalStart: string;
     nextOccurrence: number;
+    /** Null if it was given no last date. It counts weeks, so that a move to another weekday loses none. */
+    lastOccurrence: number | null;
     /** Null once the series has ended. */
     nextStartsAt: number | null;
   };
@@ -24,6 +20,9 @@ export interface ClassTables {
     occurrence: number;
     startsAt: number;
     cancelledAt: number | null;
+    cancelReason: Generated<string>;
+    /** Whether a closure cancelled it, or staff restored it in spite of one. */
+    closure: 'cancelled' | 'exempt' | null;
     /** Raised by every change, which is also how the row is locked. */
     revision: Generated<number>;
     /** These three cache counts of students' rows. */
@@ -32,6 +31,22 @@ export interface ClassTables {
     checkedIn: Generated<number>;
     /** How many attendance changes it has, so that most taps need not look. */
     corrections: Generated<number>;
+  };
+  /** Dates on which no weekly class runs, both included. */
+  closures: {
+    id: string;
+    tribeId: string;
+    from: string;
+    to: string;
+    reason: string;
+  };
+  /** What the class form suggests. A class keeps its own copy of name and address. */
+  rooms: {
+    tribeId: string;
+    key: string;
+    name: string;
+    address: string;
+    usedAt: number;
   };
   bookings: {
     classId: string;

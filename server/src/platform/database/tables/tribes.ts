@@ -15,6 +15,8 @@ export interface TribeTables {
     inviteCode: string;
     /** The highest plan that it had under earlier owners, whose data stays readable. */
     inheritedPlan: Generated<Plan>;
+    /** The class that was added last, which the next form starts from. It may have been deleted. */
+    lastClassId: string | null;
     createdAt: number;
   };
   memberships: {

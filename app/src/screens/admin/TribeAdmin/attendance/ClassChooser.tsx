@@ -2,6 +2,7 @@ import type {ClassSession} from '@group-fitness/domain/api/schedule';
 import type {MyTribe} from '@group-fitness/domain/api/tribes';
 import {addDays} from '@group-fitness/domain/dates';
 import {instantOf, localDate, toIso} from '@group-fitness/domain/time';
+import {classTitle} from '@group-fitness/domain/timetable';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Text} from '../../../../components/basics/Text';
@@ -58,7 +59,7 @@ export function ClassChooser({
         {classes.map(session => (
           <OptionRow
             key={session.id}
-            label={session.discipline}
+            label={classTitle(session)}
             detail={dotted(
               times.dayAndTime(session.startsAt, session.timezone),
               session.cancelledAt !== null && t('cancelled'),

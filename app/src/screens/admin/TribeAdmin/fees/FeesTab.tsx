@@ -26,9 +26,16 @@ import {useSearchedList} from '../../../../widgets/members/useSearchedList';
 
 const FILTERS = ['all', 'overdue', 'pending', 'paid'] as const;
 
-export function FeesTab({tribe, frame, readOnly}: AdminTabProps): ReactElement {
+export function FeesTab({
+  tribe,
+  frame,
+  readOnly,
+  filter: opensOn,
+}: AdminTabProps): ReactElement {
   const {t} = useTranslation(['fees', 'common']);
-  const [filter, setFilter] = useState<(typeof FILTERS)[number]>('all');
+  const [filter, setFilter] = useState<(typeof FILTERS)[number]>(
+    opensOn === 'overdue' ? opensOn : 'all',
+  );
   const [editing, setEditing] = useState<{fee?: Fee; like?: Fee}>();
   const {
     query,

@@ -5,7 +5,9 @@ import {useNavigation} from '@react-navigation/native';
 import {useMemo, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Badge} from '../../../../components/basics/Badge';
+import {Stack} from '../../../../components/basics/Stack';
 import {ChoiceGroup} from '../../../../components/controls/ChoiceGroup';
+import {IconButton} from '../../../../components/controls/IconButton';
 import {SearchField} from '../../../../components/controls/SearchField';
 import {EmptyState} from '../../../../components/layout/EmptyState';
 import {ListScreen} from '../../../../components/layout/ListScreen';
@@ -21,10 +23,17 @@ import {PendingCard} from './PendingCard';
 
 const FILTERS = ['active', 'atRisk'] as const;
 
-export function MembersTab({tribe, frame}: AdminTabProps): ReactElement {
+export function MembersTab({
+  tribe,
+  frame,
+  filter: opensOn,
+}: AdminTabProps): ReactElement {
   const {t} = useTranslation('members');
   const navigation = useNavigation();
-  const [chosen, setChosen] = useState<(typeof FILTERS)[number]>('active');
+  const [chosen, setChosen] = useState<(typeof FILTERS)[number]>(
+    opensOn === 'atRisk' ? opensOn : 'active',
+  );
+  const [inviting, setInviting] = useState(false);
   const waiting = tribe.pendingCount ?? 0;
   const {schedule} = useAdminLinks(tribe);
   const flagsRisk = planIncludes(tribe.plan, 'retention');
@@ -39,6 +48,11 @@ export function MembersTab({tribe, frame}: AdminTabProps): ReactElement {
   );
   const totals = query.data?.pages[0];
   const ownerAlone = totals?.activeCount === 1 && !field.value;
+  const invite = tribe.inviteCode && !tribe.frozen && (
+    <InviteCard tribe={tribe} code={tribe.inviteCode} />
+  );
+  // Once there are people they come first, and a long list's foot is far away.
+  const inviteFirst = inviting || (totals?.activeCount === 1 && waiting === 0);
 
   return (
     <ListScreen
@@ -61,30 +75,39 @@ export function MembersTab({tribe, frame}: AdminTabProps): ReactElement {
       )}
       above={
         <>
-          {tribe.inviteCode && !tribe.frozen && (
-            <InviteCard tribe={tribe} code={tribe.inviteCode} />
-          )}
+          {inviteFirst && invite}
           {waiting > 0 && <PendingCard tribe={tribe} />}
         </>
       }
+      below={!inviteFirst && invite}
       listHeader={
         <>
           <SectionTitle
             title={t('list.title')}
             action={
-              totals && (
-                <Badge
-                  tint={
-                    totals.activeCount < totals.memberLimit
-                      ? 'neutral'
-                      : 'warning'
-                  }
-                  label={t('list.count', {
-                    active: totals.activeCount,
-                    limit: totals.memberLimit,
-                  })}
-                />
-              )
+              <Stack row gap="xs">
+                {totals && (
+                  <Badge
+                    tint={
+                      totals.activeCount < totals.memberLimit
+                        ? 'neutral'
+                        : 'warning'
+                    }
+                    label={t('list.count', {
+                      active: totals.activeCount,
+                      limit: totals.memberLimit,
+                    })}
+                  />
+                )}
+                {!!invite && !inviteFirst && (
+                  <IconButton
+                    filled
+                    icon="account-plus-outline"
+                    label={t('invite.open')}
+                    onPress={() => setInviting(true)}
+                  />
+                )}
+              </Stack>
             }
           />
           {!ownerAlone && <SearchField label={t('list.search')} {...field} />}

@@ -1,15 +1,18 @@
+import {limits} from '@group-fitness/domain/limits';
+import type {DateRange} from '@group-fitness/domain/timetable';
 import {Formik} from 'formik';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {lazy, object} from 'yup';
 import {DateTimeField} from '../../../../components/form/DateTimeField';
 import {FormSheet} from '../../../../components/form/FormSheet';
+import {TextField} from '../../../../components/form/TextField';
 import {confirm} from '../../../../components/overlays/confirm';
 import {showToast} from '../../../../components/overlays/toast';
 import {submitWith} from '../../../../hooks/submitWith';
 import {useOnce} from '../../../../hooks/useOnce';
 import {cancelDates} from '../../../../services/schedule.api';
-import {dateRule} from '../../../../utils/fieldRules';
+import {dateRule, textRule} from '../../../../utils/fieldRules';
 import {dateLabel} from '../../../../utils/format';
 
 interface Props {
@@ -19,7 +22,11 @@ interface Props {
 }
 
 const rangeSchema = lazy(({from}: {from?: string}) =>
-  object({from: dateRule(), to: dateRule({min: from})}),
+  object({
+    from: dateRule(),
+    to: dateRule({min: from}),
+    reason: textRule(limits.cancelReason),
+  }),
 );
 
 export function CancelDatesSheet({
@@ -30,7 +37,7 @@ export function CancelDatesSheet({
   const {t} = useTranslation('schedule');
   const once = useOnce();
   const cancel = submitWith(
-    (range: {from: string; to: string}) =>
+    (range: DateRange & {reason: string}) =>
       once(id => cancelDates(tribeId, id, range)),
     {
       onSuccess({cancelled: count}) {
@@ -42,7 +49,7 @@ export function CancelDatesSheet({
   );
   return (
     <Formik
-      initialValues={{from: date, to: date}}
+      initialValues={{from: date, to: date, reason: ''}}
       validationSchema={rangeSchema}
       onSubmit={async (range, form) => {
         const agreed = await confirm({
@@ -64,6 +71,7 @@ export function CancelDatesSheet({
         onClose={onClose}>
         <DateTimeField name="from" mode="date" label={t('dates.from')} />
         <DateTimeField name="to" mode="date" label={t('dates.to')} />
+        <TextField name="reason" label={t('cancel.reason')} />
       </FormSheet>
     </Formik>
   );

@@ -1,4 +1,5 @@
 import type {ClassSession} from '@group-fitness/domain/api/schedule';
+import {classTitle} from '@group-fitness/domain/timetable';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Badge} from '../../../../components/basics/Badge';
@@ -7,39 +8,28 @@ import {times} from '../../../../components/basics/times';
 import {IconButton} from '../../../../components/controls/IconButton';
 import {ListRow} from '../../../../components/layout/ListRow';
 import {dotted} from '../../../../utils/format';
+import {countsText} from '../../../../widgets/classes/staffWords';
 
 interface Props {
   session: ClassSession;
-  onOpen?: () => void;
-  onEdit: () => void;
-  onCancel: () => void;
+  onTask: (task: 'menu' | 'edit' | 'cancel') => void;
 }
 
-export function ScheduledRow({
-  session,
-  onOpen,
-  onEdit,
-  onCancel,
-}: Props): ReactElement {
+export function ScheduledRow({session, onTask}: Props): ReactElement {
   const {t} = useTranslation('schedule');
-  const {discipline, startsAt, timezone, waitingCount, checkedInCount} =
-    session;
+  const {discipline, startsAt, timezone} = session;
   const cancelled = session.status === 'cancelled';
   const named = {name: discipline, time: times.clock(startsAt, timezone)};
   const when = dotted(
     times.range(startsAt, session.durationMin, timezone),
     session.room,
+    session.teacher,
     session.seriesId && t('weekly'),
-  );
-  const counts = dotted(
-    t('booked', {booked: session.bookedCount, capacity: session.capacity}),
-    waitingCount > 0 && t('waiting', {total: waitingCount}),
-    checkedInCount > 0 && t('checkedIn', {total: checkedInCount}),
   );
 
   return (
     <ListRow
-      title={discipline}
+      title={classTitle(session)}
       titleColor={cancelled ? 'muted' : 'text'}
       subtitle={
         cancelled ? (
@@ -47,13 +37,13 @@ export function ScheduledRow({
         ) : (
           <>
             {`${when}\n`}
-            <Text variant="tag" color={onOpen ? 'action' : 'muted'}>
-              {counts}
+            <Text variant="tag" color="action">
+              {countsText(session)}
             </Text>
           </>
         )
       }
-      onPress={onOpen}
+      onPress={() => onTask('menu')}
       trailing={
         cancelled ? (
           <Badge tint="danger" label={t('cancelled')} />
@@ -62,13 +52,13 @@ export function ScheduledRow({
             <IconButton
               icon="pencil-outline"
               label={t('editClass', named)}
-              onPress={onEdit}
+              onPress={() => onTask('edit')}
             />
             <IconButton
               icon="calendar-remove-outline"
               color="danger"
               label={t('cancelClass', named)}
-              onPress={onCancel}
+              onPress={() => onTask('cancel')}
             />
           </>
         )

@@ -1,11 +1,10 @@
 import type {SeriesScope} from '@group-fitness/domain/api/schedule';
-import {useTranslation} from 'react-i18next';
 import type {Choice} from '../../../../components/controls/ChoiceGroup';
+import {i18n} from '../../../../core/i18n';
 
-export function useScopes(): Choice<SeriesScope>[] {
-  const {t} = useTranslation('schedule');
+export function scopeChoices(): Choice<SeriesScope>[] {
   return (['this', 'following'] as const).map(value => ({
     value,
-    label: t(`scope.${value}`),
+    label: i18n.t(`schedule:scope.${value}`),
   }));
 }

@@ -1,0 +1,71 @@
+import type {InputOf} from '@group-fitness/domain/api/routes';
+import {toIso} from '@group-fitness/domain/time';
+import {roomKey} from '@group-fitness/domain/timetable';
+import type {Reader} from '../../platform/database/queryRunner';
+import type {Transaction} from '../../platform/database/transaction';
+
+const SUGGESTED = 12;
+
+interface Place {
+  room?: string;
+  address?: string;
+}
+
+/** A room that comes without an address gets the one that it had last. */
+export async function withRoomAddress<Given extends Place>(
+  {db}: Reader,
+  tribeId: string,
+  given: Given,
+): Promise<Given> {
+  if (!given.room || given.address !== undefined) return given;
+  const known = await db
+    .selectFrom('rooms')
+    .select('address')
+    .where(eb => eb.and({tribeId, key: roomKey(given.room ?? '')}))
+    .executeTakeFirst();
+  return known?.address ? {...given, address: known.address} : given;
+}
+
+export async function rememberRoom(
+  {db, now}: Transaction,
+  tribeId: string,
+  {room, address}: Required<Place>,
+): Promise<void> {
+  if (!room) return;
+  const used = {name: room, address, usedAt: now};
+  await db
+    .insertInto('rooms')
+    .values({tribeId, key: roomKey(room), ...used})
+    .onConflict(conflict =>
+      conflict
+        .columns(['tribeId', 'key'])
+        .doUpdateSet({...used, address: address || undefined}),
+    )
+    .execute();
+}
+
+export async function classDefaults(
+  {db}: Reader,
+  tribeId: string,
+): Promise<InputOf<'GET /tribes/:id/class-defaults', 'response'>> {
+  const [rooms, last] = await Promise.all([
+    db
+      .selectFrom('rooms')
+      .select(['name', 'address'])
+      .where('tribeId', '=', tribeId)
+      .orderBy('usedAt', 'desc')
+      .orderBy('key')
+      .limit(SUGGESTED)
+      .execute(),
+    db
+      .selectFrom('tribes')
+      .innerJoin('classes', 'classes.id', 'tribes.lastClassId')
+      .selectAll('classes')
+      .where('tribes.id', '=', tribeId)
+      .executeTakeFirst(),
+  ]);
+  return {
+    rooms,
+    lastClass: last ? {...last, startsAt: toIso(last.startsAt)} : null,
+  };
+}

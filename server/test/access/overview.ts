@@ -1,0 +1,3 @@
+import {STAFF} from './callers';
+
+export default {'GET /tribes/:id/overview': {allowed: STAFF}};
