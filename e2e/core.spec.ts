@@ -90,7 +90,7 @@ test('a class fills up, and one tap checks in once and reaches the live list', a
   await expect(olga.getByLabel(/^0\W+checked in/)).toBeVisible();
   await press(ana, 'Check in');
   await expect(olga.getByLabel(/^1\W+checked in/)).toBeVisible();
-  await expect(olga.getByText('first class')).toBeVisible();
+  await expect(olga.getByText('first class', {exact: true})).toBeVisible();
   await tap(ana.getByRole('radio', {name: 'On fire'}));
   await expect(olga.getByLabel('On fire: 1')).toBeVisible();
   await expectAccessible(ana);

@@ -3,11 +3,11 @@ test('plurals work without Intl.PluralRules, which Hermes lacks', () => {
   const {i18n} = require('./i18n');
 
   expect(
-    [0, 1, 2].map(count => i18n.t('tribes:admin.pending', {count})),
+    [0, 1, 2].map(count => i18n.t('today:staff.needs.applicants', {count})),
   ).toEqual([
-    '0 people are waiting',
-    '1 person is waiting',
-    '2 people are waiting',
+    '0 people are waiting to join',
+    '1 person is waiting to join',
+    '2 people are waiting to join',
   ]);
 });
 

@@ -23,7 +23,7 @@ export default {
     roll: 'Open the roll',
     edit: 'Edit',
     copy: 'Copy',
-    cancel: 'Cancel',
+    cancel: 'Cancel class',
     restore: 'Restore',
     delete: 'Delete',
   },

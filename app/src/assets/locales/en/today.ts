@@ -34,7 +34,7 @@ export default {
     'Classes appear as soon as an instructor approves you. Workouts that you log in Progress already count.',
   next: 'Next classes',
   staff: {
-    ofBooked: 'of {{capacity}} booked',
+    booked: 'booked',
     waiting: 'waiting',
     firstTimers_one: 'first-timer',
     firstTimers_other: 'first-timers',
@@ -65,7 +65,7 @@ export default {
       done: 'Done',
       hasClass: {
         title: 'Add your classes',
-        hint: 'One form covers several days of the week.',
+        hint: 'Several weekdays in one go.',
       },
       hasStudent: {
         title: 'Invite your students',

@@ -33,7 +33,7 @@ export function MembersTab({
   const [chosen, setChosen] = useState<(typeof FILTERS)[number]>(
     opensOn === 'atRisk' ? opensOn : 'active',
   );
-  const [inviting, setInviting] = useState(false);
+  const [inviteFirst, setInviteFirst] = useState(false);
   const waiting = tribe.pendingCount ?? 0;
   const {schedule} = useAdminLinks(tribe);
   const flagsRisk = planIncludes(tribe.plan, 'retention');
@@ -51,8 +51,9 @@ export function MembersTab({
   const invite = tribe.inviteCode && !tribe.frozen && (
     <InviteCard tribe={tribe} code={tribe.inviteCode} />
   );
-  // Once there are people they come first, and a long list's foot is far away.
-  const inviteFirst = inviting || (totals?.activeCount === 1 && waiting === 0);
+  // People come first, but the first of them to arrive must not move the code from under a class that is scanning it.
+  if (!inviteFirst && query.isFetchedAfterMount && ownerAlone && waiting === 0)
+    setInviteFirst(true);
 
   return (
     <ListScreen
@@ -79,7 +80,7 @@ export function MembersTab({
           {waiting > 0 && <PendingCard tribe={tribe} />}
         </>
       }
-      below={!inviteFirst && invite}
+      below={!inviteFirst && !query.isPending && invite}
       listHeader={
         <>
           <SectionTitle
@@ -104,7 +105,7 @@ export function MembersTab({
                     filled
                     icon="account-plus-outline"
                     label={t('invite.open')}
-                    onPress={() => setInviting(true)}
+                    onPress={() => setInviteFirst(true)}
                   />
                 )}
               </Stack>

@@ -1,6 +1,7 @@
 import type {Closure} from '@group-fitness/domain/api/schedule';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {IconDisc} from '../../../../components/basics/IconDisc';
 import {Button} from '../../../../components/controls/Button';
 import {Card} from '../../../../components/layout/Card';
@@ -10,6 +11,7 @@ import {showToast} from '../../../../components/overlays/toast';
 import {useConfirmedWrite} from '../../../../hooks/useConfirmedWrite';
 import {removeClosure} from '../../../../services/schedule.api';
 import {dateLabel} from '../../../../utils/format';
+import {COLUMN_WIDTH} from '../../../../utils/sizes';
 
 interface Props {
   /** Those that are not over. */
@@ -61,7 +63,9 @@ function ClosureRow({
 export function ClosuresCard({closures, onAdd}: Props): ReactElement {
   const {t} = useTranslation('schedule');
   return (
-    <Card title={closures.length > 0 ? t('dates.title') : undefined}>
+    <Card
+      title={closures.length > 0 ? t('dates.title') : undefined}
+      style={styles.card}>
       {closures.length > 0 && (
         <Rows>
           {closures.map(closure => (
@@ -78,3 +82,7 @@ export function ClosuresCard({closures, onAdd}: Props): ReactElement {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: {width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center'},
+});

@@ -69,7 +69,9 @@ export function ScheduleTab({tribe, frame}: AdminTabProps): ReactElement {
           onTask={setTask}
           onSaved={session => {
             setTask(undefined);
-            setDate(dateOf(session));
+            // The next form starts from this date too, so a timetable must not walk it forward.
+            if (!(task.kind === 'add' && session.seriesId))
+              setDate(dateOf(session));
           }}
         />
       )}

@@ -11,7 +11,6 @@ import {Touchable} from '../../../../components/controls/Touchable';
 import {themedStyles} from '../../../../utils/colors';
 import {dateLabel, dotted} from '../../../../utils/format';
 import {radius, space} from '../../../../utils/sizes';
-import {countsText} from '../../../../widgets/classes/staffWords';
 
 interface Props {
   date: string;
@@ -41,12 +40,6 @@ function ClassBlock({
   const name = classTitle(session);
   return (
     <Touchable
-      aria-label={dotted(
-        name,
-        times.dayAndTime(startsAt, timezone),
-        room,
-        cancelled ? t('cancelled') : countsText(session),
-      )}
       onPress={() => onOpen(session)}
       style={[styles.block, cancelled && styles.cancelled]}>
       <Text variant="tag" color={cancelled ? 'muted' : 'text'}>

@@ -32,7 +32,12 @@ export function WeekView({
   const {classes, query} = useClassesOn(tribe, {from, to});
   const days = WEEKDAYS.map(day => addDays(from, day - 1));
   const ofDay = (day: string): ClassSession[] =>
-    classes.filter(session => dateOf(session) === day);
+    classes
+      .filter(session => dateOf(session) === day)
+      .sort(
+        (a, b) =>
+          a.startsAt.localeCompare(b.startsAt) || a.room.localeCompare(b.room),
+      );
   const week = (
     <View style={wide && styles.grid}>
       {days.map(day => (

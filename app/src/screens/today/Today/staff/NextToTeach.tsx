@@ -51,7 +51,7 @@ export function NextToTeach({
         <RingHero
           progress={Math.min(1, bookedCount / capacity)}
           value={String(bookedCount)}
-          caption={t('staff.ofBooked', {capacity})}
+          caption={t('staff.booked')}
           left={{value: waitingCount, caption: t('staff.waiting')}}
           right={
             newcomers

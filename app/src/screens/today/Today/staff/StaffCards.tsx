@@ -43,9 +43,7 @@ export function StaffCards({
           </Rows>
         </Card>
       )}
-      {tribes.map(tribe => (
-        <NeedsYou key={tribe.id} tribe={tribe} named={tribes.length > 1} />
-      ))}
+
       {open.length > 0 && (
         <Card
           title={t('staff.ownCheckIn')}
@@ -61,6 +59,9 @@ export function StaffCards({
           ))}
         </Card>
       )}
+      {tribes.map(tribe => (
+        <NeedsYou key={tribe.id} tribe={tribe} named={tribes.length > 1} />
+      ))}
     </>
   );
 }
