@@ -29,18 +29,21 @@ export type StoredFacts<Kind extends NoticeKind> = Kind extends keyof Stored
   ? Required<Pick<NoticeFacts, Stored[Kind]>>
   : unknown;
 
-/** Such as "Yoga on Tue 23 Mar, 18:00–19:00 (Studio 2)". Teacher and address are named where they differ from `other`. */
+/** These say all that may have changed, since each takes the place of the notice before it. */
+const IN_FULL: NoticeKind[] = ['class_changed', 'class_restored'];
+
+/** Such as "Yoga on Tue 23 Mar, 18:00–19:00 (Studio 2)", and `inFull` with its teacher and address. */
 function describeClass(
   session: ClassFacts,
   zone: string,
-  other = session,
+  inFull: boolean,
 ): string {
   const {classAt, withTeacher, inPlace, start, end} = NOTICE_PHRASES;
   const startsAt = Date.parse(session.startsAt);
-  const changed = (field: 'teacher' | 'address'): string | undefined =>
-    session[field] === other[field] ? undefined : session[field];
-  const teacher = changed('teacher');
-  const place = [session.room, changed('address')].filter(Boolean).join(', ');
+  const teacher = inFull && session.teacher;
+  const place = [session.room, inFull && session.address]
+    .filter(Boolean)
+    .join(', ');
   let words = fill(classAt, {
     name: classTitle(session),
     start: formatInZone(startsAt, zone, start),
@@ -63,19 +66,16 @@ export function noticeParams(
     ...plain
   }: NoticeFacts,
 ): Record<string, string> {
-  const list = (
-    sessions?: ClassFacts[],
-    others?: ClassFacts[],
-  ): string | undefined =>
+  const list = (sessions?: ClassFacts[]): string | undefined =>
     sessions
-      ?.map((each, index) => describeClass(each, timezone, others?.[index]))
+      ?.map(each => describeClass(each, timezone, IN_FULL.includes(kind)))
       .join('; ');
-  const listed = list(classes, before);
+  const listed = list(classes);
   const values: Record<string, string | number | undefined> = {
     ...plain,
     class: listed,
     classes: listed ?? plain.classCount,
-    before: list(before, classes),
+    before: list(before),
     because: reason && fill(NOTICE_PHRASES.because, {reason}),
     after: listed,
     disciplines: plain.disciplineCount,

@@ -3,7 +3,8 @@
 import {windowState} from './checkIn';
 import {addDays, weekdayOf} from './dates';
 import {endOf, type ClassTimes} from './schedule';
-import {searchKey, searchWords} from './search';
+import {searchWords} from './search';
+import {disciplineKey} from './text';
 
 export const DETAIL_FIELDS = [
   'discipline',
@@ -78,8 +79,7 @@ export function closureOn<Closure extends DateRange>(
 }
 
 /** "Studio 2" and "studio2" are one room. */
-export const roomKey = (room: string): string =>
-  searchKey(room).replace(/ /g, '');
+export const roomKey = (room: string): string => disciplineKey(room);
 
 /** One may start as the other ends. */
 export function overlaps(

@@ -41,34 +41,31 @@ describe.for(
 
   test('each weekly class carries on where it was', async () => {
     const world = await open(format, source);
-    const owner = client(
-      world.url,
-      Object.values(world.release.people)[0].token,
+    const [{token, answers}] = Object.values(world.release.people);
+    const [, before] = Object.entries(answers).find(([path]) =>
+      /\/classes($|\?)/.test(path),
     );
-    const {items} = await owner.get(
+    const {items} = await client(world.url, token).get(
       '/me/classes?limit=500&to=2027-12-31T00:00Z',
     );
-    const weekly = Object.values(
-      items
+    const lastOfEach = new Map(
+      before.items
         .filter(({seriesId}) => seriesId)
-        .reduce(
-          (all, each) => ({
-            ...all,
-            [each.seriesId]: [...(all[each.seriesId] ?? []), each],
-          }),
-          {},
-        ),
-    ).filter(series => series.at(-1).startsAt > '2027-12');
-    expect(weekly).not.toEqual([]);
-    for (const series of weekly) {
-      const local = series
-        .slice(4)
-        .map(({startsAt, timezone}) =>
-          localDateTime(Date.parse(startsAt), timezone),
-        );
-      expect(local).toEqual(
-        local.map((_, week) => addLocalDays(local[0], 7 * week)),
+        .map(each => [each.seriesId, each]),
+    );
+    const localOf = ({startsAt, timezone}) =>
+      localDateTime(Date.parse(startsAt), timezone);
+    expect(lastOfEach.size).toBeGreaterThan(0);
+    for (const [id, last] of lastOfEach) {
+      const later = items
+        .filter(
+          ({seriesId, startsAt}) => seriesId === id && startsAt > last.startsAt,
+        )
+        .map(localOf);
+      expect(later).toEqual(
+        later.map((_, week) => addLocalDays(localOf(last), 7 * (week + 1))),
       );
+      expect(later.length > 30).toBe(last.status === 'scheduled');
     }
   });
 

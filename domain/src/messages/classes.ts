@@ -48,7 +48,7 @@ export const classes = {
     },
     class_restored: {
       title: 'Class back on',
-      body: '{{tribe}} will hold {{classes}} after all. Your booking stands: cancel it if you cannot come.',
+      body: '{{tribe}} will hold {{classes}} after all. You keep your booking, or your place in line: give it up if you cannot come.',
       opens: 'class',
       mail: true,
     },

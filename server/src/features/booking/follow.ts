@@ -89,3 +89,12 @@ export async function followClass(
   }
   await settleBookings(tx, before);
 }
+
+/** Call with the class locked. */
+export async function dropBookings(
+  tx: Transaction,
+  row: ClassRow,
+): Promise<void> {
+  await deleteBookings(tx, booking('classId', '=', row.id));
+  await settleBookings(tx, row);
+}

@@ -84,6 +84,7 @@ test('each kind of viewer, before, at and after expiry', async ({world}) => {
       expect(heard.flatMap(event => event.routes)).toEqual([
         'GET /tribes/:id/photos',
         'GET /classes/:id/photo-audience',
+        'GET /tribes/:id/overview',
       ]);
     else expect(heard, kind).toEqual([]);
     if (kind === 'signedOut') continue;

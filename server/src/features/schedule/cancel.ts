@@ -1,14 +1,17 @@
 import type {OutputOf} from '@group-fitness/domain/api/routes';
 import type {SeriesScope} from '@group-fitness/domain/api/schedule';
+import {endOf} from '@group-fitness/domain/schedule';
 import {localDate} from '@group-fitness/domain/time';
 import {closureOn, wasHeld} from '@group-fitness/domain/timetable';
 import {lockTribe} from '../../platform/database/locks';
 import type {Transaction} from '../../platform/database/transaction';
+import {toFlag} from '../../platform/database/values';
 import {Refusal} from '../../platform/refusal';
+import {dropBookings} from '../booking/follow';
 import {withdrawClassNotices} from '../notices/notify';
 import {lockScope} from './scope';
 import {endSeries, saveRule} from './series';
-import {closuresOf, ON, setStatuses, statusOn} from './status';
+import {closuresOf, offBy, ON, setStatuses, statusOn} from './status';
 
 /** With `following` it ends the series, and leaves the classes that were held. */
 export async function cancelClass(
@@ -24,14 +27,15 @@ export async function cancelClass(
     ? [chosen, ...following].filter(row => !wasHeld(row, row.checkedIn, tx.now))
     : [chosen];
   // One that a closure cancelled now stays off without it.
-  await setStatuses(tx, tribeId, reached, ({cancelledAt, cancelReason}) =>
-    cancelledAt === null
-      ? {cancelledAt: tx.now, cancelReason: reason, closure: null}
-      : {cancelledAt, cancelReason, closure: null},
+  const touched = reached.filter(
+    row => row.cancelledAt === null || row.cancelledBy === 'closure',
+  );
+  await setStatuses(tx, tribeId, touched, row =>
+    offBy(series ? 'seriesEnd' : 'staff', row, reason, tx.now),
   );
 }
 
-/** The chosen class is on even inside a closure. With `following` its series carries on, around the closures. */
+/** The chosen class is on even inside a closure. With `following`, a series that was ended carries on, around the closures. */
 export async function restoreClass(
   tx: Transaction,
   tribeId: string,
@@ -41,16 +45,27 @@ export async function restoreClass(
   const tribe = await lockTribe(tx, tribeId);
   const {chosen, series, following} = await lockScope(tx, classId, scope);
   const closures = await closuresOf(tx, tribe, tx.now);
-  const cancelled = [
+  const reached = [
     chosen,
-    ...following.filter(({startsAt}) => startsAt > tx.now),
-  ].filter(({cancelledAt}) => cancelledAt !== null);
-  await setStatuses(tx, tribeId, cancelled, row => {
+    ...following.filter(({cancelledBy}) => cancelledBy === 'seriesEnd'),
+  ];
+  const restored = reached.filter(
+    row => row.cancelledAt !== null && (!series || endOf(row) > tx.now),
+  );
+  await setStatuses(tx, tribeId, restored, row => {
     const date = localDate(row.startsAt, tribe.timezone);
     return row === chosen
-      ? {...ON, closure: closureOn(closures, date) ? 'exempt' : null}
-      : statusOn(date, {...row, closure: 'cancelled'}, closures, tx.now);
+      ? {...ON, despiteClosure: toFlag(!!closureOn(closures, date))}
+      : statusOn(date, {...row, ...ON}, closures, tx.now);
   });
+  // People who were told that it was off are no no-shows.
+  for (const row of restored)
+    if (
+      endOf(row) <= tx.now &&
+      row.cancelledAt !== null &&
+      row.cancelledAt < row.startsAt
+    )
+      await dropBookings(tx, row);
   if (series) await saveRule(tx, tribe, series);
 }
 

@@ -97,6 +97,38 @@ test('a restored class offers the places that came free meanwhile', async ({
   expect((await ben.get(week(1))).myBooking).toBe('booked');
 });
 
+test.for(['this', 'following'])(
+  'restoring %s from a class that is over makes no no-show of someone who was told',
+  async (scope, {world}) => {
+    const {tribe, owner, week} = await onTuesdays(world);
+    const ana = await tribe.addStudent();
+    await ana.post(`${week(1)}/booking`);
+    await owner.post(`${week(1)}/cancel`, {scope});
+    world.setTime('2027-03-18T12:00');
+    await owner.post(`${week(1)}/restore`, {scope});
+    expect((await owner.get(`/memberships/${ana.membershipId}`)).noShows).toBe(
+      0,
+    );
+    expect((await owner.get(week(2))).status).toBe('scheduled');
+  },
+);
+
+test('a holiday from before closures were kept becomes one when it is entered again', async ({
+  world,
+}) => {
+  const {owner, week, times, close} = await onTuesdays(world);
+  await owner.post(`${week(2)}/cancel`);
+  await world.services.write(({db}) =>
+    db.updateTable('classes').set({cancelledBy: null}).execute(),
+  );
+  await close('2027-03-18', '2027-03-24');
+  await owner.patch(week(0), {localDate: '2027-03-11', ...following});
+  expect((await times()).slice(1, 3)).toEqual([
+    'Thu 18 Mar 18:00 off',
+    'Thu 25 Mar 18:00',
+  ]);
+});
+
 test('a class is deleted only if nobody booked or came', async ({world}) => {
   const {tribe, owner, week, list} = await onTuesdays(world);
   const ana = await tribe.addStudent();

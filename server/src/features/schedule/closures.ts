@@ -11,7 +11,7 @@ import type {Transaction} from '../../platform/database/transaction';
 import {orNotFound} from '../../platform/refusal';
 import {requirePlausibleStart} from './create';
 import {layOutSeries} from './series';
-import {closuresOf, setStatuses, statusOn} from './status';
+import {closuresOf, offBy, setStatuses, statusOn} from './status';
 
 /** Locks the classes on those dates that have not started. */
 function lockComing(
@@ -48,15 +48,16 @@ export async function addClosure(
     .insertInto('closures')
     .values({...closure, tribeId})
     .execute();
-  const on = (await lockComing(tx, tribe, closure)).filter(
-    ({cancelledAt}) => cancelledAt === null,
+  // A holiday that was cancelled before closures were kept becomes this one's.
+  const taken = (await lockComing(tx, tribe, closure)).filter(
+    ({cancelledBy}) => cancelledBy === null,
   );
-  await setStatuses(tx, tribeId, on, () => ({
-    cancelledAt: tx.now,
-    cancelReason: reason,
-    closure: 'cancelled',
-  }));
-  return {cancelled: on.length};
+  await setStatuses(tx, tribeId, taken, row =>
+    offBy('closure', row, reason, tx.now),
+  );
+  return {
+    cancelled: taken.filter(({cancelledAt}) => cancelledAt === null).length,
+  };
 }
 
 export async function removeClosure(
@@ -74,7 +75,7 @@ export async function removeClosure(
   );
   const closures = await closuresOf(tx, tribe, tx.now);
   const touched = (await lockComing(tx, tribe, removed)).filter(
-    ({closure}) => closure !== null,
+    row => row.cancelledBy === 'closure' || row.despiteClosure,
   );
   await setStatuses(tx, tribeId, touched, row =>
     statusOn(localDate(row.startsAt, tribe.timezone), row, closures, tx.now),

@@ -11,7 +11,7 @@ import {planEdit} from './editPlan';
 import {rememberRoom, withRoomAddress} from './rooms';
 import {lockScope} from './scope';
 import {saveRule} from './series';
-import {closuresOf} from './status';
+import {closuresOf, STATUS_COLUMNS} from './status';
 import {tellOfChanges, type Change} from './tell';
 
 async function saveChange(
@@ -31,15 +31,7 @@ async function saveChange(
   }
   await tx.db
     .updateTable('classes')
-    .set(
-      pick(after, [
-        ...DETAIL_FIELDS,
-        'startsAt',
-        'cancelledAt',
-        'cancelReason',
-        'closure',
-      ]),
-    )
+    .set(pick(after, [...DETAIL_FIELDS, 'startsAt', ...STATUS_COLUMNS]))
     .where('id', '=', before.id)
     .execute();
   if (after.discipline !== before.discipline) await renameCheckIns(tx, after);
@@ -53,9 +45,10 @@ export async function editClass(
   edit: ClassEdit,
 ): Promise<void> {
   const tribe = await lockTribe(tx, tribeId);
+  const scope = await lockScope(tx, classId, edit.scope);
   const {changes, series} = planEdit(
-    await lockScope(tx, classId, edit.scope),
-    await withRoomAddress(tx, tribeId, edit),
+    scope,
+    await withRoomAddress(tx, tribeId, edit, scope.chosen.room),
     {
       zone: tribe.timezone,
       closures: await closuresOf(tx, tribe, tx.now),
@@ -64,7 +57,11 @@ export async function editClass(
   );
   for (const change of changes) await saveChange(tx, change);
   if (series) await saveRule(tx, tribe, series, series.nextStartsAt !== null);
-  if (edit.room !== undefined || edit.address !== undefined)
-    await rememberRoom(tx, tribeId, changes[0].after);
+  const [{before, after}] = changes;
+  if (after.room !== before.room || after.address !== before.address)
+    await rememberRoom(tx, tribeId, {
+      room: after.room,
+      address: edit.address ?? '',
+    });
   await tellOfChanges(tx, tribeId, changes);
 }

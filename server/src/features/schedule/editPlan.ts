@@ -2,6 +2,7 @@
 import type {ClassEdit, Closure} from '@group-fitness/domain/api/schedule';
 import {addLocalDays} from '@group-fitness/domain/dates';
 import {problem} from '@group-fitness/domain/messages/problems';
+import {endOf} from '@group-fitness/domain/schedule';
 import {localDateTime} from '@group-fitness/domain/time';
 import {
   CLASS_FIELDS,
@@ -67,22 +68,25 @@ function givenIn(edit: ClassEdit, own: ClassPlan): Partial<ClassPlan> {
   };
 }
 
+/** A new rule leaves the time of a class that people booked or came to and that is over, or off. */
+function isHistory(row: ClassRow, isRule: boolean, now: number): boolean {
+  const isOver = endOf(row) <= now && row.booked + row.checkedIn > 0;
+  return isRule && (isOver || (row.cancelledAt !== null && row.checkedIn > 0));
+}
+
 function placed(
   before: ClassRow,
   own: ClassPlan,
   changes: Partial<ClassPlan>,
-  {zone, closures, now}: Setting,
+  {zone, closures, now, isRule}: Setting & {isRule: boolean},
 ): Change {
   const plan = {...own, ...changes};
-  // A class that was cancelled after people came keeps its time, and holds up no other.
   const stays =
-    joinLocal(plan) === joinLocal(own) ||
-    (before.cancelledAt !== null && before.checkedIn > 0);
+    joinLocal(plan) === joinLocal(own) || isHistory(before, isRule, now);
   const after = {...before, ...pick(plan, DETAIL_FIELDS)};
   if (stays) return {before, after};
   after.startsAt = startOf(plan, zone);
-  if (after.closure === 'exempt' && plan.localDate !== own.localDate)
-    after.closure = null;
+  if (plan.localDate !== own.localDate) after.despiteClosure = 0;
   return {
     before,
     after: {...after, ...statusOn(plan.localDate, after, closures, now)},
@@ -119,7 +123,7 @@ export function planEdit(
   setting: Setting,
 ): EditPlan {
   // One that only a closure cancelled can be moved out of it.
-  if (chosen.cancelledAt !== null && chosen.closure === null)
+  if (chosen.cancelledAt !== null && chosen.cancelledBy !== 'closure')
     throw new Refusal('class_cancelled');
   const own = planOf(chosen, series, setting.zone);
   const given = givenIn(edit, own);
@@ -137,7 +141,8 @@ export function planEdit(
     ...pick(newRule, DETAIL_FIELDS),
     firstLocalStart: addLocalDays(joinLocal(newRule), -7 * chosen.occurrence),
   };
-  const changes: EditPlan['changes'] = [placed(chosen, own, given, setting)];
+  const placing = {...setting, isRule: series !== undefined};
+  const changes: EditPlan['changes'] = [placed(chosen, own, given, placing)];
   if (newSeries)
     for (const row of following)
       changes.push(
@@ -145,7 +150,7 @@ export function planEdit(
           row,
           planOf(row, series, setting.zone),
           pick(planOfWeek(newSeries, row.occurrence), asRule),
-          setting,
+          placing,
         ),
       );
   refuseBadMoves(changes, edit, setting.now);

@@ -36,12 +36,15 @@ function reference() {
         Object.assign(week, fields);
       }
     },
-    cancel({n}) {
-      Object.assign(weeks[n], {byHand: true, exempt: false});
+    cancel({n, scope}) {
+      for (const week of reached(n, scope))
+        Object.assign(week, {byHand: week.byHand || scope, exempt: false});
     },
-    restore({n}) {
+    restore({n, scope}) {
       if (weeks[n].byHand || isClosed(n))
         Object.assign(weeks[n], {byHand: false, exempt: isClosed(n)});
+      for (const week of reached(n, scope))
+        if (week.byHand === 'following') week.byHand = false;
     },
     close(range) {
       if (
@@ -92,7 +95,11 @@ const step = fc.oneof(
   },
   {
     weight: 2,
-    arbitrary: fc.record({kind: fc.constantFrom('cancel', 'restore'), n}),
+    arbitrary: fc.record({
+      kind: fc.constantFrom('cancel', 'restore'),
+      n,
+      scope: fc.constantFrom('this', 'this', 'following'),
+    }),
   },
   {
     weight: 2,
@@ -154,18 +161,23 @@ test('edits, cancellations and closures in any order agree with a week-by-week r
             await owner.delete(`/closures/${items[n % items.length].id}`);
             model.reopen(items[n % items.length]);
           } else {
-            await owner.post(`/classes/${ids[n]}/${kind}`);
+            await owner.post(`/classes/${ids[n]}/${kind}`, {scope});
             model[kind](each);
           }
         }
 
         const {items} = await owner.get(`${path}/classes?to=2028-01-01T00:00Z`);
-        expect(
-          items.map(
-            ({startsAt, room, status}) =>
-              `${localDateTime(Date.parse(startsAt), ZONE)} ${room} ${status}`,
-          ),
-        ).toEqual(model.classes());
+        const found = items.map(
+          ({startsAt, room, status}) =>
+            `${localDateTime(Date.parse(startsAt), ZONE)} ${room} ${status}`,
+        );
+        // An ended series lays no more weeks out.
+        expect(model.classes().slice(found.length).join()).not.toContain(
+          'scheduled',
+        );
+        expect(found).toEqual(
+          model.classes().slice(0, Math.max(CHOSEN, found.length)),
+        );
         await owner.delete(path);
       },
     ),

@@ -45,11 +45,8 @@ function projected(
       seriesId: isWeekly ? series.id : null,
       ...ON,
     };
-    if (
-      weeks.push({...row, ...statusOn(plan.localDate, row, closures, now)}) ===
-      WEEKS_COMPARED
-    )
-      break;
+    weeks.push({...row, ...statusOn(plan.localDate, row, closures, now)});
+    if (weeks.length === WEEKS_COMPARED) break;
   }
   return weeks;
 }
@@ -125,9 +122,10 @@ export async function previewEdit(
   const {read} = services;
   const zone = tribe.timezone;
   const closures = await closuresOf(read, tribe, now);
+  const scope = await readScope(read, classId, edit.scope);
   const {changes, series, differing} = planEdit(
-    await readScope(read, classId, edit.scope),
-    await withRoomAddress(read, tribe.id, edit),
+    scope,
+    await withRoomAddress(read, tribe.id, edit, scope.chosen.room),
     {zone, closures, now},
   );
   const later =
@@ -142,6 +140,9 @@ export async function previewEdit(
       field => change.before[field] !== change.after[field],
     ),
   );
+  const ruleMoved = (['firstLocalStart', 'durationMin', 'room'] as const).some(
+    field => series?.[field] !== scope.series?.[field],
+  );
   const told = await changesByPerson(
     read,
     tribe.id,
@@ -155,7 +156,7 @@ export async function previewEdit(
     clash: await firstClash(
       services,
       tribe.id,
-      moved.map(change => change.after),
+      [...moved.map(change => change.after), ...(ruleMoved ? later : [])],
       changes.map(change => change.before.id),
     ),
     differing,

@@ -11,17 +11,19 @@ interface Place {
   address?: string;
 }
 
-/** A room that comes without an address gets the one that it had last. */
+/** A new room that comes without an address gets the one that it had last. */
 export async function withRoomAddress<Given extends Place>(
   {db}: Reader,
   tribeId: string,
   given: Given,
+  oldRoom = '',
 ): Promise<Given> {
-  if (!given.room || given.address !== undefined) return given;
+  const key = roomKey(given.room ?? oldRoom);
+  if (key === roomKey(oldRoom) || given.address !== undefined) return given;
   const known = await db
     .selectFrom('rooms')
     .select('address')
-    .where(eb => eb.and({tribeId, key: roomKey(given.room ?? '')}))
+    .where(eb => eb.and({tribeId, key}))
     .executeTakeFirst();
   return known?.address ? {...given, address: known.address} : given;
 }

@@ -111,6 +111,16 @@ test('ending the series from its last held class leaves that class, with its no-
   expect((await owner.get(`/memberships/${ana.membershipId}`)).noShows).toBe(1);
 });
 
+test('a new day from a class that is over leaves that class where it was', async ({
+  world,
+}) => {
+  const {tribe, owner, week, times} = await onTuesdays(world);
+  await (await tribe.addStudent()).post(`${week(0)}/booking`);
+  world.setTime('2027-03-10T12:00');
+  await owner.patch(week(0), {localDate: '2027-03-11', ...following});
+  expect(await times(2)).toEqual(['Tue 9 Mar 18:00', 'Thu 18 Mar 18:00']);
+});
+
 test('one form adds several weekdays, up to a last date', async ({world}) => {
   const tribe = await world.createTribe();
   const form = {
@@ -170,6 +180,10 @@ test('a room remembers its address, and the form the last class', async ({
     lastClass: {room: 'Park', durationMin: 45},
   });
   expect((await owner.patch(week(1), {room: 'Park'})).address).toBe('Retiro');
+  await owner.patch(week(2), {address: 'Side door'});
+  expect((await owner.patch(week(3), {room: 'Studio 2'})).address).toBe(
+    'Calle Mayor 1',
+  );
 });
 
 test('a new teacher or address is told, and a new title or note is not', async ({
@@ -195,6 +209,12 @@ test('a new teacher or address is told, and a new title or note is not', async (
       },
     },
   ]);
+  await owner.patch(week(1), {localTime: '18:15'});
+  expect(
+    (await ana.get('/me/notices')).items.find(
+      ({kind}) => kind === 'class_changed',
+    ).params.after,
+  ).toContain('with Dov (Hall, Retiro)');
 });
 
 test('a preview names the dates, the people and a clash, and saves nothing', async ({
@@ -232,6 +252,16 @@ test('a preview names the dates, the people and a clash, and saves nothing', asy
     'Tue 11 May 18:30',
   ]);
   expect(await times(9)).toEqual(before);
+
+  const far = await tribe.addClass({...yoga, localStart: '2027-06-01T07:00'});
+  expect(
+    (
+      await owner.post(`${week(6)}/edit-preview`, {
+        localTime: '07:00',
+        ...following,
+      })
+    ).clash.id,
+  ).toBe(far.id);
 
   const clashOf = async (localStart, more = {}) =>
     (

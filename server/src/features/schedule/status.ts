@@ -6,14 +6,39 @@ import {localDate} from '@group-fitness/domain/time';
 import {closureOn} from '@group-fitness/domain/timetable';
 import type {ClassRow} from '../../platform/database/locks';
 import type {Reader} from '../../platform/database/queryRunner';
+import {pick} from '../../platform/database/statement';
 import type {Transaction} from '../../platform/database/transaction';
 import {inBatches} from '../../platform/database/values';
 import {settleBookings} from '../booking/waitlist';
 import {tellOfChanges} from './tell';
 
-export type Status = Pick<ClassRow, 'cancelledAt' | 'cancelReason' | 'closure'>;
+export const STATUS_COLUMNS = [
+  'cancelledAt',
+  'cancelReason',
+  'cancelledBy',
+  'despiteClosure',
+] as const;
 
-export const ON: Status = {cancelledAt: null, cancelReason: '', closure: null};
+export type Status = Pick<ClassRow, (typeof STATUS_COLUMNS)[number]>;
+
+export const ON: Status = {
+  cancelledAt: null,
+  cancelReason: '',
+  cancelledBy: null,
+  despiteClosure: 0,
+};
+
+/** One that is off already keeps its time and reason. */
+export function offBy(
+  cancelledBy: Status['cancelledBy'],
+  row: Status,
+  reason: string,
+  now: number,
+): Status {
+  return row.cancelledAt === null
+    ? {...ON, cancelledBy, cancelledAt: now, cancelReason: reason}
+    : {...pick(row, STATUS_COLUMNS), cancelledBy};
+}
 
 /** Those that can still matter, earliest first. */
 export function closuresOf(
@@ -38,29 +63,20 @@ export function closuresOf(
 /** How a class that has just been put on `date` stands with the closures. */
 export function statusOn(
   date: string,
-  {
-    seriesId,
-    startsAt,
-    cancelledAt,
-    cancelReason,
-    closure,
-  }: Status & Pick<ClassRow, 'seriesId' | 'startsAt'>,
+  row: Status & Pick<ClassRow, 'seriesId' | 'startsAt'>,
   closures: Closure[],
   now: number,
 ): Status {
-  const asItWas = {cancelledAt, cancelReason, closure};
-  const isOffByHand = cancelledAt !== null && closure !== 'cancelled';
-  if (isOffByHand || startsAt <= now) return asItWas;
-  const closed = closureOn(closures, date);
-  if (!closed) return ON;
-  // A one-off class was put there on purpose.
-  if (closure === 'exempt' || (seriesId === null && closure === null))
+  const asItWas = pick(row, STATUS_COLUMNS);
+  const byClosure = row.cancelledBy === 'closure';
+  if (row.startsAt <= now || (row.cancelledAt !== null && !byClosure))
     return asItWas;
-  return {
-    cancelledAt: cancelledAt ?? now,
-    cancelReason: closed.reason,
-    closure: 'cancelled',
-  };
+  const closure = closureOn(closures, date);
+  if (!closure) return ON;
+  // A one-off class was put there on purpose.
+  if (row.despiteClosure || (row.seriesId === null && !byClosure))
+    return asItWas;
+  return {...offBy('closure', row, '', now), cancelReason: closure.reason};
 }
 
 /** Gives locked classes each its status, and tells those concerned. */

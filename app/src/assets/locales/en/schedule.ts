@@ -100,7 +100,7 @@ export default {
   },
   restore: {
     title: 'Restore {{name}}?',
-    hint: 'Its bookings stand, and everyone booked or waiting is told.',
+    hint: 'A coming class keeps its bookings, and everyone booked or waiting is told.',
     this: 'Restore class',
     following: 'Restore all following',
     done: 'Restored',

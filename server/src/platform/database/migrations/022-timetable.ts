@@ -1,12 +1,14 @@
 import {roomKey} from '@group-fitness/domain/timetable';
+import {sql} from 'kysely';
 import {
   addColumn,
   createTable,
   ID,
   INSTANT,
-  type Migration,
   partOf,
   TEXT,
+  ZERO,
+  type Migration,
 } from './ddl';
 
 const EMPTY = `${TEXT} default ''`;
@@ -19,7 +21,13 @@ export const timetable: Migration = async schema => {
       await addColumn(schema, table, column, EMPTY);
   await addColumn(schema, 'classSeries', 'lastOccurrence', 'integer');
   await addColumn(schema, 'classes', 'cancelReason', EMPTY);
-  await addColumn(schema, 'classes', 'closure', 'text');
+  await addColumn(schema, 'classes', 'cancelledBy', 'text');
+  await addColumn(schema, 'classes', 'despiteClosure', ZERO);
+  await sql`update classes set "cancelledBy" = 'seriesEnd'
+    where "seriesId" in (select id from "classSeries" where "nextStartsAt" is null)
+    and "cancelledAt" = (select max(other."cancelledAt") from classes other where other."seriesId" = classes."seriesId")`.execute(
+    db,
+  );
   await addColumn(schema, 'tribes', 'lastClassId', 'text');
   const tribeId = partOf('tribes');
   await createTable(

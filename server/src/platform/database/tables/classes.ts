@@ -21,8 +21,10 @@ export interface ClassTables {
     startsAt: number;
     cancelledAt: number | null;
     cancelReason: Generated<string>;
-    /** Whether a closure cancelled it, or staff restored it in spite of one. */
-    closure: 'cancelled' | 'exempt' | null;
+    /** Null if it is on, or was cancelled before this was kept. */
+    cancelledBy: 'staff' | 'seriesEnd' | 'closure' | null;
+    /** Staff restored it inside a closure. */
+    despiteClosure: Generated<Flag>;
     /** Raised by every change, which is also how the row is locked. */
     revision: Generated<number>;
     /** These three cache counts of students' rows. */

@@ -3,6 +3,7 @@ import type {
   SeriesScope,
 } from '@group-fitness/domain/api/schedule';
 import type {MyTribe} from '@group-fitness/domain/api/tribes';
+import {roomKey} from '@group-fitness/domain/timetable';
 import {Formik} from 'formik';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -12,7 +13,12 @@ import {FormSheet} from '../../../../../components/form/FormSheet';
 import {showToast} from '../../../../../components/overlays/toast';
 import {submitWith} from '../../../../../hooks/submitWith';
 import {useEdits} from '../../../../../hooks/useEdits';
-import {changeClass, previewEdit} from '../../../../../services/schedule.api';
+import {useRead} from '../../../../../hooks/useRead';
+import {
+  changeClass,
+  classDefaultsQuery,
+  previewEdit,
+} from '../../../../../services/schedule.api';
 import {zonePlace} from '../../../../../utils/format';
 import {scopeChoices} from '../scopes';
 import {ClassFields} from './ClassFields';
@@ -37,6 +43,7 @@ export function EditClassSheet({
 }: Props): ReactElement {
   const {t} = useTranslation('schedule');
   const [, changesIn] = useEdits(planOf(valuesOf(session)));
+  const rooms = useRead(classDefaultsQuery(tribe.id)).data?.rooms ?? [];
   const [review, setReview] = useState<Review>();
   const saved = (changed: ClassSession): void => {
     onSaved(changed);
@@ -49,6 +56,14 @@ export function EditClassSheet({
   }: Values): Promise<ClassSession | undefined> {
     const plan = planOf(values);
     const changes = changesIn(plan);
+    // Otherwise the server would fill in the new room's own.
+    if (
+      rooms.some(
+        ({name, address}) =>
+          address && roomKey(name) === roomKey(changes.room ?? ''),
+      )
+    )
+      changes.address = plan.address;
     const preview = await previewEdit(session.id, {...changes, scope});
     if (scope === 'following') setReview({plan, changes, preview});
     else if (await confirmWarnings(preview, tribe.timezone))
