@@ -1,11 +1,6 @@
 import {z} from 'zod';
-import {
-  decimalsOf,
-  FEE_NOTE,
-  FEE_STATUSES,
-  parseAmount,
-  tidyCurrency,
-} from '../fees';
+import {decimalsOf, parseAmount, tidyCurrency} from '../amounts';
+import {FEE_NOTE, FEE_STATUSES} from '../fees';
 import {limits} from '../limits';
 import {id, line, listOf, month, pageQuery} from './fields';
 import {issue} from './issues';

@@ -1,5 +1,5 @@
 // What can be wrong with a field. The server sends the code, and whoever shows it chooses the words.
-import {MAX_WHOLE_DIGITS} from '../fees';
+import {MAX_WHOLE_DIGITS} from '../amounts';
 import {fill, type Blanks} from './message';
 
 export const PROBLEMS = {

@@ -5,7 +5,7 @@ import {WRITES} from '@group-fitness/domain/writes';
 import {describe, expect, test} from 'vitest';
 import {takeDownMessage} from '../../src/features/moderation/reportedMessages';
 import {deletePhoto} from '../../src/features/photos/moderation';
-import {arranged, scenarios} from './scenarios';
+import {arranged, scenarios} from './scenarios/all';
 import {openStudio} from './studio';
 import {unannounced, watch} from './watch';
 

@@ -3,7 +3,7 @@ import {randomUUID} from 'node:crypto';
 import {describe, expect, test} from 'vitest';
 import {routeTable} from '../../src/platform/http/routeTable';
 import {everythingStored} from '../database';
-import {arranged, scenarios} from './scenarios';
+import {arranged, scenarios} from './scenarios/all';
 import {FEE, MIX, openStudio} from './studio';
 
 const writes = routeTable.filter(({method}) => method !== 'GET');

@@ -1,11 +1,11 @@
-import type {Fee, FeeInput} from '@group-fitness/domain/api/fees';
-import {addMonths} from '@group-fitness/domain/dates';
 import {
   decimalsOf,
-  FEE_NOTE,
   formatAmount,
   parseAmount,
-} from '@group-fitness/domain/fees';
+} from '@group-fitness/domain/amounts';
+import type {Fee, FeeInput} from '@group-fitness/domain/api/fees';
+import {addMonths} from '@group-fitness/domain/dates';
+import {FEE_NOTE} from '@group-fitness/domain/fees';
 import {object, string} from 'yup';
 import {i18n} from '../../core/i18n';
 import {problemWords} from '../../utils/apiError';

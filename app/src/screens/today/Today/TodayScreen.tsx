@@ -21,11 +21,11 @@ import {homeFrame} from '../../../widgets/frame/useFrame';
 import {WeekHero} from '../../../widgets/progress/WeekHero';
 import {NoTribeCard} from '../../../widgets/tribes/NoTribeCard';
 import {CheckInCard} from './CheckInCard';
+import {NextToTeach} from './NextToTeach';
 import {NoClasses} from './NoClasses';
 import {Refusals} from './Refusals';
-import {NextToTeach} from './staff/NextToTeach';
-import {StaffCards} from './staff/StaffCards';
-import {TaughtRow} from './staff/TaughtRow';
+import {StaffCards} from './StaffCards';
+import {TaughtRow} from './TaughtRow';
 import {todayOf} from './todayOf';
 
 // Made once, so that a change to a class does not redraw them.

@@ -2,7 +2,7 @@ import type {ClassSession} from '@group-fitness/domain/api/schedule';
 import type {MyTribe} from '@group-fitness/domain/api/tribes';
 import {hasAuthority} from '@group-fitness/domain/permissions';
 import {agendaAt} from '../../../widgets/classes/agenda';
-import {taughtBy, teachingDay, type TeachingDay} from './staff/teaching';
+import {taughtBy, teachingDay, type TeachingDay} from './teaching';
 
 export interface Today {
   /** The tribes in view where I am staff. */

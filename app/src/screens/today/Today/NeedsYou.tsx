@@ -2,16 +2,13 @@ import type {MyTribe} from '@group-fitness/domain/api/tribes';
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {IconDisc} from '../../../../components/basics/IconDisc';
-import {Card} from '../../../../components/layout/Card';
-import {ListRow} from '../../../../components/layout/ListRow';
-import {Rows} from '../../../../components/layout/Rows';
-import {useRead} from '../../../../hooks/useRead';
-import {overviewQuery} from '../../../../services/tribes.api';
-import type {
-  AdminTab,
-  AdminTabProps,
-} from '../../../../widgets/admin/adminTabs';
+import {IconDisc} from '../../../components/basics/IconDisc';
+import {Card} from '../../../components/layout/Card';
+import {ListRow} from '../../../components/layout/ListRow';
+import {Rows} from '../../../components/layout/Rows';
+import {useRead} from '../../../hooks/useRead';
+import {overviewQuery} from '../../../services/tribes.api';
+import type {AdminTab, AdminTabProps} from '../../../widgets/admin/adminTabs';
 
 /** What waits for staff of one tribe, each row one tap from its fix, and the way into Tribe admin. */
 export function NeedsYou({

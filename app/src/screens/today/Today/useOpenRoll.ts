@@ -1,7 +1,7 @@
 import type {ClassSession} from '@group-fitness/domain/api/schedule';
 import {hasAuthority} from '@group-fitness/domain/permissions';
 import {useNavigation} from '@react-navigation/native';
-import {useMe} from '../../../../hooks/useMe';
+import {useMe} from '../../../hooks/useMe';
 
 /** Opens a class's roll, or for staff who may not see it, the class. */
 export function useOpenRoll(): (session: ClassSession) => void {

@@ -2,12 +2,12 @@ import type {MyTribe} from '@group-fitness/domain/api/tribes';
 import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {IconDisc} from '../../../../components/basics/IconDisc';
-import {Card} from '../../../../components/layout/Card';
-import {ListRow} from '../../../../components/layout/ListRow';
-import {Rows} from '../../../../components/layout/Rows';
-import {useRead} from '../../../../hooks/useRead';
-import {overviewQuery} from '../../../../services/tribes.api';
+import {IconDisc} from '../../../components/basics/IconDisc';
+import {Card} from '../../../components/layout/Card';
+import {ListRow} from '../../../components/layout/ListRow';
+import {Rows} from '../../../components/layout/Rows';
+import {useRead} from '../../../hooks/useRead';
+import {overviewQuery} from '../../../services/tribes.api';
 
 const STEPS = [
   {key: 'hasClass', tab: 'schedule', icon: 'calendar-plus'},

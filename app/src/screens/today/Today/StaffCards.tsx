@@ -1,9 +1,9 @@
 import type {MyTribe} from '@group-fitness/domain/api/tribes';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Card} from '../../../../components/layout/Card';
-import {Rows} from '../../../../components/layout/Rows';
-import {CheckInButton} from '../CheckInButton';
+import {Card} from '../../../components/layout/Card';
+import {Rows} from '../../../components/layout/Rows';
+import {CheckInButton} from './CheckInButton';
 import {FirstSteps} from './FirstSteps';
 import {NeedsYou} from './NeedsYou';
 import {TaughtRow} from './TaughtRow';

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import {expect, test} from 'vitest';
-import {editableAmount, parseAmount} from './fees';
+import {editableAmount, parseAmount} from './amounts';
 
 test.each([
   ['86,40', 'EUR', 8640],

@@ -3,7 +3,7 @@ import type {ClassSession} from '@group-fitness/domain/api/schedule';
 import {windowState} from '@group-fitness/domain/checkIn';
 import {classTimes, endOf} from '@group-fitness/domain/schedule';
 import {namesTeacher} from '@group-fitness/domain/timetable';
-import {dateOf} from '../../../../widgets/classes/agenda';
+import {dateOf} from '../../../widgets/classes/agenda';
 
 /** A class that names no teacher is the owner's, and a co-instructor's too unless some class names her. */
 export function taughtBy(
