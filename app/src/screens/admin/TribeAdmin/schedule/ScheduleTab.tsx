@@ -12,7 +12,6 @@ import {
 } from '../../../../services/schedule.api';
 import {WIDE_FROM} from '../../../../utils/sizes';
 import type {AdminTabProps} from '../../../../widgets/admin/adminTabs';
-import {dateOf} from '../../../../widgets/classes/agenda';
 import {ClosuresCard} from './ClosuresCard';
 import {MonthView} from './MonthView';
 import {TaskSheet, type Task} from './TaskSheet';
@@ -67,11 +66,9 @@ export function ScheduleTab({tribe, frame}: AdminTabProps): ReactElement {
           tribe={tribe}
           task={task}
           onTask={setTask}
-          onSaved={session => {
+          onSaved={saved => {
             setTask(undefined);
-            // The next form starts from this date too, so a timetable must not walk it forward.
-            if (!(task.kind === 'add' && session.seriesId))
-              setDate(dateOf(session));
+            setDate(saved);
           }}
         />
       )}

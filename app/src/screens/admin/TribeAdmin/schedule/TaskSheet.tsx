@@ -19,7 +19,8 @@ interface Props {
   tribe: MyTribe;
   task: Task;
   onTask: (task: Task | undefined) => void;
-  onSaved: (session: ClassSession) => void;
+  /** Gets the date to show. */
+  onSaved: (date: string) => void;
 }
 
 /** The one sheet that is open over the schedule. */

@@ -39,7 +39,8 @@ interface Props {
   date: string;
   /** The class to copy. Without one, the form starts from the class that was added last. */
   copyOf?: ClassSession;
-  onSaved: (session: ClassSession) => void;
+  /** Gets the form's date and not the first class's, which would walk each next form forward. */
+  onSaved: (date: string) => void;
   onClose: () => void;
 }
 
@@ -86,7 +87,7 @@ function NewClassForm({
     lastDate: '',
   }));
 
-  async function save(values: Values): Promise<ClassSession | undefined> {
+  async function save(values: Values): Promise<string | undefined> {
     const input = inputOf(values);
     if (
       agreedTo.current !== JSON.stringify(input) &&
@@ -94,7 +95,8 @@ function NewClassForm({
     )
       return undefined;
     agreedTo.current = JSON.stringify(input);
-    return once(id => addClass(tribeId, id, input));
+    await once(id => addClass(tribeId, id, input));
+    return values.localDate;
   }
 
   return (
@@ -111,9 +113,9 @@ function NewClassForm({
       })}
       onSubmit={submitWith(save, {
         fieldOf: {localStart: 'localDate'},
-        onSuccess(session) {
-          if (!session) return;
-          onSaved(session);
+        onSuccess(savedOn) {
+          if (!savedOn) return;
+          onSaved(savedOn);
           showToast(t('form.added'));
         },
       })}>

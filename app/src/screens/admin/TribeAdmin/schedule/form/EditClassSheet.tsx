@@ -20,6 +20,7 @@ import {
   previewEdit,
 } from '../../../../../services/schedule.api';
 import {zonePlace} from '../../../../../utils/format';
+import {dateOf} from '../../../../../widgets/classes/agenda';
 import {scopeChoices} from '../scopes';
 import {ClassFields} from './ClassFields';
 import {FollowingSheet, type Review} from './FollowingSheet';
@@ -29,7 +30,7 @@ import {confirmWarnings} from './warnings';
 interface Props {
   tribe: MyTribe;
   session: ClassSession;
-  onSaved: (session: ClassSession) => void;
+  onSaved: (date: string) => void;
   onClose: () => void;
 }
 
@@ -46,7 +47,7 @@ export function EditClassSheet({
   const rooms = useRead(classDefaultsQuery(tribe.id)).data?.rooms ?? [];
   const [review, setReview] = useState<Review>();
   const saved = (changed: ClassSession): void => {
-    onSaved(changed);
+    onSaved(dateOf(changed));
     showToast(t('form.saved'));
   };
 
