@@ -14,9 +14,9 @@ const ORDERS = {
   'app/src/components': 'form overlays layout charts controls basics',
   'server/src': 'commands features platform',
   'server/src/features':
-    'overview leaving publicProfile community mixes fees reports calendar accounts members staff tribes greetings schedule attendance booking progress photos moderation billing notices classes feed roster site appLinks',
+    'recovery overview leaving publicProfile community mixes fees reports calendar accounts members staff tribes greetings schedule attendance booking progress photos moderation billing notices classes feed roster site appLinks',
   'server/src/features/community': 'automations messages polls',
-  'server/src/platform': 'live http mail images access database',
+  'server/src/platform': 'live http mail images backup access database',
 };
 
 const foldersIn = parent =>

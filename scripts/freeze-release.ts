@@ -3,7 +3,7 @@
 import {execFileSync} from 'node:child_process';
 import {cpSync, mkdirSync, writeFileSync} from 'node:fs';
 import {join, resolve} from 'node:path';
-import {writeBackup} from '../server/src/platform/database/backupFile';
+import {writeBackup} from '../server/src/platform/backup/write';
 import {emptySqliteLog} from '../server/src/platform/database/emptySqliteLog';
 import {startWorld} from '../server/test/world';
 import {freezePhones} from './freeze/phones';
@@ -29,7 +29,7 @@ if (world.databaseUrl) {
 } else {
   save('phones.json', await freezePhones(world, studio));
   save('sqlite.json', await answersOf(world, studio));
-  writeBackup(world.dataDir, join(folder, 'backup'));
+  await writeBackup(world.dataDir, join(folder, 'backup'));
   emptySqliteLog(world.services.settings);
   cpSync(world.dataDir, join(folder, 'data'), {
     recursive: true,

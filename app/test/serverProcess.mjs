@@ -5,8 +5,7 @@ let world;
 
 const commands = {
   async start(now) {
-    world = await startWorld({ticking: true, inMemory: true});
-    world.setTime(now);
+    world = await startWorld({ticking: true, inMemory: true, now});
     return world.url;
   },
   stop: () => world.close(),

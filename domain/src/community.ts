@@ -56,8 +56,7 @@ export function anniversaryYears(origin: string, date: string): number {
     : 0;
 }
 
-/** Achievements show together at the next morning, since the moment that one appeared would name its class. */
-export function achievementShownAt(now: number, zone: string): number {
+export function nextMorning(now: number, zone: string): number {
   const today = localDate(now, zone);
   const morning = morningOf(today, zone);
   return morning > now ? morning : morningOf(addDays(today, 1), zone);

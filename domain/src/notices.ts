@@ -17,6 +17,7 @@ interface Stored {
   poll_started: 'question';
   photos_posted: 'discipline';
   member_birthday: 'date';
+  server_restored: 'date';
   join_anniversary: 'year';
   tribe_anniversary: 'years';
   monthly_summary: 'month' | 'classCount' | 'disciplineCount';

@@ -125,6 +125,8 @@ export const TOPICS = {
     attendance: ATTENDANCE,
     community: ALBUMS,
   },
+  /** In place of the events of several classes. */
+  counts: {member: CLASSES, attendance: ROLL, community: ALBUMS},
   /** For staff alone: other students learn only the count, from the class's event. */
   checkIns: {
     members: [...RECORDS, OVERVIEW],

@@ -1,14 +1,18 @@
 import type {AddressInfo} from 'node:net';
+import {join} from 'node:path';
 import {createFeatures} from './features/all';
 import type {Stores} from './features/billing/store';
+import {createDailyBackup} from './platform/backup/daily';
 import {createBus} from './platform/bus';
 import {systemClock, type Clock} from './platform/clock';
 import {createDatabase} from './platform/database/database';
-import {openEngine} from './platform/database/open';
+import {openAsServer} from './platform/database/open';
+import {SQLITE_FILE} from './platform/database/sqlite';
 import type {Job} from './platform/feature';
-import {PUBLIC_PAGE, serveApi} from './platform/http/api';
+import {serveApi} from './platform/http/api';
 import {createHttp, LISTEN_BACKLOG} from './platform/http/createHttp';
 import type {Handlers} from './platform/http/handler';
+import {serveHealth} from './platform/http/health';
 import {forgetDoneWrites} from './platform/http/once';
 import {stoppable} from './platform/http/stop';
 import {serveWebApp} from './platform/http/webApp';
@@ -17,6 +21,8 @@ import {collectSignals} from './platform/live/commandSignals';
 import {serveLiveEvents} from './platform/live/hub';
 import {relaySignals} from './platform/live/relay';
 import {createCourier} from './platform/mail/courier';
+import {pruneOutbox} from './platform/mail/outbox';
+import {forgetUnsentMail} from './platform/mail/queue';
 import type {Services} from './platform/services';
 import {
   listeningUrl,
@@ -34,7 +40,7 @@ export interface ServerOptions {
   inMemory?: boolean;
   /** Stores to accept beside those that the settings name. */
   stores?: Stores;
-  /** Jobs run only through `runJobs`. */
+  /** Jobs run by the minute only after `startJobs`. */
   manualJobs?: boolean;
 }
 
@@ -42,6 +48,7 @@ export interface Server {
   url: string;
   services: Services;
   runJobs: () => Promise<void>;
+  startJobs: () => void;
   close: () => Promise<void>;
 }
 
@@ -50,7 +57,12 @@ export async function startServer(options: ServerOptions): Promise<Server> {
   const {env, clock = systemClock} = options;
   const settings = readSettings(env);
   const http = await createHttp(settings);
-  const engine = await openEngine(settings, options.inMemory);
+  const engine = await openAsServer(settings, options.inMemory);
+  const databaseFile =
+    settings.DATABASE_URL || options.inMemory
+      ? undefined
+      : join(settings.DATA_DIR, SQLITE_FILE);
+  const stop = new AbortController();
   const bus = createBus();
   let url = listeningUrl(settings.HOST, settings.PORT);
   const services: Services = {
@@ -58,6 +70,7 @@ export async function startServer(options: ServerOptions): Promise<Server> {
     clock,
     bus,
     log: http.log,
+    stopping: stop.signal,
     settings,
     env,
     publicUrl: () => settings.PUBLIC_URL ?? url,
@@ -71,7 +84,10 @@ export async function startServer(options: ServerOptions): Promise<Server> {
   const jobs = createJobRunner(services, {
     ...Object.fromEntries(featureJobs),
     mail: courier.deliver,
+    forgetUnsentMail,
+    pruneOutbox,
     forgetDoneWrites,
+    ...(databaseFile && {dailyBackup: createDailyBackup()}),
   });
 
   await serveLiveEvents(http, services);
@@ -81,10 +97,7 @@ export async function startServer(options: ServerOptions): Promise<Server> {
     features.reduce<Handlers>((all, {handlers}) => ({...all, ...handlers}), {}),
   );
   for (const feature of features) await feature.pages?.(http);
-  http.get('/healthz', PUBLIC_PAGE, async (_request, reply) => {
-    await engine.read({sql: 'select 1', parameters: []});
-    return reply.header('cache-control', 'no-store').send({status: 'ok'});
-  });
+  serveHealth(http, services, databaseFile);
   if (options.webApp) await serveWebApp(http, options.webApp);
 
   const stopRelay = settings.DATABASE_URL
@@ -94,6 +107,7 @@ export async function startServer(options: ServerOptions): Promise<Server> {
   const stopHttp = stoppable(http);
   async function close(): Promise<void> {
     await stopHttp();
+    stop.abort();
     await Promise.all([jobs.stop(), courier.close(), stopCollecting()]);
     for (const feature of features) await feature.close?.();
     await stopRelay?.();
@@ -101,6 +115,7 @@ export async function startServer(options: ServerOptions): Promise<Server> {
   }
 
   try {
+    for (const feature of features) await feature.prepare?.(services);
     await http.listen({
       host: settings.HOST,
       port: settings.PORT,
@@ -116,5 +131,5 @@ export async function startServer(options: ServerOptions): Promise<Server> {
   );
   if (!options.manualJobs) jobs.start();
 
-  return {url, services, runJobs: jobs.runAll, close};
+  return {url, services, runJobs: jobs.runAll, startJobs: jobs.start, close};
 }

@@ -2,7 +2,7 @@ import {once} from 'node:events';
 import WebSocket from 'ws';
 
 /** Calls the API over HTTP, as one person or (without a token) as nobody. */
-export function client(url: string, token?: string) {
+export function client(url: string, token?: string, onReply?) {
   /** Gives `{status, body, headers}`; the body is JSON or bytes. A FormData is sent as multipart. */
   async function send(method: string, path: string, body?: unknown) {
     const isJson = body !== undefined && !(body instanceof FormData);
@@ -18,6 +18,13 @@ export function client(url: string, token?: string) {
     const answer = headers.get('content-type')?.includes('json')
       ? await response.json()
       : Buffer.from(await response.arrayBuffer());
+    onReply?.({
+      method,
+      url: path,
+      status,
+      type: headers.get('content-type') ?? undefined,
+      body: answer,
+    });
     return {status, headers, body: answer};
   }
 

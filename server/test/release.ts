@@ -3,7 +3,7 @@ import {cp, readFile} from 'node:fs/promises';
 import {join} from 'node:path';
 import {fileURLToPath} from 'node:url';
 import pg from 'pg';
-import {restoreBackup} from '../src/platform/database/backupFile';
+import {restoreBackup} from '../src/platform/backup/restore';
 import {startWorld} from './world';
 
 export const RELEASES = fileURLToPath(
@@ -19,7 +19,8 @@ const SOURCES = {
   // Opening a file can leave SQLite's own files beside it.
   async backup(folder, dataDir) {
     await cp(join(folder, 'backup'), join(dataDir, 'backup'));
-    restoreBackup(dataDir, join(dataDir, 'backup'));
+    // Without ending the sign-ins, so that the frozen answers can be compared.
+    await restoreBackup(dataDir, join(dataDir, 'backup'), async () => {});
   },
   async dump(folder, _dataDir, databaseUrl) {
     const client = new pg.Client(databaseUrl);
@@ -37,10 +38,11 @@ export async function startRelease(format, source, options = {}) {
     source === 'dump' ? 'postgres' : 'sqlite',
   );
   const world = await startWorld({
+    now: release.now,
     env: {PUBLIC_URL: release.url},
     fill: (...place) => SOURCES[source](join(RELEASES, format), ...place),
     ...options,
   });
-  world.setTime(release.now);
+
   return Object.assign(world, {release});
 }

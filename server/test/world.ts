@@ -3,13 +3,19 @@ import {mkdtemp, readdir, readFile, rm} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import {FOREVER} from '@group-fitness/domain/plans';
-import {instantOf, localDateTime, MINUTE} from '@group-fitness/domain/time';
+import {
+  DAY,
+  instantOf,
+  localDateTime,
+  MINUTE,
+} from '@group-fitness/domain/time';
 import {simpleParser} from 'mailparser';
 import {testStore} from '../demo/testStore';
 import {grantPlan} from '../src/features/billing/plans';
 import {startServer} from '../src/server';
 import {client} from './client';
 import {scratchDatabase} from './database';
+import {expectNoBreaches} from './openApi';
 
 export const ZONE = 'Europe/Madrid';
 export const PASSWORD = 'correct horse';
@@ -26,7 +32,9 @@ export async function startWorld({
   const database = await scratchDatabase();
   await fill?.(dataDir, database.url);
   const base = () => (ticking ? Date.now() : 0);
-  let offset = instantOf(now, ZONE) - base();
+  const instant = time =>
+    typeof time === 'string' ? instantOf(time, ZONE) : time;
+  let offset = instant(now) - base();
   const clock = () => base() + offset;
   const start = port =>
     startServer({
@@ -35,6 +43,7 @@ export async function startWorld({
         DATA_DIR: dataDir,
         DATABASE_URL: database.url,
         LOG_LEVEL: 'error',
+        DAILY_BACKUPS: '0',
         ...env,
       },
       clock,
@@ -56,11 +65,17 @@ export async function startWorld({
     },
     now: clock,
     /** Takes Madrid's wall clock (`2027-03-23T18:00`) or milliseconds. */
-    setTime: time =>
-      void (offset =
-        (typeof time === 'string' ? instantOf(time, ZONE) : time) - base()),
+    setTime: time => void (offset = instant(time) - base()),
     advance: ms => void (offset += ms),
     runJobs: () => server.runJobs(),
+    /** Lets days go by with the server running, which is not a leap of its clock. */
+    async liveThrough(days) {
+      for (let day = 0; day < days; day++) {
+        await server.runJobs();
+        offset += DAY;
+      }
+      await server.runJobs();
+    },
     async restart() {
       await server.close();
       server = await start(new URL(url).port);
@@ -69,6 +84,7 @@ export async function startWorld({
       await server.close();
       await database.drop();
       await rm(dataDir, {recursive: true});
+      expectNoBreaches();
     },
 
     async signUp(name = `Person ${people + 1}`, details = {}) {

@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {id, listOf} from './fields';
+import {id, instant, listOf} from './fields';
 import type {RouteSpecs} from './route';
 
 const transfer = z.object({
@@ -10,6 +10,20 @@ const transfer = z.object({
   toMe: z.boolean(),
 });
 export type Transfer = z.output<typeof transfer>;
+
+const storedRow = z.record(
+  z.string(),
+  z.union([z.string().nullable(), z.number()]),
+);
+
+const myData = z.object({
+  exportedAt: instant,
+  account: storedRow,
+  avatar: z.string().nullable().describe('A data: address'),
+  tribeNames: z.array(z.object({id: z.string(), name: z.string()})),
+  records: z.record(z.string(), z.array(storedRow)).describe('By table'),
+});
+export type MyData = z.output<typeof myData>;
 
 export const leavingRoutes = {
   'GET /me/transfers': {
@@ -43,6 +57,7 @@ export const leavingRoutes = {
     summary: 'Everything that the server holds about me, as a JSON file',
     access: 'signedIn',
     produces: 'application/json',
+    holds: myData,
   },
   'DELETE /me': {
     summary: 'Delete my account, unless I own a tribe',

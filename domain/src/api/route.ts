@@ -50,8 +50,10 @@ interface Exchange {
   upload?: string;
   /** A route with neither `response` nor `produces` answers 204. */
   response?: z.ZodType;
-  /** The media type of a response that is not JSON. */
+  /** The media type of a response that is a file. */
   produces?: string;
+  /** What is in that file, if it is JSON. */
+  holds?: z.ZodType;
   /** 201 when the route creates something; a repeat then answers 200. */
   status?: 201 | 202;
 }

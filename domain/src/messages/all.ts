@@ -1,5 +1,6 @@
 import {accounts} from './accounts';
 import {billing} from './billing';
+import {CEILING_ERRORS} from './ceilings';
 import {classes} from './classes';
 import {community} from './community';
 import {general} from './general';
@@ -17,6 +18,7 @@ export const ERRORS = {
   ...leaving.errors,
   ...billing.errors,
   ...community.errors,
+  ...CEILING_ERRORS,
 };
 
 export const NOTICES = {

@@ -28,9 +28,19 @@ export const general = {
       message: 'The server cannot do that right now. Try again in a moment.',
     },
   },
-  notices: {},
+  notices: {
+    server_restored: {
+      title: 'Group Fitness went back to a backup',
+      body: 'What was saved since {{day}} may be missing, so check your bookings. Everyone was signed out, and calendar links and public profiles were switched off: you can switch yours on again in Profile. If you have changed your password since, change it again.',
+      opens: 'profile',
+      mail: true,
+    },
+  },
 } as const satisfies Messages;
 
 /** Takes the place of the usual words for `unavailable`. */
 export const DISK_FULL =
   'The server cannot save, because its disk is full or failing. Tell whoever runs it.';
+
+export const DATABASE_DAMAGED =
+  "The server's database is damaged. Tell whoever runs it.";

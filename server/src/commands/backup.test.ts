@@ -6,6 +6,7 @@ import {Command} from 'commander';
 import {afterEach, expect, onTestFinished, test, vi} from 'vitest';
 import {client} from '../../test/client';
 import {worldWith} from '../../test/worldTest';
+import {picture} from '../../test/writes/studio';
 import {startServer} from '../server';
 import {addBackupCommands} from './backup';
 
@@ -35,8 +36,7 @@ test('a running studio comes back elsewhere, with avatars and without photos', a
   const {id: classId} = await tribe.addClass({inMinutes: 0});
   await run(world.dataDir, 'backup', file);
   await ana.post(`/classes/${classId}/check-ins`);
-  await mkdir(join(world.dataDir, 'avatars'), {recursive: true});
-  await writeFile(join(world.dataDir, 'avatars', 'ana.jpg'), 'face');
+  await ana.put('/me/avatar', await picture());
   const photo = {
     id: 'a-class-photo',
     storagePath: 'a-class-photo',
@@ -55,19 +55,20 @@ test('a running studio comes back elsewhere, with avatars and without photos', a
   await run(elsewhere, 'restore', file);
 
   expect((await readFile(file)).includes(photo.id)).toBe(false);
-  expect(await readFile(join(elsewhere, 'avatars', 'ana.jpg'), 'utf8')).toBe(
-    'face',
-  );
+
   const restored = await startServer({
     env: {PORT: '0', DATA_DIR: elsewhere, LOG_LEVEL: 'error'},
     clock: world.now,
     manualJobs: true,
   });
   onTestFinished(restored.close);
-  expect(
-    (await client(restored.url, ana.token).get(`/classes/${classId}`))
-      .checkedIn,
-  ).toBe(true);
+  const {token} = await client(restored.url).post('/auth/sign-in', {
+    email: ana.email,
+    password: ana.password,
+  });
+  const again = client(restored.url, token);
+  expect((await again.get(`/classes/${classId}`)).checkedIn).toBe(true);
+  expect(await again.get('/me/avatar')).toEqual(await ana.get('/me/avatar'));
 });
 
 test('a restore sets aside what it replaces, even a damaged database', async () => {

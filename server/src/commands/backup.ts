@@ -1,6 +1,14 @@
 import {resolve} from 'node:path';
+import {formatInZone} from '@group-fitness/domain/time';
 import type {Command} from 'commander';
-import {restoreBackup, writeBackup} from '../platform/database/backupFile';
+import {endOldAccess, WENT_BACK} from '../features/recovery/restored';
+import {differences} from '../platform/backup/differences';
+import {restoreBackup} from '../platform/backup/restore';
+import {writeBackup} from '../platform/backup/write';
+import {createBus} from '../platform/bus';
+import {systemClock} from '../platform/clock';
+import {createDatabase} from '../platform/database/database';
+import {openEngine} from '../platform/database/open';
 import {OperatorError, readSettings} from '../platform/settings';
 
 function embeddedDataFolder(): string {
@@ -12,23 +20,48 @@ function embeddedDataFolder(): string {
   return DATA_DIR;
 }
 
+async function backup(file: string): Promise<void> {
+  const {lostAvatars} = await writeBackup(embeddedDataFolder(), resolve(file));
+  console.log(`Saved ${file}`);
+  if (lostAvatars > 0)
+    console.log(
+      `Profile photos whose files were missing, and so are not in it: ${lostAvatars}`,
+    );
+}
+
+async function endAccessIn(DATA_DIR: string): Promise<number> {
+  const engine = await openEngine(readSettings({DATA_DIR}));
+  return createDatabase(engine, createBus(), systemClock)
+    .write(endOldAccess)
+    .finally(engine.close);
+}
+
+async function restore(file: string): Promise<void> {
+  const dataFolder = embeddedDataFolder();
+  const {prepared: savedAt, setAside} = await restoreBackup(
+    dataFolder,
+    resolve(file),
+    endAccessIn,
+  );
+  console.log(
+    `Restored ${file}, from about ${formatInZone(savedAt, 'UTC', 'YYYY-MM-DD HH:mm')} UTC.`,
+  );
+  console.log(WENT_BACK);
+  if (!setAside) return;
+  for (const line of await differences(dataFolder, setAside))
+    console.log(`  ${line}`);
+  console.log(
+    `What it replaced is in ${setAside}. Delete that folder when all is well.`,
+  );
+}
+
 export function addBackupCommands(program: Command): void {
   program
     .command('backup <file>')
     .description('save the embedded database and avatars, never class photos')
-    .action((file: string) => {
-      writeBackup(embeddedDataFolder(), resolve(file));
-      console.log(`Saved ${file}`);
-    });
+    .action(backup);
   program
     .command('restore <file>')
     .description('bring a backup back, with the server stopped')
-    .action((file: string) => {
-      const setAside = restoreBackup(embeddedDataFolder(), resolve(file));
-      console.log(`Restored ${file}`);
-      if (setAside)
-        console.log(
-          `What it replaced is in ${setAside}. Delete that folder when all is well.`,
-        );
-    });
+    .action(restore);
 }

@@ -18,6 +18,7 @@ import {overviewFeature} from './overview/feature';
 import {photosFeature} from './photos/feature';
 import {progressFeature} from './progress/feature';
 import {publicProfileFeature} from './publicProfile/feature';
+import {recoveryFeature} from './recovery/feature';
 import {reportsFeature} from './reports/feature';
 import {scheduleFeature} from './schedule/feature';
 import {siteFeature} from './site/feature';
@@ -29,6 +30,7 @@ export function createFeatures(
   stores?: Stores,
 ): ServerFeature[] {
   return [
+    recoveryFeature(),
     accountsFeature(services),
     tribesFeature(services),
     membersFeature(services),

@@ -11,8 +11,10 @@ export type Signal =
   | {kind: 'changed'; to: Audience; topics: Topic[]}
   | {kind: 'access'; userIds: string[]}
   | {kind: 'mail'}
-  /** Other servers' signals may have been lost. */
-  | {kind: 'missed'};
+  /** It left work for this job, which need not wait for its minute. */
+  | {kind: 'job'; name: 'mailNotices' | 'purgeTribes'}
+  /** Signals may have been lost, on this server or `everywhere`. */
+  | {kind: 'missed'; everywhere?: true};
 
 export interface Bus {
   publish: (signal: Signal) => void;

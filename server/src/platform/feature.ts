@@ -8,6 +8,8 @@ export type Job = (services: Services) => Promise<void>;
 export interface ServerFeature {
   /** One for each of its routes in domain's table. */
   handlers: Handlers;
+  /** Runs once, before the first request. */
+  prepare?: Job;
   jobs?: Record<string, Job>;
   /** Adds addresses outside the API, each with `PUBLIC_PAGE` among its options. */
   pages?: (http: FastifyInstance) => void | Promise<void>;

@@ -1,7 +1,9 @@
-import {Cron} from 'croner';
+import {MINUTE} from '@group-fitness/domain/time';
 import pLimit from 'p-limit';
 import type {Job} from './feature';
 import type {Services} from './services';
+
+const LOOK_EVERY = 1000;
 
 export interface JobRunner {
   /** Runs each job now, after its current run if it has one. */
@@ -15,30 +17,45 @@ export function createJobRunner(
   services: Services,
   jobs: Record<string, Job>,
 ): JobRunner {
+  const {bus, clock, log, stopping} = services;
   const runs = Object.entries(jobs).map(([name, job]) => {
     const oneAtATime = pLimit(1);
-    const attempt = (): Promise<void> =>
-      job(services).catch((err: unknown) =>
-        services.log.error({err, job: name}, 'job failed'),
-      );
-    return {oneAtATime, run: () => oneAtATime(attempt)};
+    async function attempt(): Promise<void> {
+      if (stopping.aborted) return;
+      await job(services).catch((err: unknown) => {
+        if (!stopping.aborted) log.error({err, job: name}, 'job failed');
+      });
+    }
+    return {name, oneAtATime, run: () => oneAtATime(attempt)};
   });
-  const runIdle = (): void => {
+
+  bus.subscribe(signal => {
+    if (signal.kind !== 'job') return;
+    const woken = runs.find(({name}) => name === signal.name);
+    if (woken?.oneAtATime.pendingCount === 0) void woken.run();
+  });
+
+  // A timer set for the next minute of a wrong clock would sleep until the right one got there.
+  let lastMinute: number | undefined;
+  function runIfDue(): void {
+    const minute = Math.floor(clock() / MINUTE);
+    if (minute === lastMinute) return;
+    lastMinute = minute;
     for (const {oneAtATime, run} of runs)
       if (oneAtATime.activeCount === 0) void run();
-  };
-  let timer: Cron | undefined;
+  }
 
+  let timer: NodeJS.Timeout | undefined;
   return {
     async runAll() {
       for (const {run} of runs) await run();
     },
     start() {
-      timer = new Cron('* * * * *', runIdle);
-      runIdle();
+      timer = setInterval(runIfDue, LOOK_EVERY);
+      runIfDue();
     },
     async stop() {
-      timer?.stop();
+      clearInterval(timer);
       await Promise.all(
         runs.map(({oneAtATime}) => oneAtATime(() => undefined)),
       );

@@ -9,6 +9,8 @@ export interface Services extends Database {
   clock: Clock;
   bus: Bus;
   log: FastifyBaseLogger;
+  /** Aborted once the last request has been answered, so that long work ends. */
+  stopping: AbortSignal;
   settings: Settings;
   /** For settings that belong to one feature; see `readEnvironment`. */
   env: Environment;

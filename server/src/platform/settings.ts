@@ -33,6 +33,8 @@ const urlLike = (protocol: RegExp, example: string): z.ZodURL =>
 
 const portError = 'must be a port number from 0 to 65535';
 
+const backupsError = 'must be how many daily backups to keep, or 0 for none';
+
 const schema = z.object({
   PORT: z.coerce
     .number(portError)
@@ -69,11 +71,26 @@ const schema = z.object({
         z
           .string()
           .transform(list => list.split(/\s*,\s*/))
-          .pipe(z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]))),
+          .pipe(
+            z.array(
+              z.union([
+                z.literal('loopback'),
+                z.ipv4(),
+                z.ipv6(),
+                z.cidrv4(),
+                z.cidrv6(),
+              ]),
+            ),
+          ),
       ],
       'must be the number of proxies in front, or their addresses',
     )
-    .default(0),
+    .default(['loopback']),
+  DAILY_BACKUPS: z.coerce
+    .number(backupsError)
+    .int(backupsError)
+    .min(0, backupsError)
+    .default(7),
   LOG_LEVEL: z
     .enum(
       ['silent', 'error', 'warn', 'info', 'debug'],
@@ -86,8 +103,9 @@ export const SETTINGS_HELP = `
 Settings are environment variables:
   PORT, HOST     where to listen (3000, 127.0.0.1)
   PUBLIC_URL     the address that people use, such as https://studio.example
-  TRUST_PROXY    the number of proxies in front, or their addresses (0)
+  TRUST_PROXY    the number of proxies in front, or their addresses (loopback)
   DATA_DIR       the folder for the embedded database and pictures (data)
+  DAILY_BACKUPS  how many backups of the embedded database to keep (7)
   DATABASE_URL   a PostgreSQL database, in place of the embedded one
   SMTP_URL       the mail server; without it, mail goes to DATA_DIR/outbox
   MAIL_FROM      the sender's address

@@ -7,7 +7,7 @@ export function listenFailure(error: Failure, url: string): Error {
     return new OperatorError(
       `Something else is running at ${url}. Stop it, or set PORT to another number.`,
     );
-  return error.syscall
+  return ['listen', 'getaddrinfo'].includes(error.syscall ?? '')
     ? new OperatorError(
         `Cannot listen at ${url} (${error.code}). HOST must be an address of this machine, and a PORT under 1024 needs special rights.`,
       )

@@ -1,22 +1,14 @@
 import {once} from 'node:events';
 import {readdir, readFile, writeFile} from 'node:fs/promises';
-import {createServer} from 'node:net';
 import {join} from 'node:path';
 import {expect, test} from 'vitest';
 import WebSocket from 'ws';
 import {client} from '../client';
 import {PASSWORD} from '../world';
+import {closedPort} from './closedPort';
 import {run, serve} from './command';
 import {halfSentSignUp} from './halfSent';
 import {at, storedStudio} from './studio';
-
-async function closedPort() {
-  const server = createServer().listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  const {port} = server.address();
-  await once(server.close(), 'close');
-  return port;
-}
 
 test('a grant counts at once, and SIGTERM lets a request finish and ends cleanly', async () => {
   const {

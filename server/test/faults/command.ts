@@ -1,7 +1,7 @@
 // The built `group-fitness` command, as real processes.
 import {spawn} from 'node:child_process';
 import {once} from 'node:events';
-import {mkdir, mkdtemp, rm, symlink, writeFile} from 'node:fs/promises';
+import {mkdir, mkdtemp, rename, rm, symlink, writeFile} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import {join, resolve} from 'node:path';
 import {afterAll, beforeAll, expect, onTestFinished} from 'vitest';
@@ -45,6 +45,26 @@ export async function run(env, ...words) {
   const running = launch(env, words);
   return {code: await running.ended, output: running.output};
 }
+
+/** Settings that give a process a clock of its own, and the function that sets it ahead of the real one. */
+export async function movableClock(folder) {
+  const [script, offset] = ['clock.cjs', 'offset'].map(name =>
+    join(folder, name),
+  );
+  const setAhead = async ms => {
+    await writeFile(`${offset}.new`, String(ms));
+    await rename(`${offset}.new`, offset);
+  };
+  await setAhead(0);
+  await writeFile(
+    script,
+    `const {now} = Date;
+    Date.now = () => now() + Number(require('node:fs').readFileSync(${JSON.stringify(offset)}));`,
+  );
+  return {env: {NODE_OPTIONS: `--require ${script}`}, setAhead};
+}
+
+export const health = async ({url}) => (await fetch(`${url}/healthz`)).status;
 
 /** Resolves once it serves. `logFile` is a file handle for its standard output. */
 export async function serve(env, logFile?) {

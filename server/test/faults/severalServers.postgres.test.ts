@@ -1,31 +1,10 @@
-import {execFile} from 'node:child_process';
-import {mkdtemp, rm} from 'node:fs/promises';
-import {tmpdir} from 'node:os';
-import {join} from 'node:path';
-import {promisify} from 'node:util';
-import {expect, onTestFinished, test} from 'vitest';
+import {expect, test} from 'vitest';
 import {many, tally} from '../people';
 import {postPicture} from '../photos';
-import {serve} from './command';
+import {health, serve} from './command';
+import {ownPostgres} from './ownPostgres';
 import {at, rush, storedStudio} from './studio';
 
-async function ownPostgres() {
-  const folder = await mkdtemp(join(tmpdir(), 'group-fitness-postgres-'));
-  const control = (action, ...words) =>
-    promisify(execFile)('bash', [
-      'scripts/postgres.sh',
-      action,
-      folder,
-      ...words,
-    ]);
-  onTestFinished(async () => {
-    await control('stop');
-    await rm(folder, {recursive: true});
-  });
-  return {control, url: (await control('start')).stdout.trim()};
-}
-
-const health = async ({url}) => (await fetch(`${url}/healthz`)).status;
 const heard = (live, type) => async () =>
   (await live.settled()).filter(message => message.type === type).length;
 
@@ -56,7 +35,9 @@ test('outlive a crash and a restart of PostgreSQL, and tell their apps to read a
 
   live.messages.length = 0;
   expect(await tally(await load.round([servers[0]]))).toEqual({201: 80});
-  await expect.poll(heard(live, 'checkin.added')).toBe(40);
+  await expect
+    .poll(live.settled)
+    .toContainEqual(expect.objectContaining({checkedInCount: 40}));
   await load.expectNothingLost(servers[1]);
 });
 

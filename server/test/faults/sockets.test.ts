@@ -62,10 +62,11 @@ test('a socket that stops reading is dropped, and others miss nothing', async ({
     await tribe.owner.listen(tribe.id),
     await tribe.owner.listen(tribe.id),
   ];
-  const event = {type: 'stale', routes: ['x'.repeat(128 * 1024)]};
+
   slow.socket.pause();
 
   for (let sent = 0; sent < FLOOD_BYTES; sent += 128 * 1024) {
+    const event = {type: 'stale', routes: [`${sent}`.padEnd(128 * 1024)]};
     world.services.bus.publish({kind: 'event', to: {tribeId: tribe.id}, event});
     expect((await quick.settled()).pop()).toMatchObject({type: 'stale'});
   }

@@ -6,6 +6,7 @@ import {DAY, HOUR, localDateTime} from '@group-fitness/domain/time';
 import {expect, onTestFinished} from 'vitest';
 import {client} from '../client';
 import {scratchDatabase} from '../database';
+import {breachIn} from '../openApi';
 import {allPages, many} from '../people';
 import {startWorld} from '../world';
 
@@ -18,8 +19,7 @@ export async function storedStudio({students = 1, databaseUrl} = {}) {
     await rm(DATA_DIR, {recursive: true});
   });
   const env = {DATA_DIR, DATABASE_URL: databaseUrl ?? scratch.url ?? ''};
-  const world = await startWorld({env, ticking: true});
-  world.setTime(Date.now());
+  const world = await startWorld({env, ticking: true, now: Date.now()});
   const tribe = await world.createTribe({plan: 'elite', timezone: 'UTC'});
   const people = await many(students, tribe.addStudent);
   await world.close();
@@ -27,7 +27,10 @@ export async function storedStudio({students = 1, databaseUrl} = {}) {
 }
 
 /** The same person, calling this server. */
-export const at = (server, {token}) => client(server.url, token);
+export const at = (server, {token}) =>
+  client(server.url, token, ({body, ...reply}) =>
+    expect(breachIn({...reply, text: JSON.stringify(body)})).toBeUndefined(),
+  );
 
 const aroundNow = () =>
   new URLSearchParams({

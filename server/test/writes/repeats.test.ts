@@ -9,7 +9,7 @@ import {FEE, MIX, openStudio} from './studio';
 const writes = routeTable.filter(({method}) => method !== 'GET');
 
 const withoutCounters = text =>
-  text.replace(/"(revision|lastUsedAt)":\d+/g, '');
+  text.replace(/"(revision|lastUsedAt|mailDue)":\d+/g, '');
 
 /** Without what counts tries or is on its way out. */
 async function stored({world}, except = []) {

@@ -17,6 +17,14 @@ export const FEE = {
   status: 'pending',
 };
 export const MIX = {title: 'Warm-up', tracks: [{title: 'Uno', minutes: 4}]};
+export const FULL_MIX = {
+  title: 'All night',
+  tracks: Array(60).fill({
+    title: '曲'.repeat(100),
+    artist: '歌'.repeat(100),
+    minutes: 4,
+  }),
+};
 export const POLL = {
   question: 'Which day?',
   options: ['Friday', 'Saturday'],

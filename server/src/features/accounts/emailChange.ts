@@ -12,9 +12,11 @@ import {queueMail} from '../../platform/mail/queue';
 import {Refusal} from '../../platform/refusal';
 import type {Services} from '../../platform/services';
 import {digest} from '../../platform/tokens';
-import {LINKS_PER_EMAIL} from './emailProof';
 import {mailNewToken} from './mailedLinks';
 import {credentialsOf, requirePassword} from './passwords';
+
+// Per 15 minutes.
+const REQUESTS_PER_ACCOUNT = 5;
 
 async function refuseIfTaken({db}: Reader, email: string): Promise<void> {
   const holder = await db
@@ -28,7 +30,7 @@ async function refuseIfTaken({db}: Reader, email: string): Promise<void> {
 export async function checkEmailChange(
   services: Services,
   caller: Caller,
-  {email, currentPassword}: OutputOf<'POST /me/email-change', 'body'>,
+  {currentPassword}: OutputOf<'POST /me/email-change', 'body'>,
 ): Promise<void> {
   const {passwordHash, mayResetUntil} = await credentialsOf(
     services.read,
@@ -39,8 +41,7 @@ export async function checkEmailChange(
     await requirePassword(services, passwordHash, currentPassword);
   }
   await throttle(services, [
-    [`confirmation ${email}`, LINKS_PER_EMAIL],
-    [`email change ${caller.id}`, LINKS_PER_EMAIL],
+    [`email change ${caller.id}`, REQUESTS_PER_ACCOUNT],
   ]);
 }
 

@@ -2,7 +2,6 @@
 import type {InputOf, OutputOf} from '@group-fitness/domain/api/routes';
 import type {Caller} from '../../platform/access/caller';
 import {throttle} from '../../platform/access/throttle';
-import type {Database} from '../../platform/database/database';
 import type {Reader} from '../../platform/database/queryRunner';
 import type {Transaction} from '../../platform/database/transaction';
 import {Refusal} from '../../platform/refusal';
@@ -12,7 +11,7 @@ import {endSignIns, startSignIn} from './signIns';
 import {createUser} from './users';
 
 // Per 15 minutes.
-export const LINKS_PER_EMAIL = 5;
+
 const LINKS_PER_ADDRESS = 1000;
 
 export async function requestMagicLink(
@@ -20,10 +19,7 @@ export async function requestMagicLink(
   {email, resetPassword}: OutputOf<'POST /auth/magic-link', 'body'>,
   ip: string,
 ): Promise<void> {
-  await throttle(services, [
-    [`link ${email}`, LINKS_PER_EMAIL],
-    [`link ${ip}`, LINKS_PER_ADDRESS],
-  ]);
+  await throttle(services, [[`link ${ip}`, LINKS_PER_ADDRESS]]);
   const purpose = resetPassword ? 'resetPassword' : 'signIn';
   await services.write(tx =>
     mailLink(tx, services.publicUrl(), {email, userId: null, purpose}),
@@ -85,15 +81,6 @@ async function unconfirmedEmail(
     .where('emailConfirmed', '=', 0)
     .executeTakeFirst();
   return user?.email;
-}
-
-export async function throttleConfirmations(
-  database: Database,
-  userId: string,
-): Promise<void> {
-  const email = await unconfirmedEmail(database.read, userId);
-  if (email)
-    await throttle(database, [[`confirmation ${email}`, LINKS_PER_EMAIL]]);
 }
 
 export async function resendConfirmation(

@@ -1,6 +1,7 @@
 import {TOKEN_PREFIXES} from '@group-fitness/domain/links';
 import {SIGN_IN_IDLE} from '../../platform/access/caller';
-import type {Job, ServerFeature} from '../../platform/feature';
+import type {ServerFeature} from '../../platform/feature';
+import {forgetting} from '../../platform/forget';
 import type {HandlersOf} from '../../platform/http/handler';
 import type {Services} from '../../platform/services';
 import {
@@ -13,23 +14,25 @@ import {
   redeemMagicLink,
   requestMagicLink,
   resendConfirmation,
-  throttleConfirmations,
 } from './emailProof';
 import {readMe} from './me';
 import {setPassword, signIn, signUp} from './passwords';
 import {signOut} from './signIns';
 import {updateUser} from './users';
 
-const forgetExpiredSecrets: Job = ({write}) =>
-  write(async ({db, now}) => {
-    await db
-      .deleteFrom('sessions')
-      .where('lastUsedAt', '<=', now - SIGN_IN_IDLE)
-      .execute();
-    for (const table of ['mailedLinks', 'emailChanges'] as const)
-      await db.deleteFrom(table).where('expiresAt', '<=', now).execute();
-    await db.deleteFrom('throttles').where('resetsAt', '<=', now).execute();
-  });
+const jobs = {
+  forgetSignIns: forgetting('sessions', {
+    key: 'tokenHash',
+    from: 'lastUsedAt',
+    keptFor: SIGN_IN_IDLE,
+  }),
+  forgetLinks: forgetting('mailedLinks', {key: 'tokenHash', from: 'expiresAt'}),
+  forgetEmailChanges: forgetting('emailChanges', {
+    key: 'userId',
+    from: 'expiresAt',
+  }),
+  forgetThrottles: forgetting('throttles', {key: 'key', from: 'resetsAt'}),
+};
 
 export function accountsFeature(services: Services): ServerFeature {
   const {read, write} = services;
@@ -60,7 +63,6 @@ export function accountsFeature(services: Services): ServerFeature {
       again: 'sameAnswer',
     },
     'POST /me/email-confirmation': {
-      before: ({caller}) => throttleConfirmations(services, caller.id),
       first: (tx, {caller}) =>
         resendConfirmation(tx, services.publicUrl(), caller.id),
       again: 'sameAnswer',
@@ -72,5 +74,5 @@ export function accountsFeature(services: Services): ServerFeature {
           : confirmEmail(tx, caller, token),
       ),
   };
-  return {handlers, jobs: {forgetExpiredSecrets}};
+  return {handlers, jobs};
 }

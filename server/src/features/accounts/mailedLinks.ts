@@ -6,9 +6,11 @@ import {appLink, TOKEN_PREFIXES} from '@group-fitness/domain/links';
 import {LINK_MAILS} from '@group-fitness/domain/messages/accounts';
 import {fill} from '@group-fitness/domain/messages/message';
 import {DAY, MINUTE} from '@group-fitness/domain/time';
+import {takeAllowance} from '../../platform/access/throttle';
 import type {Tables} from '../../platform/database/tables/all';
 import type {Transaction} from '../../platform/database/transaction';
 import {queueMail} from '../../platform/mail/queue';
+import {Refusal} from '../../platform/refusal';
 import {digest, newToken} from '../../platform/tokens';
 
 type MailedLink = Tables['mailedLinks'];
@@ -36,18 +38,25 @@ const LINKS = {
   changeEmail: confirming,
 };
 
+/** In 15 minutes, whoever asks and whatever for. The count outlives any account. */
+const LINKS_PER_EMAIL = 5;
+
 /** Queues the mail, and gives what must be stored for its link to work. */
 export async function mailNewToken(
   tx: Transaction,
   publicUrl: string,
   {email, userId, purpose}: Addressed<keyof typeof LINKS>,
 ): Promise<Omit<MailedLink, 'purpose'>> {
+  if (!(await takeAllowance(tx, [`link ${email}`, LINKS_PER_EMAIL])))
+    throw new Refusal('too_many_requests');
   const {screen, lifetime} = LINKS[purpose];
   const token = TOKEN_PREFIXES[purpose] + newToken();
   const expiresAt = tx.now + lifetime;
   const {subject, body: words} = LINK_MAILS[purpose];
   const body = fill(words, {link: appLink(publicUrl, screen, token)});
-  await queueMail(tx, [{recipient: email, userId, subject, body, expiresAt}]);
+  await queueMail(tx, [
+    {recipient: email, userId, subject, body, expiresAt, hasLink: 1},
+  ]);
   return {tokenHash: digest(token), email, expiresAt};
 }
 

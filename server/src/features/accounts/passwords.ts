@@ -46,6 +46,9 @@ export async function signUp(
       email: form.email,
       userId,
       purpose: 'confirm',
+    }).catch((error: Error) => {
+      // Otherwise anyone could keep an address from signing up, by asking for links to it.
+      if (!(error instanceof Refusal)) throw error;
     });
     return startSignIn(tx, userId, 'password');
   });

@@ -1,3 +1,4 @@
+import {SIGN_INS_KEPT} from '@group-fitness/domain/ceilings';
 import {MAGIC_LINK_MINUTES} from '@group-fitness/domain/limits';
 import {MINUTE} from '@group-fitness/domain/time';
 import type {Caller} from '../../platform/access/caller';
@@ -17,6 +18,19 @@ export async function startSignIn(
   const token = newToken();
   const mayResetUntil =
     by === 'magicLink' ? tx.now + MAGIC_LINK_MINUTES * MINUTE : 0;
+  const latest = tx.db
+    .selectFrom('sessions')
+    .select('tokenHash')
+    .where('userId', '=', userId)
+    .orderBy('lastUsedAt', 'desc')
+    .limit(SIGN_INS_KEPT - 1);
+  const ended = await tx.db
+    .deleteFrom('sessions')
+    .where('userId', '=', userId)
+    .where('tokenHash', 'not in', latest)
+    .returning('userId')
+    .executeTakeFirst();
+  if (ended) tx.accessChanged(userId);
   await tx.db
     .insertInto('sessions')
     .values({

@@ -2,6 +2,7 @@
 import type {InputOf} from '@group-fitness/domain/api/routes';
 import {TAP_MAX_AHEAD} from '@group-fitness/domain/checkIn';
 import {toIso} from '@group-fitness/domain/time';
+import {requireRoom} from '../../platform/database/ceilings';
 import type {ClassRow} from '../../platform/database/locks';
 import {wholeList} from '../../platform/database/paging';
 import type {Reader} from '../../platform/database/queryRunner';
@@ -44,13 +45,21 @@ export async function recordChange(
     .onConflict(conflict => conflict.doNothing())
     .returning('id')
     .executeTakeFirst();
-  if (recorded)
-    await tx.db
-      .updateTable('classes')
-      .set({corrections: row.corrections + 1})
-      .where('id', '=', row.id)
-      .execute();
-  return recorded !== undefined;
+  if (!recorded) return false;
+  await requireRoom(
+    'corrections',
+    tx.db
+      .selectFrom('attendanceChanges')
+      .where('classId', '=', row.id)
+      .where('userId', '=', change.userId),
+    0,
+  );
+  await tx.db
+    .updateTable('classes')
+    .set({corrections: row.corrections + 1})
+    .where('id', '=', row.id)
+    .execute();
+  return true;
 }
 
 export async function listManualChanges(

@@ -66,8 +66,10 @@ export async function checkIn(
     return {id, at: toIso(at)};
   } catch (error) {
     // Whatever else is wrong with a tap, its owner is counted: the phone must not offer it as a workout too.
+    // Past the ceiling, the row that would be found is this tap's own.
     const isIn =
       error instanceof Refusal &&
+      error.code !== 'too_many_sessions' &&
       (await findCheckIn(tx, {classId, userId})).length > 0;
     throw isIn ? new Refusal('already_checked_in') : error;
   }

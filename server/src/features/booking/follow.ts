@@ -2,7 +2,7 @@
 import {ROLES, type Role} from '@group-fitness/domain/permissions';
 import {takesPlace} from '@group-fitness/domain/schedule';
 import type {Expression, SqlBool} from 'kysely';
-import type {ClassRow} from '../../platform/database/locks';
+import {lockClass, type ClassRow} from '../../platform/database/locks';
 import type {Transaction} from '../../platform/database/transaction';
 import {toFlag} from '../../platform/database/values';
 import {activeUserIds} from '../roster/active';
@@ -15,12 +15,11 @@ async function changeFutureBookings(
   tribeId: string,
   change: (isFuture: Expression<SqlBool>) => Promise<{classId: string}[]>,
 ): Promise<void> {
-  const future = await tx.db
+  await tx.db
     .updateTable('classes')
     .set(eb => ({revision: eb('revision', '+', 1)}))
     .where('tribeId', '=', tribeId)
     .where('startsAt', '>', tx.now)
-    .returningAll()
     .execute();
   const changed = await change(
     booking(
@@ -33,9 +32,8 @@ async function changeFutureBookings(
         .where('startsAt', '>', tx.now),
     ),
   );
-  const changedIds = new Set(changed.map(({classId}) => classId));
-  for (const row of future)
-    if (changedIds.has(row.id)) await settleBookings(tx, row);
+  for (const {classId} of changed)
+    await settleBookings(tx, await lockClass(tx, classId));
 }
 
 /** Call with the tribe locked, in the transaction that ends the membership. */

@@ -3,6 +3,7 @@ import type {Role} from '@group-fitness/domain/permissions';
 import {takesPlace} from '@group-fitness/domain/schedule';
 import {expressionBuilder, sql, type Expression, type SqlBool} from 'kysely';
 import type {MemberScope} from '../../platform/access/guard';
+import {refuseOver} from '../../platform/database/ceilings';
 import type {ClassRow} from '../../platform/database/locks';
 import type {Selects} from '../../platform/database/queryRunner';
 import {statement, type Slots} from '../../platform/database/statement';
@@ -64,7 +65,14 @@ const insertBooking = statement((db, values: Slots<NewBooking>) =>
         .where('memberships.status', '=', 'active'),
     )
     .onConflict(conflict => conflict.doNothing())
-    .returning(['classId', 'userId']),
+    .returning([
+      'classId',
+      'userId',
+      sql<number>`(select count(*) from bookings as held where held."userId" = bookings."userId"
+        and held."startsAt" > ${values.createdAt} and held."classId" != ${values.classId})`.as(
+        'others',
+      ),
+    ]),
 );
 
 /** False if they hold one already, or their membership has changed. */
@@ -84,6 +92,7 @@ export async function addBooking(
     turn: row.revision,
     createdAt: tx.now,
   });
+  for (const {others} of inserted) refuseOver('bookings', others + 1);
   return tellHolders(tx, inserted).length > 0;
 }
 

@@ -26,10 +26,12 @@ export function announceClass(
   type: ClassEvent['type'],
   row: ClassRow,
 ): void {
-  tx.publish(
-    {tribeId: row.tribeId},
-    {type, tribeId: row.tribeId, classId: row.id, ...countsOf(row)},
-  );
+  tx.classChanged({
+    type,
+    tribeId: row.tribeId,
+    classId: row.id,
+    ...countsOf(row),
+  });
 }
 
 /** What a notice keeps of a class. */

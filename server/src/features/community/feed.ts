@@ -3,6 +3,8 @@ import type {OutputOf} from '@group-fitness/domain/api/routes';
 import type {CelebrationKind} from '@group-fitness/domain/community';
 import {toIso} from '@group-fitness/domain/time';
 import {TROPHIES} from '@group-fitness/domain/trophies';
+import {sql} from 'kysely';
+import {readFitting} from '../../platform/database/fitting';
 import {inPage} from '../../platform/database/inPage';
 import {numberCursor, pageOf, type Page} from '../../platform/database/paging';
 import type {Reader} from '../../platform/database/queryRunner';
@@ -27,10 +29,10 @@ function toCelebration(
 export async function readFeed(
   read: Reader,
   userId: string,
-  {tribeId, cursor, limit}: OutputOf<'GET /me/feed', 'query'>,
+  {tribeId, ...page}: OutputOf<'GET /me/feed', 'query'>,
   now: number,
 ): Promise<Page<Post>> {
-  const rows = await read.db
+  const posts = read.db
     .selectFrom('memberships as mine')
     .innerJoin('posts', 'posts.tribeId', 'mine.tribeId')
     .innerJoin('tribes', 'tribes.id', 'posts.tribeId')
@@ -62,8 +64,19 @@ export async function readFeed(
         eb.and({'theirs.status': 'active', 'users.celebrated': 1}),
       ]),
     )
-    .$call(inPage(numberCursor(cursor), limit, ['shownAt', 'posts.id'], 'desc'))
-    .execute();
+    .$call(
+      inPage(
+        numberCursor(page.cursor),
+        page.limit,
+        ['shownAt', 'posts.id'],
+        'desc',
+      ),
+    );
+  const {rows, limit} = await readFitting(
+    posts,
+    sql`(select length(tracks) from mixes where mixes.id = posts."mixId")`,
+    page.limit,
+  );
 
   const [polls, mixes] = await Promise.all([
     findPolls(

@@ -1,4 +1,4 @@
-import {achievementShownAt} from '@group-fitness/domain/community';
+import {nextMorning} from '@group-fitness/domain/community';
 import {statement, type Slots} from '../../platform/database/statement';
 import type {Transaction} from '../../platform/database/transaction';
 import {addPosts} from './posts';
@@ -38,7 +38,8 @@ export async function celebrateAchievement(
       fact,
       celebration: achievement.kind,
       occasion: `${achievement.kind} ${userId} ${key}`,
-      shownAt: achievementShownAt(tx.now, timezone),
+      // They show together, since the moment that one appeared would name its class.
+      shownAt: nextMorning(tx.now, timezone),
     })),
   );
 }

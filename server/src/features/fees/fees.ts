@@ -7,13 +7,26 @@ import {
 } from '@group-fitness/domain/api/fees';
 import {check} from '@group-fitness/domain/api/issues';
 import {inputOfFee} from '@group-fitness/domain/fees';
+import {requireRoom} from '../../platform/database/ceilings';
+import {insertMany} from '../../platform/database/insertMany';
 import {lockTribe} from '../../platform/database/locks';
+import type {Reader} from '../../platform/database/queryRunner';
 import type {Tables} from '../../platform/database/tables/all';
 import type {Transaction} from '../../platform/database/transaction';
-import {inBatches} from '../../platform/database/values';
 import {invalidInput, orNotFound} from '../../platform/refusal';
 import {activeMember} from '../roster/active';
 import {findFee} from './lists';
+
+const requireRoomForFees = (
+  {db}: Reader,
+  tribeId: string,
+  adding: number,
+): Promise<void> =>
+  requireRoom(
+    'fees',
+    db.selectFrom('fees').where('tribeId', '=', tribeId),
+    adding,
+  );
 
 export async function recordFee(
   tx: Transaction,
@@ -22,6 +35,7 @@ export async function recordFee(
   details: FeeDetails,
 ): Promise<Fee> {
   const {tribeId, userId} = await activeMember(tx, membershipId);
+  await requireRoomForFees(tx, tribeId, 1);
 
   await tx.db
     .insertInto('fees')
@@ -56,20 +70,19 @@ export async function recordForAll(
         .where('membershipId', 'is not', null),
     )
     .execute();
-  for (const batch of inBatches(students)) {
-    await tx.db
-      .insertInto('fees')
-      .values(
-        batch.map(student => ({
-          ...details,
-          ...student,
-          tribeId,
-          id: randomUUID(),
-        })),
-      )
-      .execute();
-    tx.changed('fees', {tribeId, userIds: batch.map(({userId}) => userId)});
-  }
+  await requireRoomForFees(tx, tribeId, students.length);
+  await insertMany(
+    tx,
+    'fees',
+    students.map(student => ({
+      ...details,
+      ...student,
+      tribeId,
+      id: randomUUID(),
+    })),
+  );
+  if (students.length > 0)
+    tx.changed('fees', {tribeId, userIds: students.map(({userId}) => userId)});
   return {recorded: students.length};
 }
 

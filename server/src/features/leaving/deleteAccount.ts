@@ -1,7 +1,7 @@
 import {emptySqliteLog} from '../../platform/database/emptySqliteLog';
 import {lockUser, type UserRow} from '../../platform/database/locks';
 import type {Transaction} from '../../platform/database/transaction';
-import {removeOutboxMail} from '../../platform/mail/removeOutboxMail';
+import {removeOutboxMail} from '../../platform/mail/outbox';
 import {Refusal} from '../../platform/refusal';
 import type {Services} from '../../platform/services';
 import {uncountCheckIns} from '../attendance/rows';
@@ -10,12 +10,15 @@ import {unlinkFees} from '../fees/fees';
 import {endMembership} from '../members/departure';
 import {removeAvatarFile} from '../publicProfile/avatars';
 import {announceName} from '../roster/names';
+import {purgeTribes} from './purge';
 
 async function deleteRows(tx: Transaction, userId: string): Promise<UserRow> {
   const memberships = await tx.db
     .selectFrom('memberships')
-    .select(['id', 'tribeId', 'role'])
+    .innerJoin('tribes', 'tribes.id', 'tribeId')
+    .select(['memberships.id', 'tribeId', 'role'])
     .where('userId', '=', userId)
+    .where('deletedAt', 'is', null)
     .orderBy('tribeId')
     .execute();
   for (const {id, tribeId, role} of memberships) {
@@ -48,9 +51,11 @@ async function deleteRows(tx: Transaction, userId: string): Promise<UserRow> {
 }
 
 export async function deleteAccount(
-  {write, read, settings}: Services,
+  services: Services,
   userId: string,
 ): Promise<void> {
+  const {write, read, settings} = services;
+  await purgeTribes(services, userId);
   const {email, avatarId} = await write(tx => deleteRows(tx, userId));
   await removeAvatarFile(settings, avatarId);
   await removeOutboxMail(settings, email);

@@ -5,6 +5,7 @@ import type {Services} from '../../platform/services';
 import {deleteAccount} from './deleteAccount';
 import {deleteTribe} from './deleteTribe';
 import {exportMyData} from './myData';
+import {purgeTribes} from './purge';
 import {acceptTribe, endOffer, listTransfers, offerTribe} from './transfers';
 
 export function leavingFeature(services: Services): ServerFeature {
@@ -23,5 +24,5 @@ export function leavingFeature(services: Services): ServerFeature {
     'GET /me/data': ({caller, now}) => exportMyData(services, caller.id, now),
     'DELETE /me': ({caller}) => deleteAccount(services, caller.id),
   };
-  return {handlers};
+  return {handlers, jobs: {purgeTribes}};
 }

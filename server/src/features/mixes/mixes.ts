@@ -1,4 +1,5 @@
 import type {Mix, MixInput} from '@group-fitness/domain/api/mixes';
+import {requireRoom} from '../../platform/database/ceilings';
 import type {Transaction} from '../../platform/database/transaction';
 import {addPosts} from '../feed/posts';
 
@@ -17,6 +18,10 @@ export async function createMix(
   {id, tribeId}: MixKey,
   mix: MixInput,
 ): Promise<Mix> {
+  await requireRoom(
+    'mixes',
+    tx.db.selectFrom('mixes').where('tribeId', '=', tribeId),
+  );
   await tx.db
     .insertInto('mixes')
     .values({

@@ -1,5 +1,7 @@
 import type {Mix} from '@group-fitness/domain/api/mixes';
 import type {OutputOf} from '@group-fitness/domain/api/routes';
+import {sql} from 'kysely';
+import {readFitting} from '../../platform/database/fitting';
 import {inPage} from '../../platform/database/inPage';
 import {numberCursor, pageOf, type Page} from '../../platform/database/paging';
 import type {Reader} from '../../platform/database/queryRunner';
@@ -38,13 +40,21 @@ export async function findMixes(read: Reader, ids: string[]): Promise<Mix[]> {
 export async function listMixes(
   read: Reader,
   tribeId: string,
-  {cursor, limit}: OutputOf<'GET /tribes/:id/mixes', 'query'>,
+  page: OutputOf<'GET /tribes/:id/mixes', 'query'>,
 ): Promise<Page<Mix>> {
-  const rows = await mixes(read)
-    .where('mixes.tribeId', '=', tribeId)
-    .$call(
-      inPage(numberCursor(cursor), limit, ['createdAt', 'mixes.id'], 'desc'),
-    )
-    .execute();
+  const {rows, limit} = await readFitting(
+    mixes(read)
+      .where('mixes.tribeId', '=', tribeId)
+      .$call(
+        inPage(
+          numberCursor(page.cursor),
+          page.limit,
+          ['createdAt', 'mixes.id'],
+          'desc',
+        ),
+      ),
+    sql`length(tracks)`,
+    page.limit,
+  );
   return pageOf(rows, limit, row => [row.createdAt, row.id], toMix);
 }

@@ -8,6 +8,7 @@ import {
   markRead,
   takeUndelivered,
 } from './inbox';
+import {mailNotices} from './mail';
 
 export function noticesFeature({read, write}: Services): ServerFeature {
   const handlers: HandlersOf<'notices'> = {
@@ -16,5 +17,5 @@ export function noticesFeature({read, write}: Services): ServerFeature {
       wholeList(await write(tx => takeUndelivered(tx, caller.id))),
     'POST /me/notices/read': ({caller}) => write(tx => markRead(tx, caller.id)),
   };
-  return {handlers, jobs: {forgetOldNotices}};
+  return {handlers, jobs: {mailNotices, forgetOldNotices}};
 }

@@ -1,56 +1,73 @@
 import type {Notice} from '@group-fitness/domain/api/notices';
 import type {OutputOf} from '@group-fitness/domain/api/routes';
+import {limits} from '@group-fitness/domain/limits';
 import {DAY} from '@group-fitness/domain/time';
+import {sql} from 'kysely';
+import {readFitting} from '../../platform/database/fitting';
 import {inPage} from '../../platform/database/inPage';
 import {numberCursor, pageOf, type Page} from '../../platform/database/paging';
 import type {Reader} from '../../platform/database/queryRunner';
 import type {Transaction} from '../../platform/database/transaction';
-import {inBatches} from '../../platform/database/values';
-import type {Job} from '../../platform/feature';
+import {forgetting} from '../../platform/forget';
 import {noticesWithNames, toNotice} from './views';
 
 const KEPT_FOR = 90 * DAY;
+const SIZE = sql<number>`length(facts)`;
 
 export async function listNotices(
   read: Reader,
   userId: string,
-  {cursor, limit}: OutputOf<'GET /me/notices', 'query'>,
+  page: OutputOf<'GET /me/notices', 'query'>,
 ): Promise<Page<Notice>> {
-  const rows = await noticesWithNames(read)
-    .where('userId', '=', userId)
-    .$call(
-      inPage(
-        numberCursor(cursor),
-        limit,
-        ['notices.createdAt', 'notices.id'],
-        'desc',
+  const {rows, limit} = await readFitting(
+    noticesWithNames(read)
+      .where('userId', '=', userId)
+      .$call(
+        inPage(
+          numberCursor(page.cursor),
+          page.limit,
+          ['notices.createdAt', 'notices.id'],
+          'desc',
+        ),
       ),
-    )
-    .execute();
+    SIZE,
+    page.limit,
+  );
   return pageOf(rows, limit, row => [row.createdAt, row.id], toNotice);
 }
 
+/** If more are waiting than fit in one reply, the app is told to ask again. */
 export async function takeUndelivered(
   tx: Transaction,
   userId: string,
 ): Promise<Notice[]> {
+  const {max} = limits.pageSize;
+  const {rows, limit} = await readFitting(
+    noticesWithNames(tx)
+      .where('userId', '=', userId)
+      .where('delivered', '=', 0)
+      .orderBy('notices.createdAt')
+      .limit(max + 1),
+    SIZE,
+    max,
+  );
+  if (rows.length === 0) return [];
+  if (rows.length > limit) tx.publish({userIds: [userId]}, {type: 'notice'});
+
+  // Another of their devices may have taken some.
   const taken = await tx.db
     .updateTable('notices')
     .set({delivered: 1})
-    .where('userId', '=', userId)
+    .where(
+      'id',
+      'in',
+      rows.slice(0, limit).map(({id}) => id),
+    )
     .where('delivered', '=', 0)
     .returning('id')
     .execute();
-  const notices: Notice[] = [];
-  for (const ids of inBatches(taken.map(({id}) => id))) {
-    const rows = await noticesWithNames(tx)
-      .where('notices.id', 'in', ids)
-      .execute();
-    notices.push(...rows.map(toNotice));
-  }
-  return notices.sort(
-    (a, b) => Date.parse(a.createdAt) - Date.parse(b.createdAt),
-  );
+  const ids = new Set(taken.map(({id}) => id));
+  return rows.filter(({id}) => ids.has(id)).map(toNotice);
 }
 
 export async function markRead(tx: Transaction, userId: string): Promise<void> {
@@ -63,10 +80,8 @@ export async function markRead(tx: Transaction, userId: string): Promise<void> {
   tx.changed('inbox', {userIds: [userId]});
 }
 
-export const forgetOldNotices: Job = ({write}) =>
-  write(async ({db, now}) => {
-    await db
-      .deleteFrom('notices')
-      .where('createdAt', '<', now - KEPT_FOR)
-      .execute();
-  });
+export const forgetOldNotices = forgetting('notices', {
+  key: 'id',
+  from: 'createdAt',
+  keptFor: KEPT_FOR,
+});

@@ -1,4 +1,3 @@
-import {DAY} from '@group-fitness/domain/time';
 import {expect} from 'vitest';
 import {newNotices} from '../../../test/people';
 import {test} from '../../../test/worldTest';
@@ -8,8 +7,7 @@ test('a notice that was read is not delivered, and is kept for 90 days', async (
 }) => {
   const ana = await (await world.createTribe()).addStudent();
   const inboxAfter = async days => {
-    world.advance(days * DAY);
-    await world.runJobs();
+    await world.liveThrough(days);
     return (await ana.get('/me/notices')).items;
   };
   expect((await ana.get('/me')).unreadNotices).toBe(1);

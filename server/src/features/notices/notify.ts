@@ -1,12 +1,11 @@
 import {randomUUID} from 'node:crypto';
 import type {NoticeFacts} from '@group-fitness/domain/api/notices';
 import {NOTICES, type NoticeKind} from '@group-fitness/domain/messages/all';
-import {fill, type NoticeSpec} from '@group-fitness/domain/messages/message';
+import type {NoticeSpec} from '@group-fitness/domain/messages/message';
 import type {StoredFacts} from '@group-fitness/domain/notices';
+import {insertMany} from '../../platform/database/insertMany';
 import type {Transaction} from '../../platform/database/transaction';
-import {inBatches} from '../../platform/database/values';
-import {queueMail} from '../../platform/mail/queue';
-import {noticesWithNames, toNotice} from './views';
+import {inBatches, toFlag} from '../../platform/database/values';
 
 interface Recipients {
   userIds: string[];
@@ -17,49 +16,44 @@ interface Recipients {
   subject?: string;
 }
 
-async function mailNotice(tx: Transaction, ids: string[]): Promise<void> {
-  const rows = await noticesWithNames(tx)
-    .innerJoin('users as readers', 'readers.id', 'notices.userId')
-    .select('readers.email')
-    .where('notices.id', 'in', ids)
-    .where('readers.emailConfirmed', '=', 1)
-    .execute();
-  if (!rows[0]) return;
-  const {kind, params} = toNotice(rows[0]);
-  const subject = fill(NOTICES[kind].title, params);
-  const body = fill(NOTICES[kind].body, params);
-  await queueMail(
-    tx,
-    rows.map(({userId, email}) => ({userId, recipient: email, subject, body})),
-  );
-}
+type FactsOf<Kind extends NoticeKind> =
+  unknown extends StoredFacts<Kind> ? [] : [StoredFacts<Kind>];
 
-/** Writes a notice for each person, and a mail if its kind has one. Both leave after the commit. */
-export async function notify<Kind extends NoticeKind>(
+/** Like `notify`, where people are told different things. */
+export async function notifyEach<Kind extends NoticeKind>(
   tx: Transaction,
-  {userIds, tribeId, aboutUserId, subject}: Recipients,
   kind: Kind,
-  ...[facts]: unknown extends StoredFacts<Kind> ? [] : [StoredFacts<Kind>]
+  groups: (Recipients & {facts: StoredFacts<Kind>})[],
 ): Promise<void> {
   const {mail}: NoticeSpec = NOTICES[kind];
-  const notice = {
-    tribeId,
-    aboutUserId,
-    subject,
-    kind,
-    facts: JSON.stringify(facts ?? {}),
-    createdAt: tx.now,
-  };
-  for (const batch of inBatches(userIds)) {
-    const rows = batch.map(userId => ({id: randomUUID(), userId, ...notice}));
-    await tx.db.insertInto('notices').values(rows).execute();
-    tx.publish({userIds: batch}, {type: 'notice'});
-    if (mail)
-      await mailNotice(
-        tx,
-        rows.map(({id}) => id),
-      );
-  }
+  const rows = groups.flatMap(
+    ({userIds, tribeId, aboutUserId, subject, facts}) => {
+      const notice = {
+        tribeId,
+        aboutUserId,
+        subject,
+        kind,
+        facts: JSON.stringify(facts ?? {}),
+        createdAt: tx.now,
+        mailDue: toFlag(mail === true),
+      };
+      return userIds.map(userId => ({id: randomUUID(), userId, ...notice}));
+    },
+  );
+  if (rows.length === 0) return;
+  await insertMany(tx, 'notices', rows);
+  tx.publish({userIds: rows.map(({userId}) => userId)}, {type: 'notice'});
+  if (mail) tx.wake('mailNotices');
+}
+
+/** Writes a notice for each person. It leaves after the commit, and so does its mail if its kind has one. */
+export function notify<Kind extends NoticeKind>(
+  tx: Transaction,
+  to: Recipients,
+  kind: Kind,
+  ...[facts]: FactsOf<Kind>
+): Promise<void> {
+  return notifyEach(tx, kind, [{...to, facts: facts as StoredFacts<Kind>}]);
 }
 
 type OneOrAny<Value> = Value | Value[];

@@ -9,10 +9,11 @@ import {describeAudience} from './audience';
 import {removeExpiredPhotos} from './files';
 import {deletePhoto, reportPhoto, showPhotoAgain} from './moderation';
 import {postPhoto} from './post';
-import {readPhoto} from './view';
+import {noteLooks, readPhoto, type Unnoted} from './view';
 
 export function photosFeature(services: Services): ServerFeature {
   const {read, write} = services;
+  const unnoted: Unnoted = new Map();
   const handlers: HandlersOf<'photos'> = {
     async 'POST /classes/:id/photos'({
       caller,
@@ -30,7 +31,7 @@ export function photosFeature(services: Services): ServerFeature {
           tribe,
           postedBy: caller.id,
         },
-        size => receiveImage(request, 'photo', size),
+        size => receiveImage({request, caller}, 'photo', size),
       );
       if (isRepeat) reply.code(200);
       return photo;
@@ -40,7 +41,7 @@ export function photosFeature(services: Services): ServerFeature {
     'GET /me/photos': ({caller, now}) => listMyAlbums(read, caller.id, now),
     'GET /photos/:id': ({caller, params, query, now}) =>
       readPhoto(
-        services,
+        {...services, unnoted},
         {photoId: params.id, userId: caller.id, now},
         query.size,
       ),
@@ -50,7 +51,7 @@ export function photosFeature(services: Services): ServerFeature {
       listStaffAlbums(read, tribe.id, caller.id, now),
     'GET /tribes/:id/photos/:photoId': ({caller, tribe, params, query, now}) =>
       readPhoto(
-        services,
+        {...services, unnoted},
         {photoId: params.photoId, userId: caller.id, now},
         query.size,
         tribe.id,
@@ -62,5 +63,8 @@ export function photosFeature(services: Services): ServerFeature {
     'DELETE /tribes/:id/photos/:photoId/report': ({tribe, params}) =>
       write(tx => showPhotoAgain(tx, params.photoId, tribe.id)),
   };
-  return {handlers, jobs: {removeExpiredPhotos}};
+  return {
+    handlers,
+    jobs: {removeExpiredPhotos, noteLooks: () => noteLooks(services, unnoted)},
+  };
 }

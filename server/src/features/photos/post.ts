@@ -8,6 +8,7 @@ import {
 } from '@group-fitness/domain/photos';
 import {MINUTE} from '@group-fitness/domain/time';
 import pLimit from 'p-limit';
+import {requireRoom} from '../../platform/database/ceilings';
 import {lockClass} from '../../platform/database/locks';
 import type {Reader} from '../../platform/database/queryRunner';
 import type {Tables} from '../../platform/database/tables/all';
@@ -45,7 +46,7 @@ interface Posting {
 /** Refuses a photo that the class cannot take, and finds one that it took already. */
 async function judgePosting(
   {db}: Reader,
-  {id, classId}: Posting,
+  {id, classId, tribe}: Posting,
   now: number,
 ): Promise<PhotoRow | undefined> {
   const held = await db
@@ -71,6 +72,10 @@ async function judgePosting(
     now,
   );
   if (refusal) throw new Refusal(refusal);
+  await requireRoom(
+    'photos',
+    livePhotos(db, now).where('tribeId', '=', tribe.id),
+  );
   return undefined;
 }
 
@@ -122,6 +127,7 @@ async function publish(
     .set({postedAt: tx.now, expiresAt: photoExpiry(tx.now)})
     .where('id', '=', id)
     .where('storagePath', '=', storagePath)
+    .where('expiresAt', '>', tx.now)
     .returningAll()
     .executeTakeFirst();
   if (!row) throw new Refusal('unavailable');
@@ -155,15 +161,17 @@ export async function postPhoto(
   if (earlier) return {photo: toPhoto(earlier), isRepeat: true};
 
   const full = await receive({edge: PHOTO_EDGES.full});
-  const small = await cleanImage(() => full.jpeg, {edge: PHOTO_EDGES.small});
+  const small = await cleanImage(posting.postedBy, () => full.jpeg, {
+    edge: PHOTO_EDGES.small,
+  });
   return oneAtATime(async () => {
     const held = await write(tx => holdPlace(tx, posting, full));
     if (held.postedAt !== null) return {photo: toPhoto(held), isRepeat: true};
+    await writePhotoFiles(settings, held.storagePath, {
+      full: full.jpeg,
+      small: small.jpeg,
+    });
     try {
-      await writePhotoFiles(settings, held.storagePath, {
-        full: full.jpeg,
-        small: small.jpeg,
-      });
       const row = await write(tx => publish(tx, posting, held.storagePath));
       return {photo: toPhoto(row), isRepeat: false};
     } catch (error) {

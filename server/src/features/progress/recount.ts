@@ -7,6 +7,7 @@ import {
   type Totals,
 } from '@group-fitness/domain/streak';
 import {trophiesReached, type Trophy} from '@group-fitness/domain/trophies';
+import {refuseOver} from '../../platform/database/ceilings';
 import {holdUser} from '../../platform/database/locks';
 import {
   pick,
@@ -77,6 +78,10 @@ export async function addEntry<Row>(
     readHistory.step(spanFrom(userId, week)),
   );
   if (!inserted) return undefined;
+  refuseOver(
+    'sessions',
+    stored.entries.filter(entry => entry.week === week).length,
+  );
   const attended = new Set(stored.entries.map(({classId}) => classId));
   const standIn = stored.entries.find(
     ({standsFor}) => standsFor && attended.has(standsFor),

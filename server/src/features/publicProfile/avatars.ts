@@ -66,11 +66,11 @@ export async function replaceAvatar(
   const avatarId = randomUUID();
   const path = pathOf(services.settings, avatarId);
   await mkdir(dirname(path), {recursive: true, mode: 0o700});
-  await writeFile(path, jpeg, {flush: true});
   try {
+    await writeFile(path, jpeg, {flush: true});
     await setAvatarId(services, userId, avatarId);
   } catch (error) {
-    await rm(path);
+    await rm(path, {force: true});
     throw error;
   }
   return {avatarId};

@@ -59,7 +59,11 @@ export function publicProfileFeature(services: Services): ServerFeature {
       return requireAvatar(settings, person.avatarId);
     },
     async 'PUT /me/avatar'({caller, request}) {
-      const {jpeg} = await receiveImage(request, 'photo', AVATAR_SIZE);
+      const {jpeg} = await receiveImage(
+        {request, caller},
+        'photo',
+        AVATAR_SIZE,
+      );
       return replaceAvatar(services, caller.id, jpeg);
     },
     'DELETE /me/avatar': ({caller}) => setAvatarId(services, caller.id, null),

@@ -1,3 +1,4 @@
+import {setImmediate as nextTurn} from 'node:timers/promises';
 import {Readable} from 'node:stream';
 import {wasAddedLater} from '@group-fitness/domain/attendance';
 import {instantOf, localDateTime} from '@group-fitness/domain/time';
@@ -5,6 +6,7 @@ import {stringify} from 'csv-stringify/sync';
 import type {TribeScope} from '../../platform/access/guard';
 import {past, type Position} from '../../platform/database/paging';
 import type {Reader} from '../../platform/database/queryRunner';
+import {firstSlice} from '../../platform/slices';
 import {isNoShow} from '../attendance/noShows';
 
 const COLUMNS = [
@@ -36,9 +38,11 @@ async function* chunks(
   yield toCsv([COLUMNS], true);
   let position: Position | undefined;
   for (;;) {
-    const classes = await db
+    // SQLite answers without giving way, and so does a socket that has room.
+    await nextTurn();
+    const found = await db
       .selectFrom('classes')
-      .select(['id', 'startsAt', 'discipline'])
+      .select(['id', 'startsAt', 'discipline', 'booked', 'checkedIn'])
       .where('tribeId', '=', id)
       .where('startsAt', '>=', since)
       .where('startsAt', '<=', now)
@@ -47,7 +51,10 @@ async function* chunks(
       .orderBy('id')
       .limit(CLASSES_PER_READ)
       .execute();
-    if (classes.length === 0) return;
+    if (found.length === 0) return;
+    const classes = firstSlice(found, held =>
+      Math.max(held.booked, held.checkedIn),
+    );
     const ids = classes.map(held => held.id);
     const checkIns = await db
       .selectFrom('checkIns')

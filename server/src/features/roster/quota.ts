@@ -24,6 +24,7 @@ export const oldestTribeId: AliasableExpression<string> = eb
   .selectFrom('tribes as owned')
   .select('owned.id')
   .whereRef('owned.ownerId', '=', 'tribes.ownerId')
+  .where('owned.deletedAt', 'is', null)
   .orderBy('owned.createdAt')
   .orderBy('owned.id')
   .limit(1)

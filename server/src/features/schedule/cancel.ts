@@ -9,6 +9,7 @@ import {toFlag} from '../../platform/database/values';
 import {Refusal} from '../../platform/refusal';
 import {dropBookings} from '../booking/follow';
 import {withdrawClassNotices} from '../notices/notify';
+import {requireRoomForSeries} from './ceilings';
 import {lockScope} from './scope';
 import {endSeries, saveRule} from './series';
 import {closuresOf, offBy, ON, setStatuses, statusOn} from './status';
@@ -66,7 +67,9 @@ export async function restoreClass(
       row.cancelledAt < row.startsAt
     )
       await dropBookings(tx, row);
-  if (series) await saveRule(tx, tribe, series);
+  if (!series) return;
+  await saveRule(tx, tribe, series);
+  if (series.nextStartsAt === null) await requireRoomForSeries(tx, tribeId, 0);
 }
 
 /** For a class that was made by mistake. */

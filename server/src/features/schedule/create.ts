@@ -19,6 +19,7 @@ import {pick} from '../../platform/database/statement';
 import type {Transaction} from '../../platform/database/transaction';
 import {invalidInput, Refusal} from '../../platform/refusal';
 import {quotaOf} from '../roster/quota';
+import {requireRoomForClass, requireRoomForSeries} from './ceilings';
 import {rememberRoom, withRoomAddress} from './rooms';
 import type {SeriesRow} from './scope';
 import {planOfWeek, saveRule, startOf} from './series';
@@ -91,6 +92,8 @@ export async function createClass(
     await withRoomAddress(tx, tribeId, form),
     tx.now,
   );
+  await requireRoomForClass(tx, tribeId);
+  if (form.repeatWeekly) await requireRoomForSeries(tx, tribeId, rules.length);
   const closures = await closuresOf(tx, tribe, tx.now);
   // The first week is made here, since it may lie in the past or far ahead.
   for (const rule of rules) {

@@ -7,9 +7,9 @@ import {cancelClass, deleteClass, restoreClass} from './cancel';
 import {addClosure, removeClosure} from './closures';
 import {createClass} from './create';
 import {editClass} from './edit';
+import {keepSeriesLaidOut, layOutRange} from './layOutDue';
 import {previewEdit, previewNew} from './preview';
 import {classDefaults} from './rooms';
-import {keepSeriesLaidOut, layOutRange} from './series';
 import {closuresOf} from './status';
 
 export function scheduleFeature(services: Services): ServerFeature {

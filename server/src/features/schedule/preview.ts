@@ -15,9 +15,10 @@ import type {Services} from '../../platform/services';
 import {classFacts} from '../classes/announce';
 import {planSeries} from './create';
 import {planEdit} from './editPlan';
+import {layOutRange} from './layOutDue';
 import {withRoomAddress} from './rooms';
 import {readScope, type SeriesRow} from './scope';
-import {layOutRange, planOfWeek, weeksToCome} from './series';
+import {planOfWeek, weeksToCome} from './series';
 import {closuresOf, ON, statusOn} from './status';
 import {changesByPerson, newsOf} from './tell';
 

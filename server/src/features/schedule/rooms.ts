@@ -1,4 +1,5 @@
 import type {InputOf} from '@group-fitness/domain/api/routes';
+import {ROOMS_KEPT} from '@group-fitness/domain/ceilings';
 import {toIso} from '@group-fitness/domain/time';
 import {roomKey} from '@group-fitness/domain/timetable';
 import type {Reader} from '../../platform/database/queryRunner';
@@ -43,6 +44,17 @@ export async function rememberRoom(
         .columns(['tribeId', 'key'])
         .doUpdateSet({...used, address: address || undefined}),
     )
+    .execute();
+  const latest = db
+    .selectFrom('rooms')
+    .select('key')
+    .where('tribeId', '=', tribeId)
+    .orderBy('usedAt', 'desc')
+    .limit(ROOMS_KEPT);
+  await db
+    .deleteFrom('rooms')
+    .where('tribeId', '=', tribeId)
+    .where('key', 'not in', latest)
     .execute();
 }
 

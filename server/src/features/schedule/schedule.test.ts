@@ -2,7 +2,7 @@ import {DAY, HOUR, toIso} from '@group-fitness/domain/time';
 import {expect, vi} from 'vitest';
 import {allPages, many, newNotices} from '../../../test/people';
 import {test} from '../../../test/worldTest';
-import {keepSeriesLaidOut} from './series';
+import {keepSeriesLaidOut} from './layOutDue';
 
 async function weekly(world, localStart = '2027-03-09T18:00') {
   const tribe = await world.createTribe();

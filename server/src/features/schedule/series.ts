@@ -3,7 +3,7 @@
 import {randomUUID} from 'node:crypto';
 import type {Closure} from '@group-fitness/domain/api/schedule';
 import {addLocalDays} from '@group-fitness/domain/dates';
-import {CLASS_AHEAD_DAYS, WEEKS_LAID_OUT} from '@group-fitness/domain/schedule';
+import {WEEKS_LAID_OUT} from '@group-fitness/domain/schedule';
 import {DAY, instantOf} from '@group-fitness/domain/time';
 import {
   DETAIL_FIELDS,
@@ -11,20 +11,14 @@ import {
   splitLocal,
   type ClassPlan,
 } from '@group-fitness/domain/timetable';
-import {expressionBuilder, sql, type Expression, type SqlBool} from 'kysely';
-import {lockTribe, type TribeRow} from '../../platform/database/locks';
+import type {TribeRow} from '../../platform/database/locks';
 import {pick} from '../../platform/database/statement';
-import type {Tables} from '../../platform/database/tables/all';
 import type {Transaction} from '../../platform/database/transaction';
-import type {Job} from '../../platform/feature';
-import type {Services} from '../../platform/services';
-import {isFrozen, oldestTribeId, quotaOf} from '../roster/quota';
+import {quotaOf} from '../roster/quota';
 import type {SeriesRow} from './scope';
 import {closuresOf, ON, statusOn} from './status';
 
-const LAID_OUT = WEEKS_LAID_OUT * 7 * DAY;
-/** To the end of the month in which the last day that can be chosen falls. */
-const FURTHEST = (CLASS_AHEAD_DAYS + 31) * DAY;
+export const LAID_OUT = WEEKS_LAID_OUT * 7 * DAY;
 
 /** What the rule says of one week. It is counted on the wall clock, so a class keeps its time over clock changes. */
 export function planOfWeek(series: SeriesRow, occurrence: number): ClassPlan {
@@ -52,6 +46,32 @@ export function* weeksToCome(
   }
 }
 
+/** Weeks that went by while the server was off, or the plan had lapsed, had no class. Gives the first that did not. */
+async function skipPastWeeks(
+  tx: Transaction,
+  series: SeriesRow,
+  zone: string,
+): Promise<number> {
+  const {id: seriesId, nextOccurrence, lastOccurrence} = series;
+  const startOfWeek = (occurrence: number): number =>
+    startOf(planOfWeek(series, occurrence), zone);
+  const behind = tx.now - DAY - startOfWeek(nextOccurrence);
+  if (behind < 0) return nextOccurrence;
+  const last = Math.min(
+    nextOccurrence + Math.floor(behind / (7 * DAY)),
+    lastOccurrence ?? Infinity,
+  );
+  await tx.db
+    .insertInto('skippedWeeks')
+    .values({
+      seriesId,
+      firstOccurrence: nextOccurrence,
+      lastStartsAt: startOfWeek(last),
+    })
+    .execute();
+  return last + 1;
+}
+
 async function layOut(
   tx: Transaction,
   series: SeriesRow,
@@ -62,10 +82,13 @@ async function layOut(
   const {id: seriesId, tribeId} = series;
   const classes = [];
   const next: Pick<SeriesRow, 'nextOccurrence' | 'nextStartsAt'> = {
-    nextOccurrence: series.nextOccurrence,
+    nextOccurrence: await skipPastWeeks(tx, series, zone),
     nextStartsAt: null,
   };
-  for (const {occurrence, plan, startsAt} of weeksToCome(series, zone)) {
+  for (const {occurrence, plan, startsAt} of weeksToCome(
+    {...series, ...next},
+    zone,
+  )) {
     if (startsAt > horizon) {
       next.nextStartsAt = startsAt;
       break;
@@ -80,15 +103,15 @@ async function layOut(
       ...pick(plan, DETAIL_FIELDS),
       ...ON,
     };
-    // Weeks that went by while the server was off, or the plan had lapsed, had no class.
-    if (startsAt > tx.now - DAY)
-      classes.push({
-        ...row,
-        ...statusOn(plan.localDate, row, closures, tx.now),
-      });
+    classes.push({...row, ...statusOn(plan.localDate, row, closures, tx.now)});
   }
   if (classes.length > 0)
-    await tx.db.insertInto('classes').values(classes).execute();
+    await tx.db
+      .insertInto('classes')
+      .values(classes)
+      // A week that someone used under a wrong clock is there already.
+      .onConflict(conflict => conflict.doNothing())
+      .execute();
   await tx.db
     .updateTable('classSeries')
     .set(next)
@@ -96,24 +119,18 @@ async function layOut(
     .execute();
 }
 
-/** Makes a locked tribe's weekly classes exist eight weeks ahead, or up to `until` if that is later. */
+/** Makes the weeks of these series of a locked tribe exist up to `horizon`. False if its plan allows none. */
 export async function layOutSeries(
   tx: Transaction,
   tribe: TribeRow,
-  until = 0,
-): Promise<void> {
-  const horizon = Math.max(until, tx.now + LAID_OUT);
-  const due = await tx.db
-    .selectFrom('classSeries')
-    .selectAll()
-    .where('tribeId', '=', tribe.id)
-    .where('nextStartsAt', '<=', horizon)
-    .execute();
-  if (due.length === 0 || (await quotaOf(tx, tribe.id, tx.now)).frozen) return;
+  due: SeriesRow[],
+  horizon: number,
+): Promise<boolean> {
+  if ((await quotaOf(tx, tribe.id, tx.now)).frozen) return false;
   const closures = await closuresOf(tx, tribe, tx.now);
   for (const series of due)
     await layOut(tx, series, tribe.timezone, closures, horizon);
-  tx.changed('schedule', {tribeId: tribe.id});
+  return true;
 }
 
 /** Stores a rule, and lays out what is due if it `goesOn`. */
@@ -130,7 +147,13 @@ export async function saveRule(
     .values(row)
     .onConflict(conflict => conflict.column('id').doUpdateSet(row))
     .execute();
-  await layOutSeries(tx, tribe);
+  const horizon = tx.now + LAID_OUT;
+  if (
+    next &&
+    next.startsAt <= horizon &&
+    (await layOutSeries(tx, tribe, [row], horizon))
+  )
+    tx.changed('schedule', {tribeId: tribe.id});
 }
 
 /** A series that is ended without a `lastOccurrence` can be resumed. */
@@ -144,60 +167,4 @@ export async function endSeries(
     .set({nextStartsAt: null, lastOccurrence})
     .where('id', '=', id)
     .execute();
-}
-
-/** Lays out these tribes, or all, up to `until`. It takes no lock where nothing is due. */
-async function layOutDue(
-  {read, write, clock}: Pick<Services, 'read' | 'write' | 'clock'>,
-  until: number,
-  which: Expression<SqlBool>,
-): Promise<void> {
-  const due = await read.db
-    .selectFrom('tribes')
-    .innerJoin('users', 'users.id', 'tribes.ownerId')
-    .select([
-      'tribes.id',
-      'proUntil',
-      'eliteUntil',
-      oldestTribeId.as('oldestTribeId'),
-    ])
-    .where(
-      'tribes.id',
-      'in',
-      read.db
-        .selectFrom('classSeries')
-        .select('tribeId')
-        .where('nextStartsAt', '<=', until)
-        .where(which),
-    )
-    .execute();
-  for (const {id} of due.filter(tribe => !isFrozen(tribe, clock())))
-    await write(async tx => layOutSeries(tx, await lockTribe(tx, id), until));
-}
-
-export const keepSeriesLaidOut: Job = services =>
-  layOutDue(services, services.clock() + LAID_OUT, sql`true`);
-
-/** Call before reading the classes of a tribe, or of a person's tribes, in a range that may lie past the eight weeks. */
-export async function layOutRange(
-  services: Services,
-  whose: {tribeId: string} | {userId: string},
-  {from = 0, to}: {from?: number; to?: number},
-): Promise<void> {
-  const now = services.clock();
-  const until = to ?? (from > now + LAID_OUT ? from + LAID_OUT : 0);
-  if (until <= now + LAID_OUT) return;
-  const tribeIds =
-    'tribeId' in whose
-      ? [whose.tribeId]
-      : services.read.db
-          .selectFrom('memberships')
-          .select('tribeId')
-          .where('userId', '=', whose.userId)
-          .where('status', '=', 'active');
-  await layOutDue(
-    services,
-    Math.min(until, now + FURTHEST),
-    expressionBuilder<Tables, 'classSeries'>()('tribeId', 'in', tribeIds),
-  );
 }

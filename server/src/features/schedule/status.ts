@@ -10,7 +10,7 @@ import {pick} from '../../platform/database/statement';
 import type {Transaction} from '../../platform/database/transaction';
 import {inBatches} from '../../platform/database/values';
 import {settleBookings} from '../booking/waitlist';
-import {tellOfChanges} from './tell';
+import {tellOfChanges, type Change} from './tell';
 
 export const STATUS_COLUMNS = [
   'cancelledAt',
@@ -102,6 +102,15 @@ export async function setStatuses(
         .set(status)
         .where('id', 'in', batch)
         .execute();
+  await followStatuses(tx, tribeId, changes);
+}
+
+/** Call once locked classes have been cancelled or restored. */
+export async function followStatuses(
+  tx: Transaction,
+  tribeId: string,
+  changes: Change[],
+): Promise<void> {
   await tellOfChanges(tx, tribeId, changes);
   // Places that came free while it was off were offered to nobody.
   for (const {before, after} of changes)

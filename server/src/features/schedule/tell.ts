@@ -1,7 +1,9 @@
 // Who hears of a change to the schedule, and what.
 
 import {isDeepStrictEqual} from 'node:util';
+import type {ClassFacts} from '@group-fitness/domain/api/notices';
 import type {NoticeKind} from '@group-fitness/domain/messages/all';
+import type {StoredFacts} from '@group-fitness/domain/notices';
 import {endOf} from '@group-fitness/domain/schedule';
 import type {ClassRow} from '../../platform/database/locks';
 import type {Reader} from '../../platform/database/queryRunner';
@@ -9,7 +11,7 @@ import type {Transaction} from '../../platform/database/transaction';
 import {inBatches} from '../../platform/database/values';
 import {orNotFound} from '../../platform/refusal';
 import {announceClass, classFacts} from '../classes/announce';
-import {notify, withdrawClassNotices} from '../notices/notify';
+import {notifyEach, withdrawClassNotices} from '../notices/notify';
 import {activeUserIds} from '../roster/active';
 
 export interface Change {
@@ -40,6 +42,11 @@ export async function changesByPerson(
   changes: Change[],
 ): Promise<Map<string, Change[]>> {
   const theirs = new Map<string, Change[]>();
+  if (changes.length === 0) return theirs;
+  // As a condition, SQLite would look up every member in every class.
+  const members = new Set(
+    (await activeUserIds(read, tribeId).execute()).map(({userId}) => userId),
+  );
   for (const batch of inBatches(
     changes.toSorted((a, b) => a.before.startsAt - b.before.startsAt),
   )) {
@@ -48,10 +55,11 @@ export async function changesByPerson(
       .selectFrom('bookings')
       .select(['userId', 'classId'])
       .where('classId', 'in', [...byId.keys()])
-      .where('userId', 'in', activeUserIds(read, tribeId))
+
       .orderBy('startsAt')
       .execute();
     for (const {userId, classId} of bookings) {
+      if (!members.has(userId)) continue;
       const held = theirs.get(userId) ?? [];
       held.push(orNotFound(byId.get(classId)));
       theirs.set(userId, held);
@@ -83,26 +91,32 @@ async function tell(
     OUTDATES[kind],
     changes.map(({before}) => before.id),
   );
-  // Those who hold the same classes share one notice's words.
-  const groups = new Map<string, {userIds: string[]; held: Change[]}>();
-  for (const [userId, held] of await changesByPerson(tx, tribeId, changes)) {
-    const key = held.map(({before}) => before.id).join();
-    const group = groups.get(key) ?? {userIds: [], held};
-    group.userIds.push(userId);
-    groups.set(key, group);
+  const known = new Map<ClassRow, ClassFacts>();
+  function factsOf(row: ClassRow): ClassFacts {
+    const facts = known.get(row) ?? classFacts(row);
+    known.set(row, facts);
+    return facts;
   }
-  for (const {userIds, held} of groups.values()) {
-    const to = {userIds, tribeId, subject: held[0]?.before.id};
-    const before = held.map(change => classFacts(change.before));
-    const classes = held.map(change => classFacts(change.after));
-    if (kind === 'class_changed') await notify(tx, to, kind, {before, classes});
-    else if (kind === 'class_restored') await notify(tx, to, kind, {classes});
-    else
-      await notify(tx, to, kind, {
-        classes: before,
-        reason: held[0]?.after.cancelReason ?? '',
-      });
+  function told(held: Change[]): StoredFacts<News> {
+    const before = held.map(change => factsOf(change.before));
+    if (kind === 'class_cancelled')
+      return {classes: before, reason: held[0]?.after.cancelReason ?? ''};
+    const classes = held.map(change => factsOf(change.after));
+    return kind === 'class_changed' ? {before, classes} : {classes};
   }
+  await notifyEach(
+    tx,
+    kind,
+    Array.from(
+      await changesByPerson(tx, tribeId, changes),
+      ([userId, held]) => ({
+        userIds: [userId],
+        tribeId,
+        subject: held[0]?.before.id,
+        facts: told(held),
+      }),
+    ),
+  );
 }
 
 /** Tells everyone booked or waiting, once for each kind of news, and refreshes open apps. */

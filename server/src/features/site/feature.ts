@@ -8,12 +8,15 @@ import {aboutPages} from './about';
 import {HTML} from './document';
 import {PAGE_FONTS} from './fonts';
 
-const settings = z.object({
+const ownSettings = z.object({
   CONTACT_EMAIL: z.email('must be an email address').optional(),
 });
 
-export function siteFeature({env}: Services): ServerFeature {
-  const pages = aboutPages(readEnvironment(settings, env).CONTACT_EMAIL);
+export function siteFeature({env, settings}: Services): ServerFeature {
+  const pages = aboutPages(
+    readEnvironment(ownSettings, env).CONTACT_EMAIL,
+    settings,
+  );
   return {
     handlers: {},
     pages(http) {

@@ -4,6 +4,7 @@ import {STAFF_INVITE_DAYS} from '@group-fitness/domain/limits';
 import type {Permissions} from '@group-fitness/domain/permissions';
 import {DAY, toIso} from '@group-fitness/domain/time';
 import type {TribeCaller} from '../../platform/access/guard';
+import {requireRoom} from '../../platform/database/ceilings';
 import {wholeList} from '../../platform/database/paging';
 import type {Reader} from '../../platform/database/queryRunner';
 import type {Tables} from '../../platform/database/tables/all';
@@ -76,6 +77,10 @@ export async function inviteStaff(
     .where('tribeId', '=', tribeId)
     .where('expiresAt', '<=', tx.now)
     .execute();
+  await requireRoom(
+    'staff_invites',
+    tx.db.selectFrom('staffInvites').where('tribeId', '=', tribeId),
+  );
   const invite = {
     id,
     tribeId,

@@ -32,6 +32,7 @@ export async function requireTribeQuota(
     .selectFrom('tribes')
     .select('id')
     .where('ownerId', '=', userId)
+    .where('deletedAt', 'is', null)
     .limit(1)
     .executeTakeFirst();
   if (owned) throw new Refusal('plan_required');

@@ -4,7 +4,7 @@ import type {InferResult, Kysely} from 'kysely';
 import type {Database} from '../database/database';
 import {statement, type Slots} from '../database/statement';
 import type {Tables} from '../database/tables/all';
-import {outageOf} from '../outage';
+import {unlessOutage} from '../outage';
 import {Refusal} from '../refusal';
 
 export const SIGN_IN_IDLE = SIGN_IN_IDLE_DAYS * DAY;
@@ -58,10 +58,7 @@ export async function callerFrom(
         .set({lastUsedAt: now})
         .where('tokenHash', '=', tokenHash)
         .execute(),
-    ).catch((error: Error) => {
-      // A full disk must not stop people from reading.
-      if (!outageOf(error)) throw error;
-    });
+    ).catch(unlessOutage);
   }
   return {id: signIn.userId, tokenHash, homeZone: homeZoneOf(signIn)};
 }

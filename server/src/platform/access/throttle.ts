@@ -2,10 +2,12 @@
 import {MINUTE} from '@group-fitness/domain/time';
 import type {Database} from '../database/database';
 import {statement, type Slots} from '../database/statement';
+import type {Transaction} from '../database/transaction';
+import {Lanes} from '../lanes';
 import {Refusal} from '../refusal';
 import {digest} from '../tokens';
 
-const WINDOW = 15 * MINUTE;
+export const THROTTLE_WINDOW = 15 * MINUTE;
 
 /** At most `max` in 15 minutes for this key. */
 export type Allowance = [key: string, max: number];
@@ -44,19 +46,27 @@ const uncount = statement((db, {key}: Slots<{key: string}>) =>
     .where('key', '=', key),
 );
 
+/** Counts one more, and says whether that was allowed. */
+export async function takeAllowance(
+  tx: Transaction,
+  [key, max]: Allowance,
+): Promise<boolean> {
+  const [used] = await count(tx, {
+    key: digest(key),
+    now: tx.now,
+    resetsAt: tx.now + THROTTLE_WINDOW,
+  });
+  return !used || used.count <= max;
+}
+
 export function throttle(
   {write}: Database,
   allowances: Allowance[],
 ): Promise<void> {
   return write(async tx => {
-    for (const [key, max] of allowances) {
-      const [used] = await count(tx, {
-        key: digest(key),
-        now: tx.now,
-        resetsAt: tx.now + WINDOW,
-      });
-      if (used && used.count > max) throw new Refusal('too_many_requests');
-    }
+    for (const allowance of allowances)
+      if (!(await takeAllowance(tx, allowance)))
+        throw new Refusal('too_many_requests');
   });
 }
 
@@ -76,7 +86,7 @@ async function countIfWrong<Found>(
   return found;
 }
 
-const lastInLine = new Map<string, Promise<unknown>>();
+const guessers = new Lanes(1);
 
 /**
  * Limits wrong guesses, for which `guess` gives undefined. Guesses with the same
@@ -88,12 +98,7 @@ export function throttleGuess<Found>(
   allowances: Allowance[],
   guess: () => Promise<Found | undefined>,
 ): Promise<Found | undefined> {
-  const guesser = allowances.join();
-  const turn = Promise.allSettled([lastInLine.get(guesser)]).then(() =>
+  return guessers.run(allowances.join(), () =>
     countIfWrong(database, allowances, guess),
   );
-  lastInLine.set(guesser, turn);
-  return turn.finally(() => {
-    if (lastInLine.get(guesser) === turn) lastInLine.delete(guesser);
-  });
 }

@@ -1,19 +1,25 @@
-import {MINUTE} from '@group-fitness/domain/time';
+import {
+  WRITES_PER_DAY,
+  WRITES_PER_MINUTE,
+} from '@group-fitness/domain/ceilings';
+import {DAY, MINUTE} from '@group-fitness/domain/time';
 import {Refusal} from '../refusal';
-
-/** Above a full roll call of the largest tribe, synced at once. */
-const WRITES_PER_MINUTE = 5000;
 
 /** Stops one runaway client from filling the database. Each server counts for itself. */
 export function createWriteRate(): (userId: string, now: number) => void {
-  const writes = new Map<string, number>();
-  let countedMinute = 0;
+  const windows = [
+    {length: MINUTE, max: WRITES_PER_MINUTE},
+    {length: DAY, max: WRITES_PER_DAY},
+  ].map(window => ({...window, number: 0, writes: new Map<string, number>()}));
+
   return (userId, now) => {
-    const minute = Math.floor(now / MINUTE);
-    if (minute !== countedMinute) writes.clear();
-    countedMinute = minute;
-    const count = (writes.get(userId) ?? 0) + 1;
-    if (count > WRITES_PER_MINUTE) throw new Refusal('too_many_requests');
-    writes.set(userId, count);
+    for (const window of windows) {
+      const number = Math.floor(now / window.length);
+      if (number !== window.number) window.writes.clear();
+      window.number = number;
+      const count = (window.writes.get(userId) ?? 0) + 1;
+      if (count > window.max) throw new Refusal('too_many_requests');
+      window.writes.set(userId, count);
+    }
   };
 }

@@ -30,7 +30,7 @@ export function createDatabase(
         const tx = new Transaction(engine.name, fence, clock());
         return {
           result: await fence.around(() => work(tx)),
-          signals: tx.signals,
+          signals: tx.finish(),
         };
       });
       for (const signal of signals) bus.publish(signal);

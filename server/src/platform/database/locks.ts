@@ -14,6 +14,7 @@ const touchTribe = statement((db, {id}: Slots<{id: string}>) =>
     .updateTable('tribes')
     .set(eb => ({name: eb.ref('name')}))
     .where('id', '=', id)
+    .where('deletedAt', 'is', null)
     .returningAll(),
 );
 

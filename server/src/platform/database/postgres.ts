@@ -1,10 +1,14 @@
 import {setImmediate as nextTurn} from 'node:timers/promises';
 import pg from 'pg';
 import type {Engine, Query, RunQuery} from './engine';
+import {failFastWhileSilent} from './silence';
 
 const DEADLOCK = '40P01';
 const ATTEMPTS = 3;
-const CONNECTIONS = 20;
+/** With the relay's and a migration's, within the 20 that PgBouncer allows by default. */
+const CONNECTIONS = 16;
+/** For a connection or an answer. A request that waits in vain still gets its own within 10 seconds. */
+const PATIENCE = 8000;
 const READS_PER_GROUP = 16;
 
 // Every bigint here is a count or a time in milliseconds, which a number holds exactly.
@@ -15,7 +19,7 @@ types.setTypeParser(pg.types.builtins.NUMERIC, Number);
 types.setTypeParser(pg.types.builtins.JSON, String);
 
 /** Queries that are made together leave in one packet, without waiting for each other's answers. */
-function runnerFor(client: pg.PoolClient): RunQuery {
+function runnerFor(client: pg.Client | pg.PoolClient): RunQuery {
   const {stream} = client.connection;
   return async ({sql, parameters, name}) => {
     if (!stream.writableCorked) {
@@ -33,12 +37,48 @@ function runnerFor(client: pg.PoolClient): RunQuery {
 /** Neither side may wait for ever on a machine that vanished without hanging up. */
 export const connectionTo = (url: string): pg.ClientConfig => ({
   connectionString: url,
-  connectionTimeoutMillis: 30_000,
+  connectionTimeoutMillis: PATIENCE,
   keepAlive: true,
   keepAliveInitialDelayMillis: 10_000,
-  // Frees the rows that a dead server had locked.
-  idle_in_transaction_session_timeout: 15_000,
 });
+
+// These are set by statement, since a pooler refuses them at start-up.
+const FREE_A_DEAD_SERVERS_LOCKS =
+  'set idle_in_transaction_session_timeout = 15000';
+const END_ABANDONED_QUERIES = `set statement_timeout = ${PATIENCE + 1000}`;
+
+/** A lost connection fails the query that uses it. */
+const ignore = (): void => undefined;
+
+async function commit<Result>(
+  run: RunQuery,
+  work: (run: RunQuery, unsent: Query[]) => Promise<Result>,
+): Promise<Result> {
+  const unsent: Query[] = [];
+  const [, result] = await Promise.all([
+    run({sql: 'begin', parameters: []}),
+    work(run, unsent),
+  ]);
+  // After a failed statement, PostgreSQL takes a commit for a rollback.
+  await Promise.all([...unsent, {sql: 'commit', parameters: []}].map(run));
+  return result;
+}
+
+/** On a connection of its own, since changing a large table takes as long as it takes. */
+async function alter(
+  url: string,
+  work: (run: RunQuery) => Promise<void>,
+): Promise<void> {
+  const client = new pg.Client({...connectionTo(url), types, pipeline: true});
+  client.on('error', ignore);
+  await client.connect();
+  try {
+    await client.query(FREE_A_DEAD_SERVERS_LOCKS);
+    await commit(runnerFor(client), work);
+  } finally {
+    await client.end();
+  }
+}
 
 interface Loan {
   client: Promise<pg.PoolClient>;
@@ -80,9 +120,11 @@ export function openPostgres(url: string): Engine {
     types,
     pipeline: true,
     max: CONNECTIONS,
+    query_timeout: PATIENCE,
+    // eslint-disable-next-line @typescript-eslint/no-misused-promises -- the pool awaits it, though its types do not say so
+    onConnect: client =>
+      client.query(`${FREE_A_DEAD_SERVERS_LOCKS}; ${END_ABANDONED_QUERIES}`),
   });
-  // A lost connection fails the query that uses it, and the pool opens another.
-  const ignore = (): void => undefined;
   pool.on('error', ignore).on('connect', client => client.on('error', ignore));
 
   async function transact<Result>(
@@ -92,15 +134,7 @@ export function openPostgres(url: string): Engine {
     const client = await pool.connect();
     let broken = false;
     try {
-      const run = runnerFor(client);
-      const unsent: Query[] = [];
-      const [, result] = await Promise.all([
-        run({sql: 'begin', parameters: []}),
-        work(run, unsent),
-      ]);
-      // After a failed statement, PostgreSQL takes a commit for a rollback.
-      await Promise.all([...unsent, {sql: 'commit', parameters: []}].map(run));
-      return result;
+      return await commit(runnerFor(client), work);
     } catch (error) {
       await client.query('rollback').catch(() => (broken = true));
       const deadlocked =
@@ -112,11 +146,16 @@ export function openPostgres(url: string): Engine {
     return transact(work, attempt + 1);
   }
 
+  const read = groupReads(pool);
+  const watched = failFastWhileSilent(
+    PATIENCE,
+    async () => pool.ending || pool.query('select 1'),
+  );
   return {
     name: 'postgres',
-    read: groupReads(pool),
-    transact,
-    alter: transact,
+    read: query => watched(() => read(query)),
+    transact: work => watched(() => transact(work)),
+    alter: work => alter(url, work),
     close: () => pool.end(),
   };
 }

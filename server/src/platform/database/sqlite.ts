@@ -7,8 +7,9 @@ import type {Engine, Query, RunQuery} from './engine';
 
 export const SQLITE_FILE = 'group-fitness.db';
 const MAX_PREPARED = 1000;
-const MAX_GROUP = 256;
-const PAGES_PER_CHECKPOINT = 4000;
+/** After this many ms a group takes no more, since nothing else runs until it ends. */
+const LONGEST_GROUP = 20;
+const PAGES_PER_CHECKPOINT = 2000;
 const CACHE_KILOBYTES = 64 * 1024;
 
 type Execute = (parameters: Query['parameters']) => QueryResult<unknown>;
@@ -75,9 +76,15 @@ function groupCommits(
   const waiting: Waiting[] = [];
   let draining = false;
 
+  /** Starts with the one in `group`, and adds those that wait behind it. */
   async function commit(group: Waiting[]): Promise<void> {
     const answers: (() => void)[] = [];
-    await exec('begin immediate');
+    const endAt = performance.now() + LONGEST_GROUP;
+    await exec('begin immediate').catch((error: Error) => {
+      // Each would wait as long again for the process that holds the file.
+      group.push(...waiting.splice(0));
+      throw error;
+    });
     for (const {attempt, reject} of group) {
       await exec('savepoint work');
       try {
@@ -89,6 +96,7 @@ function groupCommits(
         answers.push(() => reject(error));
       }
       await exec('release work');
+      if (performance.now() < endAt) group.push(...waiting.splice(0, 1));
     }
     await exec('commit');
     for (const answer of answers) answer();
@@ -98,7 +106,7 @@ function groupCommits(
     draining = true;
     while (waiting.length > 0) {
       await nextTurn();
-      const group = waiting.splice(0, MAX_GROUP);
+      const group = waiting.splice(0, 1);
       try {
         await commit(group);
       } catch (error) {

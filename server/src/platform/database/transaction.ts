@@ -1,4 +1,4 @@
-import type {LiveEvent} from '@group-fitness/domain/api/live';
+import type {ClassEvent, LiveEvent} from '@group-fitness/domain/api/live';
 import type {
   PersonalTopic,
   Topic,
@@ -19,6 +19,7 @@ type Concerned<Name extends Topic> = (Name extends TribeTopic
 export class Transaction extends QueryRunner {
   readonly signals: Signal[] = [];
   private readonly topicsFor = new Map<string, Topic[]>();
+  private readonly classEvents = new Map<string, ClassEvent[]>();
 
   constructor(
     engine: EngineName,
@@ -47,6 +48,30 @@ export class Transaction extends QueryRunner {
 
   publish(to: Audience, event: LiveEvent): void {
     this.signals.push({kind: 'event', to, event});
+  }
+
+  /** Tells a class's tribe its new counts. */
+  classChanged(event: ClassEvent): void {
+    const events = this.classEvents.get(event.tribeId) ?? [];
+    events.push(event);
+    this.classEvents.set(event.tribeId, events);
+  }
+
+  /** Runs the job of this name after the commit. */
+  wake(name: Extract<Signal, {kind: 'job'}>['name']): void {
+    this.signals.push({kind: 'job', name});
+  }
+
+  /** Everything to announce. A change to several classes is one message. */
+  finish(): Signal[] {
+    const lone: Signal[] = [];
+    for (const [tribeId, events] of this.classEvents)
+      if (new Set(events.map(({classId}) => classId)).size > 1)
+        this.changed('counts', {tribeId});
+      else
+        for (const event of events)
+          lone.push({kind: 'event', to: {tribeId}, event});
+    return [...lone, ...this.signals];
   }
 
   /** Tells open apps what changed. `TOPICS` says which reads that affects, and for whom. */

@@ -2,10 +2,10 @@ import {onceFields} from '@group-fitness/domain/api/fields';
 import {check} from '@group-fitness/domain/api/issues';
 import type {Access} from '@group-fitness/domain/api/route';
 import {API_PREFIX, SERVER_TIME_HEADER} from '@group-fitness/domain/protocol';
-import type {FastifyInstance, FastifyRequest} from 'fastify';
+import type {FastifyInstance, FastifyReply, FastifyRequest} from 'fastify';
 import type {z} from 'zod';
 import {identify, type Caller} from '../access/caller';
-import {tribeGuard} from '../access/guard';
+import {tribeGuard, type TribeScope} from '../access/guard';
 import {createWriteRate} from '../access/writeRate';
 import {invalidInput, Refusal} from '../refusal';
 import type {Services} from '../services';
@@ -13,9 +13,11 @@ import {digest} from '../tokens';
 import type {Handlers} from './handler';
 import {doOnce, type AnyOnceHandler} from './once';
 import {jsonSchemaOf, routeTable, type RouteEntry} from './routeTable';
+import {Turns} from './turns';
 
 interface Admission {
   caller?: Caller;
+  tribe?: TribeScope;
   now: number;
 }
 
@@ -64,7 +66,7 @@ function tokenHashOf(request: FastifyRequest): string {
 type Admit = (
   request: FastifyRequest,
   now: number,
-) => Promise<{caller?: Caller}>;
+) => Promise<Omit<Admission, 'now'>>;
 
 function guardFor(services: Services, entry: RouteEntry): Admit {
   if (entry.access === 'public') return () => Promise.resolve({});
@@ -93,13 +95,26 @@ export function serveApi(
   handlers: Handlers,
 ): void {
   const countWrite = createWriteRate();
+  const turns = new Turns(services.read.engine);
   http.decorateRequest('admission', null);
 
   for (const entry of routeTable) {
     const handle = handlers[entry.route] as
       ((call: object) => unknown) | AnyOnceHandler | undefined;
     if (!handle) throw new Error(`${entry.route} has no handler`);
-    const admit = guardFor(services, entry);
+    const guard = guardFor(services, entry);
+    const isWrite = entry.method !== 'GET';
+    // Uploads wait in the queue of images instead.
+    const takesTurns = !entry.upload;
+
+    async function admit(
+      request: FastifyRequest,
+      reply: FastifyReply,
+    ): Promise<Admission> {
+      const now = services.clock();
+      reply.header(SERVER_TIME_HEADER, now);
+      return (request.admission = {...(await guard(request, now)), now});
+    }
     http.route({
       method: entry.method,
       url: API_PREFIX + entry.path,
@@ -110,14 +125,14 @@ export function serveApi(
       },
       // The guard runs before the body is read, so a stranger's upload costs nothing.
       async onRequest(request, reply) {
-        const now = services.clock();
-        reply
-          .header(SERVER_TIME_HEADER, now)
-          .header('cache-control', 'no-store');
+        reply.header('cache-control', 'no-store');
         tidyIds(request.params as Record<string, string>);
-        request.admission = {...(await admit(request, now)), now};
-        if (request.admission.caller && entry.method !== 'GET')
-          countWrite(request.admission.caller.id, now);
+        const {caller, now} = await admit(request, reply);
+        if (!caller) return;
+        if (isWrite) countWrite(caller.id, now);
+        // Access may have ended during the wait.
+        if (takesTurns && (await turns.takeUntilSent(caller.id, reply.raw)))
+          await admit(request, reply);
       },
       async handler(request, reply) {
         reply.code(entry.successStatus);
@@ -129,15 +144,19 @@ export function serveApi(
           request,
           reply,
         };
-        const answer = await (typeof handle === 'function'
-          ? handle(call)
-          : doOnce(
-              services,
-              entry.route,
-              handle,
-              call,
-              request.body ? parse(onceFields, request.body).id : undefined,
-            ));
+        const work = (): unknown =>
+          typeof handle === 'function'
+            ? handle(call)
+            : doOnce(
+                services,
+                entry.route,
+                handle,
+                call,
+                request.body ? parse(onceFields, request.body).id : undefined,
+              );
+        const answer = await (entry.table && isWrite && takesTurns
+          ? turns.write(call.tribe.id, work)
+          : work());
         if (entry.produces) reply.type(entry.produces);
         return reply.send(answer);
       },

@@ -6,6 +6,7 @@ import {loggedError} from '../loggedError';
 import {Refusal} from '../refusal';
 import type {Settings} from '../settings';
 import {PUBLIC_PAGE, requireDeclaredAccess} from './api';
+import {answerOneAtATime, dropStalledReplies} from './connections';
 import {answerError} from './errors';
 import {openApiDocument} from './openapi';
 
@@ -37,6 +38,8 @@ export async function createHttp(settings: Settings): Promise<FastifyInstance> {
     frameworkErrors: answerError,
   });
   requireDeclaredAccess(http);
+  answerOneAtATime(http);
+  dropStalledReplies(http);
   http.setErrorHandler(answerError);
   http.setNotFoundHandler(() => {
     throw new Refusal('not_found');
@@ -75,11 +78,12 @@ export async function createHttp(settings: Settings): Promise<FastifyInstance> {
     setSecurityHeaders(request.raw, reply.raw, () => done()),
   );
 
-  let document: object | undefined;
-  http.get(
-    `${API_PREFIX}/openapi.json`,
-    PUBLIC_PAGE,
-    () => (document ??= openApiDocument()),
+  // As bytes, which all who are reading it share.
+  let document: Buffer | undefined;
+  http.get(`${API_PREFIX}/openapi.json`, PUBLIC_PAGE, (_request, reply) =>
+    reply
+      .type('application/json; charset=utf-8')
+      .send((document ??= Buffer.from(JSON.stringify(openApiDocument())))),
   );
   return http;
 }

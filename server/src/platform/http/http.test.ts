@@ -1,5 +1,7 @@
 import {expect, onTestFinished} from 'vitest';
-import {test} from '../../../test/worldTest';
+import {breachIn} from '../../../test/openApi';
+import {PASSWORD} from '../../../test/world';
+import {test, worldWith} from '../../../test/worldTest';
 import {startServer} from '../../server';
 import {readSettings} from '../settings';
 import {createHttp} from './createHttp';
@@ -148,3 +150,56 @@ test('OpenAPI describes every route', async ({world}) => {
   ).toHaveProperty('placesLeft');
   expect(security).toEqual([{bearer: []}]);
 });
+
+test('OpenAPI names each operation once, and a reply that differs from it is caught', async ({
+  world,
+}) => {
+  const {paths} = await world.anyone.get('/openapi.json');
+  const ids = Object.values(paths)
+    .flatMap(Object.values)
+    .map(({operationId}) => operationId);
+  expect(new Set(ids).size).toBe(routeTable.length);
+  expect(paths['/classes/{id}/check-ins'].post.operationId).toBe(
+    'postClassesByIdCheckIns',
+  );
+
+  const reply = {
+    method: 'GET',
+    url: '/me/data',
+    status: 200,
+    type: 'application/json',
+    text: '{}',
+  };
+  expect(breachIn(reply)).toContain("must have required property 'exportedAt'");
+  expect(breachIn({...reply, status: 201})).toContain('no such status');
+  expect(breachIn({...reply, type: 'text/csv'})).toContain(
+    'not application/json',
+  );
+});
+
+test.for([
+  [undefined, 200],
+  ['0', 429],
+])(
+  "with TRUST_PROXY %s, a stranger's guesses through a local proxy leave the owner with %s",
+  async ([TRUST_PROXY, status]) => {
+    const world = await worldWith({env: {TRUST_PROXY}});
+    const {email} = await world.signUp();
+    const signIn = async (forwardedFor, password) =>
+      (
+        await fetch(`${world.url}/api/v1/auth/sign-in`, {
+          method: 'POST',
+          headers: {
+            'content-type': 'application/json',
+            'x-forwarded-for': forwardedFor,
+          },
+          body: JSON.stringify({email, password}),
+        })
+      ).status;
+    // The proxy adds the true address after whatever the stranger claims.
+    for (let n = 0; n < 10; n++)
+      await signIn(`198.51.100.${n}, 203.0.113.9`, 'a wrong guess');
+    expect(await signIn('203.0.113.9', PASSWORD)).toBe(429);
+    expect(await signIn('192.0.2.1', PASSWORD)).toBe(status);
+  },
+);

@@ -8,7 +8,7 @@ import type {Caller} from '../access/caller';
 import type {Database} from '../database/database';
 import {pick, statement, type Slots} from '../database/statement';
 import type {Tables} from '../database/tables/all';
-import type {Job} from '../feature';
+import {forgetting} from '../forget';
 import {invalidInput, type Refusal} from '../refusal';
 import {digest} from '../tokens';
 import type {OnceHandler} from './handler';
@@ -112,10 +112,8 @@ export async function doOnce(
   return fresh ? fresh.answer : repeat((await findDone(read, {id}))[0]);
 }
 
-export const forgetDoneWrites: Job = ({write}) =>
-  write(async ({db, now}) => {
-    await db
-      .deleteFrom('doneWrites')
-      .where('doneAt', '<', now - REMEMBERED_FOR)
-      .execute();
-  });
+export const forgetDoneWrites = forgetting('doneWrites', {
+  key: 'id',
+  from: 'doneAt',
+  keptFor: REMEMBERED_FOR,
+});

@@ -43,12 +43,25 @@ const answersRepeats = ({status, repeat, route}: RouteEntry): boolean =>
   repeat !== 'never' &&
   route !== 'POST /classes/:id/check-ins';
 
+/** Such as `postClassesByIdCheckIns`. */
+function operationIdOf({method, path}: RouteEntry): string {
+  return (method.toLowerCase() + path.replaceAll(':', 'by-')).replace(
+    /[/-](\w)/g,
+    (_, letter: string) => letter.toUpperCase(),
+  );
+}
+
 function operationOf(entry: RouteEntry): object {
   const query = entry.query && jsonSchemaOf(entry.query, 'input');
   const content = entry.produces
-    ? {[entry.produces]: {schema: BYTES}}
+    ? {
+        [entry.produces]: {
+          schema: entry.holds ? jsonSchemaOf(entry.holds, 'output') : BYTES,
+        },
+      }
     : entry.response && json(jsonSchemaOf(entry.response, 'output'));
   return {
+    operationId: operationIdOf(entry),
     tags: [entry.area],
     summary: entry.summary,
     description: describeAccess(entry.access),

@@ -1,6 +1,7 @@
 import {MAX_IMAGE_MEGAPIXELS} from '@group-fitness/domain/images';
 import pLimit from 'p-limit';
 import sharp, {type Sharp} from 'sharp';
+import {Lanes} from '../lanes';
 import {Refusal} from '../refusal';
 import {decodeHeic} from './heic';
 
@@ -21,8 +22,9 @@ const JPEG_QUALITY = 82;
 
 // No image is opened twice, so the cache would only keep people's photos in memory.
 sharp.cache(false);
-// Bounds memory, and leaves the other cores to check-ins.
-const oneAtATime = pLimit(1);
+// Bounds memory, and leaves the other cores to check-ins. One person gets only one of the two places.
+const decoding = pLimit(2);
+const senders = new Lanes(1);
 
 const refuseAs = (code: 'not_an_image' | 'image_damaged') => (): never => {
   throw new Refusal(code);
@@ -45,25 +47,32 @@ async function openImage(bytes: Buffer): Promise<Sharp> {
     : image;
 }
 
-/** An upright JPEG with no metadata. `load` is called only when it is this image's turn. */
-export function cleanImage(
-  load: () => Buffer | Promise<Buffer>,
+async function redraw(
+  image: Sharp,
   {edge, square}: ImageSize,
 ): Promise<CleanImage> {
-  return oneAtATime(async () => {
-    const image = await openImage(await load());
-    const {width, height} = await image.metadata();
-    const side = square ? Math.min(edge, width, height) : edge;
-    const {data, info} = await image
-      .autoOrient()
-      .resize(side, side, {
-        fit: square ? 'cover' : 'inside',
-        withoutEnlargement: true,
-      })
-      .flatten({background: 'white'})
-      .jpeg({quality: JPEG_QUALITY})
-      .toBuffer({resolveWithObject: true})
-      .catch(refuseAs('image_damaged'));
-    return {jpeg: data, width: info.width, height: info.height};
-  });
+  const {width, height} = await image.metadata();
+  const side = square ? Math.min(edge, width, height) : edge;
+  const {data, info} = await image
+    .autoOrient()
+    .resize(side, side, {
+      fit: square ? 'cover' : 'inside',
+      withoutEnlargement: true,
+    })
+    .flatten({background: 'white'})
+    .jpeg({quality: JPEG_QUALITY})
+    .toBuffer({resolveWithObject: true})
+    .catch(refuseAs('image_damaged'));
+  return {jpeg: data, width: info.width, height: info.height};
+}
+
+/** An upright JPEG with no metadata. `load` is called only when it is this image's turn. */
+export function cleanImage(
+  senderId: string,
+  load: () => Buffer | Promise<Buffer>,
+  size: ImageSize,
+): Promise<CleanImage> {
+  return senders.run(senderId, () =>
+    decoding(async () => redraw(await openImage(await load()), size)),
+  );
 }

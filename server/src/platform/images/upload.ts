@@ -2,9 +2,11 @@ import {randomUUID} from 'node:crypto';
 import {open, rm, writeFile} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
+import {UPLOADS_AT_ONCE} from '@group-fitness/domain/ceilings';
 import {MAX_IMAGE_MEGABYTES} from '@group-fitness/domain/images';
 import {problem} from '@group-fitness/domain/messages/problems';
 import type {FastifyRequest} from 'fastify';
+import {Lanes} from '../lanes';
 import {invalidInput, Refusal} from '../refusal';
 import {cleanImage, type CleanImage, type ImageSize} from './clean';
 
@@ -12,9 +14,27 @@ const MAX_BYTES = MAX_IMAGE_MEGABYTES * 1024 * 1024;
 /** Room for the form's own lines around a file of the largest size. */
 const FORM_BYTES = 64 * 1024;
 
+// Bounds the disk that one person's waiting uploads take.
+const uploaders = new Lanes(UPLOADS_AT_ONCE, 0);
+
+interface Upload {
+  request: FastifyRequest;
+  caller: {id: string};
+}
+
 /** Reads the file in a multipart `field` and cleans it, or refuses with the reason. */
-export async function receiveImage(
-  request: FastifyRequest,
+export function receiveImage(
+  upload: Upload,
+  field: string,
+  size: ImageSize,
+): Promise<CleanImage> {
+  return uploaders.run(upload.caller.id, () =>
+    spoolAndClean(upload, field, size),
+  );
+}
+
+async function spoolAndClean(
+  {request, caller}: Upload,
   field: string,
   size: ImageSize,
 ): Promise<CleanImage> {
@@ -39,10 +59,14 @@ export async function receiveImage(
       refuseForm();
     });
     if (part.file.truncated) throw new Refusal('image_too_large');
-    return await cleanImage(async () => {
-      const bytes = Buffer.allocUnsafe((await spool.stat()).size);
-      return (await spool.read(bytes, 0, bytes.length, 0)).buffer;
-    }, size);
+    return await cleanImage(
+      caller.id,
+      async () => {
+        const bytes = Buffer.allocUnsafe((await spool.stat()).size);
+        return (await spool.read(bytes, 0, bytes.length, 0)).buffer;
+      },
+      size,
+    );
   } finally {
     // A sender that is left half-way would wait for ever, and never read the answer.
     request.raw.unpipe().resume();

@@ -15,6 +15,10 @@ export class Channels<Listener> {
     if (set?.size === 0) this.listeners.delete(key);
   }
 
+  count(key: string): number {
+    return this.listeners.get(key)?.size ?? 0;
+  }
+
   of(key: string): Iterable<Listener> {
     return this.listeners.get(key) ?? [];
   }

@@ -1,22 +1,32 @@
+import {setImmediate as nextTurn} from 'node:timers/promises';
 import {
   clientMessage,
   type ClientMessage,
-  type ServerMessage,
 } from '@group-fitness/domain/api/live';
 import type {Rights} from '@group-fitness/domain/permissions';
-import {CLOSE_UNAUTHORIZED} from '@group-fitness/domain/protocol';
+import {
+  CLOSE_TOO_MANY,
+  CLOSE_UNAUTHORIZED,
+} from '@group-fitness/domain/protocol';
+import pLimit from 'p-limit';
 import type {WebSocket} from 'ws';
 import {identify, type Caller} from '../access/caller';
+import {refuseOver} from '../database/ceilings';
 import {statement, type Slots} from '../database/statement';
 import {unpackPermissions} from '../database/values';
 import {Refusal} from '../refusal';
 import type {Services} from '../services';
 import {digest} from '../tokens';
 import type {Channels} from './channels';
+import {letterOf} from './letters';
+import type {Sender} from './sender';
 
-const MAX_UNSENT_BYTES = 256 * 1024;
 const MAX_WAITING_MESSAGES = 200;
 const CLOSE_SERVER_ERROR = 1011;
+const ACCESS_CHANGED = letterOf({type: 'access.changed'});
+
+// A deleted tribe has thousands checked at once, and requests must get in between.
+const inSlices = pLimit(32);
 
 const findRights = statement(
   (db, {userId, tribeId}: Slots<{userId: string; tribeId: string}>) =>
@@ -44,10 +54,12 @@ export class Connection {
   private caller?: Caller;
   private turn: Promise<void> = Promise.resolve();
   private waiting = 0;
+  private rechecks = 0;
   private answeredPing = true;
 
   constructor(
     private readonly socket: WebSocket,
+    readonly sender: Sender,
     private readonly services: Services,
     private readonly byUser: Channels<Connection>,
     private readonly byTribe: Channels<Connection>,
@@ -59,12 +71,6 @@ export class Connection {
     socket.on('close', () => void this.turn.then(() => this.leaveAll()));
   }
 
-  /** A socket that does not keep up is dropped; its app reconnects and reads again. */
-  sendText(text: string): void {
-    if (this.socket.bufferedAmount > MAX_UNSENT_BYTES) this.socket.terminate();
-    else this.socket.send(text);
-  }
-
   /** Drops a socket that is dead, or that never signed in. */
   heartbeat(): void {
     if (!this.answeredPing) return this.socket.terminate();
@@ -73,22 +79,22 @@ export class Connection {
   }
 
   /** Stops the tribes' events at once, then lets through what is still allowed. */
-  recheck(): void {
+  recheck(askForTurn: () => Promise<void>): void {
     this.rights.clear();
-    this.inTurn(async () => {
-      if (!this.caller) return;
-      const {id} = await identify(
-        this.services,
-        this.caller.tokenHash,
-        this.services.clock(),
-      );
-      for (const tribeId of [...this.joined]) await this.join(id, tribeId);
-      this.send({type: 'access.changed'});
-    });
-  }
-
-  private send(message: ServerMessage): void {
-    this.sendText(JSON.stringify(message));
+    this.rechecks++;
+    this.inTurn(() =>
+      inSlices(async () => {
+        await nextTurn();
+        if (!this.caller) return;
+        const {id} = await identify(
+          this.services,
+          this.caller.tokenHash,
+          this.services.clock(),
+        );
+        for (const tribeId of [...this.joined]) await this.join(id, tribeId);
+        this.sender.postInTurn(ACCESS_CHANGED, askForTurn);
+      }),
+    );
   }
 
   /** `join` follows `auth` without waiting for a reply, so messages take turns. */
@@ -99,10 +105,13 @@ export class Connection {
         this.socket.readyState === this.socket.OPEN ? step() : undefined,
       )
       .catch((err: unknown) => {
-        if (err instanceof Refusal) this.send({type: 'error', code: err.code});
-        else this.services.log.error({err}, 'socket failed');
+        if (!(err instanceof Refusal)) {
+          this.services.log.error({err}, 'socket failed');
+          return this.socket.close(CLOSE_SERVER_ERROR);
+        }
+        this.sender.answer({type: 'error', code: err.code});
         this.socket.close(
-          err instanceof Refusal ? CLOSE_UNAUTHORIZED : CLOSE_SERVER_ERROR,
+          err.code === 'too_many_sockets' ? CLOSE_TOO_MANY : CLOSE_UNAUTHORIZED,
         );
       })
       .finally(() => this.waiting--);
@@ -110,13 +119,13 @@ export class Connection {
 
   private async receive(message: ClientMessage | undefined): Promise<void> {
     if (!message || (message.type === 'auth' && this.caller))
-      return this.send({type: 'error', code: 'invalid_input'});
+      return this.sender.answer({type: 'error', code: 'invalid_input'});
     if (message.type === 'auth') return this.signIn(digest(message.token));
     if (!this.caller) throw new Refusal('unauthorized');
-    if (message.type === 'ping') return this.send({type: 'pong'});
+    if (message.type === 'ping') return this.sender.answer({type: 'pong'});
     const {tribeId} = message;
     const isMember = await this.join(this.caller.id, tribeId);
-    this.send(
+    this.sender.answer(
       isMember
         ? {type: 'joined', tribeId}
         : {type: 'error', code: 'not_found', tribeId},
@@ -129,19 +138,23 @@ export class Connection {
       tokenHash,
       this.services.clock(),
     );
+    refuseOver('sockets', this.byUser.count(this.caller.id) + 1);
     this.byUser.add(this.caller.id, this);
     // A sign-out that committed during the first look was announced before this socket listened.
     await identify(this.services, tokenHash, this.services.clock());
   }
 
   private async join(userId: string, tribeId: string): Promise<boolean> {
+    const rechecks = this.rechecks;
     const [row] = await findRights(this.services.read, {userId, tribeId});
     if (row) {
       this.joined.add(tribeId);
-      this.rights.set(tribeId, {
-        role: row.role,
-        permissions: unpackPermissions(row.permissions),
-      });
+      // An answer from before the latest change is left to the check that follows.
+      if (rechecks === this.rechecks)
+        this.rights.set(tribeId, {
+          role: row.role,
+          permissions: unpackPermissions(row.permissions),
+        });
       this.byTribe.add(tribeId, this);
     } else {
       this.leave(tribeId);

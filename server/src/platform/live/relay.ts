@@ -22,6 +22,7 @@ function inHundreds(ids: string[]): string[][] {
 function partsOf(signal: Signal): Signal[] {
   if (signal.kind === 'access')
     return inHundreds(signal.userIds).map(userIds => ({...signal, userIds}));
+  if (signal.kind === 'missed' && signal.everywhere) return [signal];
   if (!('to' in signal)) return [];
   return 'userIds' in signal.to
     ? inHundreds(signal.to.userIds).map(userIds => ({...signal, to: {userIds}}))

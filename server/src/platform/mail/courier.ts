@@ -1,16 +1,18 @@
-import {HOUR, MINUTE} from '@group-fitness/domain/time';
-import type {Selectable} from 'kysely';
 import pLimit from 'p-limit';
-import type {Tables} from '../database/tables/all';
+import type {Reader} from '../database/queryRunner';
+import type {Flag} from '../database/values';
 import type {Services} from '../services';
-import {removeOutboxMail} from './removeOutboxMail';
+import {sendQueued, type QueuedMail} from './send';
 import {openMailTransport} from './transport';
 
-const MAILS_AT_ONCE = 5;
-/** Longer than a send may take, so that no other server takes the mail meanwhile. */
-const LEASE = 15 * MINUTE;
-
-type QueuedMail = Selectable<Tables['mails']>;
+/** Links have places of their own, so that none waits behind a cancelled class's mail. */
+const KINDS = [
+  {hasLink: 1, atOnce: 20},
+  {hasLink: 0, atOnce: 5},
+] as const;
+/** No other server takes a mail for this long. It is renewed while the send lasts, so a killed server's mail is soon free. */
+const LEASE = 20_000;
+const LOOK_EVERY = 5000;
 
 export interface Courier {
   /** Sends everything that is due. */
@@ -19,110 +21,104 @@ export interface Courier {
 }
 
 /** Sends queued mail as soon as it is committed, and again with backoff after a failure. */
-export function createCourier({
-  write,
-  clock,
-  bus,
-  log,
-  settings,
-  publicUrl,
-}: Services): Courier {
+export function createCourier(services: Services): Courier {
+  const {read, write, clock, bus, log, settings, stopping} = services;
   const transport = openMailTransport(settings);
   const oneAtATime = pLimit(1);
-  let closing = false;
+  const sending = new Map<string, {mail: QueuedMail; done: Promise<void>}>();
+  const failed = (err: unknown): void => log.error({err}, 'mail queue failed');
 
-  const claimDue = (): Promise<QueuedMail[]> =>
-    write(async ({db, now}) => {
-      const due = db
-        .selectFrom('mails')
-        .select('id')
-        .where('nextAttemptAt', '<=', now);
-      return (
-        db
-          .updateTable('mails')
-          .set(eb => ({
-            nextAttemptAt: now + LEASE,
-            attempts: eb('attempts', '+', 1),
-          }))
-          // The soonest to expire go first, so a sign-in link does not wait behind a cancelled class's mail.
-          .where('id', 'in', due.orderBy('expiresAt').limit(MAILS_AT_ONCE))
-          .where('nextAttemptAt', '<=', now)
-          .returningAll()
-          .execute()
-      );
-    });
+  const due = ({db}: Reader, hasLink: Flag, now: number) =>
+    db
+      .selectFrom('mails')
+      .select('id')
+      .where('hasLink', '=', hasLink)
+      .where('nextAttemptAt', '<=', now)
+      .where('expiresAt', '>', now)
+      .$if(sending.size > 0, query =>
+        query.where('id', 'not in', [...sending.keys()]),
+      )
+      .orderBy('nextAttemptAt');
 
-  async function send({
-    id,
-    recipient,
-    subject,
-    body,
-    attempts,
-    expiresAt,
-  }: QueuedMail): Promise<void> {
-    const from = {
-      name: 'Group Fitness',
-      address:
-        settings.MAIL_FROM ?? `no-reply@${new URL(publicUrl()).hostname}`,
-    };
-    try {
-      if (clock() < expiresAt) {
-        await transport.send({
-          id,
-          date: new Date(clock()),
-          from,
-          to: {name: '', address: recipient},
-          subject,
-          text: body,
-        });
-      }
-    } catch (error) {
-      // Only the code: a mail server's reply quotes the address.
-      log.warn(
-        {mailId: id, attempts, reason: (error as NodeJS.ErrnoException).code},
-        'mail not sent',
-      );
-      const nextAttemptAt =
-        clock() + Math.min(HOUR, (MINUTE / 4) * 2 ** attempts);
-      await write(({db}) =>
-        db
-          .updateTable('mails')
-          .set({nextAttemptAt})
-          .where('id', '=', id)
-          .execute(),
-      );
-      return;
-    }
-    const wasQueued = await write(({db}) =>
-      db
-        .deleteFrom('mails')
-        .where('id', '=', id)
-        .returning('id')
-        .executeTakeFirst(),
+  async function claim(hasLink: Flag, count: number): Promise<QueuedMail[]> {
+    if (
+      count === 0 ||
+      !(await due(read, hasLink, clock()).limit(1).executeTakeFirst())
+    )
+      return [];
+    return write(tx =>
+      tx.db
+        .updateTable('mails')
+        .set(eb => ({
+          nextAttemptAt: tx.now + LEASE,
+          attempts: eb('attempts', '+', 1),
+        }))
+        .where('id', 'in', due(tx, hasLink, tx.now).limit(count))
+        .where('nextAttemptAt', '<=', tx.now)
+        .returningAll()
+        .execute(),
     );
-    // Its account was deleted meanwhile, perhaps before the file was there to be removed.
-    if (!wasQueued) await removeOutboxMail(settings, recipient);
   }
 
-  const deliver = (): Promise<void> =>
-    oneAtATime(async () => {
-      while (!closing) {
-        const mails = await claimDue();
-        if (mails.length === 0) return;
-        await Promise.all(mails.map(send));
-      }
-    });
+  function start(mail: QueuedMail): void {
+    const done = sendQueued(services, transport, mail)
+      .catch(failed)
+      .finally(() => {
+        sending.delete(mail.id);
+        fillSoon();
+      });
+    sending.set(mail.id, {mail, done});
+  }
 
-  bus.subscribe(signal => {
-    if (signal.kind !== 'mail' || oneAtATime.pendingCount > 0) return;
-    deliver().catch((err: unknown) => log.error({err}, 'mail queue failed'));
-  });
+  async function fillPlaces(): Promise<void> {
+    for (const {hasLink, atOnce} of KINDS) {
+      if (stopping.aborted) return;
+      const taken = [...sending.values()].filter(
+        ({mail}) => mail.hasLink === hasLink,
+      );
+      for (const mail of await claim(hasLink, atOnce - taken.length))
+        start(mail);
+    }
+  }
+
+  function fillSoon(): void {
+    if (oneAtATime.pendingCount === 0) oneAtATime(fillPlaces).catch(failed);
+  }
+
+  async function renewLeases(): Promise<void> {
+    const ids = [...sending.keys()];
+    if (ids.length === 0) return;
+    await write(({db, now}) =>
+      db
+        .updateTable('mails')
+        .set({nextAttemptAt: now + LEASE})
+        .where('id', 'in', ids)
+        .where('nextAttemptAt', '<', now + LEASE)
+        .execute(),
+    );
+  }
+
+  async function deliver(): Promise<void> {
+    await oneAtATime(fillPlaces);
+    if (sending.size === 0) return;
+    await Promise.all([...sending.values()].map(({done}) => done));
+    return deliver();
+  }
+
+  bus.subscribe(({kind}) => kind === 'mail' && fillSoon());
+  // The minute's job reports a failure that lasts.
+  const timer = setInterval(() => {
+    if (oneAtATime.activeCount > 0 && sending.size === 0) return;
+    renewLeases()
+      .then(() => oneAtATime(fillPlaces))
+      .catch((err: unknown) => log.debug({err}, 'mail not looked for'));
+  }, LOOK_EVERY).unref();
 
   return {
     deliver,
     async close() {
-      closing = true;
       await deliver();
+      clearInterval(timer);
       transport.close();
     },
   };

@@ -1,45 +1,13 @@
-import {once} from 'node:events';
 import {MINUTE} from '@group-fitness/domain/time';
-import {simpleParser} from 'mailparser';
-import {SMTPServer} from 'smtp-server';
-import {expect, onTestFinished, test} from 'vitest';
+import {expect, test} from 'vitest';
+import {startMailServer} from '../../../test/mailServer';
+import {PASSWORD} from '../../../test/world';
 import {worldWith} from '../../../test/worldTest';
 
 async function worldWithMailServer() {
-  const post = {down: false, refusing: false, mails: []};
-  const smtp = new SMTPServer({
-    disabledCommands: ['STARTTLS'],
-    allowInsecureAuth: true,
-    disableReverseLookup: true,
-    onAuth: ({username, password}, _session, done) =>
-      password === 'p@ss word'
-        ? done(null, {user: username})
-        : done(new Error('Wrong password')),
-    onConnect: (_session, done) =>
-      done(
-        post.down
-          ? Object.assign(new Error('Closed'), {responseCode: 421})
-          : undefined,
-      ),
-    onRcptTo: (_address, _session, done) =>
-      done(
-        post.refusing
-          ? Object.assign(new Error('Try later'), {responseCode: 451})
-          : undefined,
-      ),
-    onData: (stream, _session, done) =>
-      simpleParser(stream).then(mail => {
-        post.mails.push(mail);
-        done();
-      }),
-  });
-  await once(smtp.listen(0, '127.0.0.1'), 'listening');
-  onTestFinished(() => new Promise(resolve => smtp.close(resolve)));
+  const {post, SMTP_URL} = await startMailServer();
   const world = await worldWith({
-    env: {
-      SMTP_URL: `smtp://studio:p%40ss%20word@127.0.0.1:${smtp.server.address().port}`,
-      PUBLIC_URL: 'https://studio.example',
-    },
+    env: {SMTP_URL, PUBLIC_URL: 'https://studio.example'},
   });
   const askForLink = () =>
     world.anyone.post('/auth/magic-link', {email: 'ana@example.com'});
@@ -65,11 +33,11 @@ test('a magic link goes out over SMTP at once, and signs in', async () => {
 
 test('refused mail is sent once after a restart, unless its link has expired', async () => {
   const {world, post, askForLink} = await worldWithMailServer();
-  post.refusing = true;
+  post.refusesWith = 451;
   await askForLink();
   await world.signUp();
   await world.runJobs();
-  post.refusing = false;
+  post.refusesWith = 0;
   await world.restart();
   await world.runJobs();
   expect(post.mails).toEqual([]);
@@ -96,4 +64,41 @@ test('mail waits while its server is down, and then goes out once', async () => 
   await Promise.all([world.runJobs(), world.runJobs()]);
 
   expect(post.mails).toHaveLength(1);
+});
+
+test('a recipient who is refused for good is tried once', async () => {
+  const {world, post} = await worldWithMailServer();
+  post.refusesWith = 550;
+  const {email} = await world.signUp();
+  await world.liveThrough(2);
+  expect(post.asked).toEqual([email]);
+});
+
+test('an address gets five links in 15 minutes, whatever they are for and however often its account is deleted', async () => {
+  const {world, post, askForLink} = await worldWithMailServer();
+  const email = 'ana@example.com';
+  const other = await world.signUp();
+  await askForLink();
+  await other.post('/me/email-change', {email, currentPassword: PASSWORD});
+  for (let round = 0; round < 8; round++) {
+    const impostor = await world.signUp('Ana', {email});
+    expect(await impostor.outcome('POST', '/me/email-confirmation')).toMatch(
+      round === 0 ? /^20/ : /^429/,
+    );
+    await world.runJobs();
+    await impostor.delete('/me');
+  }
+  await expect(askForLink()).rejects.toThrow('429');
+  expect(post.asked.filter(address => address === email)).toHaveLength(5);
+  world.advance(15 * MINUTE);
+  await askForLink();
+});
+
+test('the outbox keeps a mail for seven days', async () => {
+  const world = await worldWith();
+  const {email} = await world.signUp();
+  await world.liveThrough(7);
+  expect(await world.mailTo(email)).toHaveLength(1);
+  world.advance(MINUTE);
+  expect(await world.mailTo(email)).toEqual([]);
 });

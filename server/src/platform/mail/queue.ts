@@ -1,9 +1,10 @@
 import {randomUUID} from 'node:crypto';
 import {DAY} from '@group-fitness/domain/time';
 import type {Transaction} from '../database/transaction';
-import {inBatches} from '../database/values';
+import {inBatches, type Flag} from '../database/values';
+import {forgetting} from '../forget';
 
-const GIVE_UP_AFTER = 3 * DAY;
+export const GIVE_UP_AFTER = 3 * DAY;
 
 export interface Mail {
   recipient: string;
@@ -12,6 +13,7 @@ export interface Mail {
   subject: string;
   /** Plain text, so that nothing a person typed becomes markup. */
   body: string;
+  hasLink?: Flag;
   /** When it stops being worth sending. */
   expiresAt?: number;
 }
@@ -22,9 +24,15 @@ export async function queueMail(tx: Transaction, mails: Mail[]): Promise<void> {
     id: randomUUID(),
     nextAttemptAt: tx.now,
     expiresAt: tx.now + GIVE_UP_AFTER,
+    hasLink: 0 as const,
     ...mail,
   }));
   for (const batch of inBatches(rows))
     await tx.db.insertInto('mails').values(batch).execute();
   if (rows.length > 0) tx.signals.push({kind: 'mail'});
 }
+
+export const forgetUnsentMail = forgetting('mails', {
+  key: 'id',
+  from: 'expiresAt',
+});

@@ -1,7 +1,8 @@
-import {mkdir, rename, writeFile} from 'node:fs/promises';
+import {mkdir, rename, rm, writeFile} from 'node:fs/promises';
 import {join} from 'node:path';
 import {createTransport} from 'nodemailer';
 import type {Settings} from '../settings';
+import {outboxFolder} from './outbox';
 
 /** The default, ten minutes, would let one silent connection outlast the sign-in links behind it. */
 const SMTP_PATIENCE = 30_000;
@@ -20,10 +21,6 @@ export interface MailTransport {
   close: () => void;
 }
 
-export function outboxFolder(settings: Settings): string {
-  return join(settings.DATA_DIR, 'outbox');
-}
-
 function outboxTransport(folder: string): MailTransport {
   const composer = createTransport({streamTransport: true, buffer: true});
   return {
@@ -32,8 +29,13 @@ function outboxTransport(folder: string): MailTransport {
       const file = join(folder, `${mail.date.getTime()}-${mail.id}`);
       await mkdir(folder, {recursive: true, mode: 0o700});
       // Renamed when whole, so that whatever watches the folder never reads half a mail.
-      await writeFile(`${file}.part`, message, {mode: 0o600});
-      await rename(`${file}.part`, `${file}.eml`);
+      try {
+        await writeFile(`${file}.part`, message, {mode: 0o600});
+        await rename(`${file}.part`, `${file}.eml`);
+      } catch (error) {
+        await rm(`${file}.part`, {force: true});
+        throw error;
+      }
     },
     close: () => composer.close(),
   };

@@ -2,7 +2,7 @@ import {monthOf} from '@group-fitness/domain/dates';
 import {countDisciplines} from '@group-fitness/domain/streak';
 import type {TribeRow} from '../../../platform/database/locks';
 import type {Transaction} from '../../../platform/database/transaction';
-import {notify} from '../../notices/notify';
+import {notifyEach} from '../../notices/notify';
 
 /** Tells each member who came in the month that ended on `lastDay` what they did in this tribe. */
 export async function sendMonthlySummaries(
@@ -29,15 +29,18 @@ export async function sendMonthlySummaries(
   for (const row of checkIns)
     attended.set(row.userId, [...(attended.get(row.userId) ?? []), row]);
 
-  for (const [userId, classes] of attended)
-    await notify(
-      tx,
-      {userIds: [userId], tribeId: tribe.id, subject: month},
-      'monthly_summary',
-      {
+  await notifyEach(
+    tx,
+    'monthly_summary',
+    Array.from(attended, ([userId, classes]) => ({
+      userIds: [userId],
+      tribeId: tribe.id,
+      subject: month,
+      facts: {
         month,
         classCount: classes.length,
         disciplineCount: countDisciplines(classes),
       },
-    );
+    })),
+  );
 }

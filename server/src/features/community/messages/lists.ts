@@ -1,7 +1,8 @@
 import type {MemberRequest, Message} from '@group-fitness/domain/api/community';
 import type {OutputOf} from '@group-fitness/domain/api/routes';
 import {toIso} from '@group-fitness/domain/time';
-import {expressionBuilder, type Expression, type SqlBool} from 'kysely';
+import {expressionBuilder, sql, type Expression, type SqlBool} from 'kysely';
+import {readFitting} from '../../../platform/database/fitting';
 import {inPage} from '../../../platform/database/inPage';
 import {
   numberCursor,
@@ -13,6 +14,11 @@ import type {Tables} from '../../../platform/database/tables/all';
 import {blockedBy} from '../../moderation/blocks';
 
 const eb = expressionBuilder<Tables, 'messages'>();
+
+/** A message is sent with the request that it answers, and a request with its answers. */
+const THREAD_SIZE = sql<number>`length(messages.body) + coalesce(length(requests.body), 0) + (
+  select coalesce(sum(length(answers.body)), 0) from messages as answers where answers."requestId" = messages.id
+)`;
 
 const isInTribe = (person: string | Expression<string>): Expression<SqlBool> =>
   eb.exists(
@@ -63,10 +69,10 @@ export async function countOpenRequests(
 export async function listMessages(
   read: Reader,
   userId: string,
-  {cursor, limit}: OutputOf<'GET /me/messages', 'query'>,
+  page: OutputOf<'GET /me/messages', 'query'>,
   requestsOf?: string,
 ): Promise<Page<Message>> {
-  const rows = await messagesFor(read, userId, requestsOf)
+  const messages = messagesFor(read, userId, requestsOf)
     .innerJoin('users as senders', 'senders.id', 'messages.fromUserId')
     .leftJoin('users as recipients', 'recipients.id', 'messages.toUserId')
     .leftJoin('messages as requests', join =>
@@ -87,13 +93,13 @@ export async function listMessages(
     ])
     .$call(
       inPage(
-        numberCursor(cursor),
-        limit,
+        numberCursor(page.cursor),
+        page.limit,
         ['messages.sentAt', 'messages.id'],
         'desc',
       ),
-    )
-    .execute();
+    );
+  const {rows, limit} = await readFitting(messages, THREAD_SIZE, page.limit);
   return pageOf(
     rows,
     limit,

@@ -1,4 +1,6 @@
+import {DAY} from '@group-fitness/domain/time';
 import type {TribeCaller} from '../../../platform/access/guard';
+import {requireRoom} from '../../../platform/database/ceilings';
 import type {Transaction} from '../../../platform/database/transaction';
 import {orNotFound} from '../../../platform/refusal';
 import {withoutBlockersOf} from '../../moderation/blocks';
@@ -16,6 +18,15 @@ export async function send(
   {id, body: {body}, tribe: {id: tribeId}, caller}: Sending,
   {toUserId, requestId}: {toUserId?: string; requestId?: string} = {},
 ): Promise<{id: string}> {
+  const messages = tx.db.selectFrom('messages');
+  await requireRoom(
+    'messages',
+    messages
+      .where('fromUserId', '=', caller.id)
+      .where('sentAt', '>', tx.now - DAY),
+  );
+  if (requestId)
+    await requireRoom('answers', messages.where('requestId', '=', requestId));
   await tx.db
     .insertInto('messages')
     .values({

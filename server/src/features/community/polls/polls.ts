@@ -7,6 +7,7 @@ import {
 import {problem} from '@group-fitness/domain/messages/problems';
 import {instantOf} from '@group-fitness/domain/time';
 import type {TribeCaller} from '../../../platform/access/guard';
+import {requireRoom} from '../../../platform/database/ceilings';
 import type {Transaction} from '../../../platform/database/transaction';
 import {invalidInput, orNotFound, Refusal} from '../../../platform/refusal';
 import {addPosts} from '../../feed/posts';
@@ -26,6 +27,10 @@ export async function startPoll(
     });
 
   const tribeId = tribe.id;
+  await requireRoom(
+    'polls',
+    tx.db.selectFrom('polls').where('tribeId', '=', tribeId),
+  );
   await tx.db
     .insertInto('polls')
     .values({id, tribeId, question, options: JSON.stringify(options), closesAt})

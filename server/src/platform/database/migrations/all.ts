@@ -20,6 +20,8 @@ import {inheritedPlan} from './019-inheritedPlan';
 import {lateEntries} from './020-lateEntries';
 import {emailChanges} from './021-emailChanges';
 import {timetable} from './022-timetable';
+import {backgroundWork} from './023-backgroundWork';
+import {recovery} from './024-recovery';
 import type {Migration} from './ddl';
 
 /** Applied in this order. A released migration never changes: add another. */
@@ -46,4 +48,6 @@ export const migrations: Record<string, Migration> = {
   '020-lateEntries': lateEntries,
   '021-emailChanges': emailChanges,
   '022-timetable': timetable,
+  '023-backgroundWork': backgroundWork,
+  '024-recovery': recovery,
 };

@@ -59,6 +59,8 @@ export interface AccountTables {
     recipient: string;
     subject: string;
     body: string;
+    /** Someone is waiting for it, so it queues behind no other kind. */
+    hasLink: Generated<Flag>;
     attempts: Generated<number>;
     nextAttemptAt: number;
     expiresAt: number;

@@ -37,6 +37,10 @@ export interface Tables
     answer: string | null;
     doneAt: number;
   };
+  /** Each stretch in which the clock went on without a leap. The first starts at 0. */
+  clockRuns: {startedAt: number; seenAt: number};
+  /** On PostgreSQL, one row with the number of the transaction that wrote it. */
+  origin: {id: string; writtenBy: number};
   /** What an operator's command announced, as JSON, until a server passes it on. */
   commandSignals: {id: string; signals: string};
 }

@@ -34,6 +34,12 @@ export interface ClassTables {
     /** How many attendance changes it has, so that most taps need not look. */
     corrections: Generated<number>;
   };
+  /** A run of weeks that were over before they could be laid out, if the clock was right. */
+  skippedWeeks: {
+    seriesId: string;
+    firstOccurrence: number;
+    lastStartsAt: number;
+  };
   /** Dates on which no weekly class runs, both included. */
   closures: {
     id: string;

@@ -17,6 +17,8 @@ export interface TribeTables {
     inheritedPlan: Generated<Plan>;
     /** The class that was added last, which the next form starts from. It may have been deleted. */
     lastClassId: string | null;
+    /** Set while its rows are being removed. It has no members by then. */
+    deletedAt: number | null;
     createdAt: number;
   };
   memberships: {
@@ -54,5 +56,7 @@ export interface TribeTables {
     createdAt: number;
     delivered: Generated<Flag>;
     read: Generated<Flag>;
+    /** Its mail has yet to be worded and queued. */
+    mailDue: Generated<Flag>;
   };
 }
