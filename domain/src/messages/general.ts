@@ -19,6 +19,10 @@ export const general = {
       status: 429,
       message: 'Too many tries. Wait a few minutes and try again.',
     },
+    too_many_today: {
+      status: 429,
+      message: 'Too many changes for one day. Try again tomorrow.',
+    },
     internal_error: {
       status: 500,
       message: 'Something went wrong on the server. Try again.',

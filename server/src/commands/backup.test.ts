@@ -108,3 +108,10 @@ test('what would lose data is refused', async () => {
   expect(existsSync(join(elsewhere, 'group-fitness.db'))).toBe(false);
   expect(await (await world.signUp()).outcome('GET', '/me')).toBe('200');
 });
+
+test('data that came back by other means can have its sign-ins ended too', async () => {
+  const {world} = await embeddedWorld();
+  const ana = await world.signUp();
+  await run(world.dataDir, 'restored');
+  expect(await ana.outcome('GET', '/me')).toBe('401 unauthorized');
+});

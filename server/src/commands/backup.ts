@@ -10,6 +10,7 @@ import {systemClock} from '../platform/clock';
 import {createDatabase} from '../platform/database/database';
 import {openEngine} from '../platform/database/open';
 import {OperatorError, readSettings} from '../platform/settings';
+import {withDatabase} from './withDatabase';
 
 function embeddedDataFolder(): string {
   const {DATA_DIR, DATABASE_URL} = readSettings(process.env);
@@ -64,4 +65,16 @@ export function addBackupCommands(program: Command): void {
     .command('restore <file>')
     .description('bring a backup back, with the server stopped')
     .action(restore);
+
+  program
+    .command('restored')
+    .description(
+      'end old sign-ins and links in data that came back by other means',
+    )
+    .action(() =>
+      withDatabase(async ({write}) => {
+        await write(endOldAccess);
+        console.log(WENT_BACK);
+      }),
+    );
 }

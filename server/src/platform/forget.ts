@@ -5,12 +5,10 @@ import type {Tables} from './database/tables/all';
 import type {Job} from './feature';
 import {inSlices, ROWS_PER_SLICE} from './slices';
 
-/** A running server looks at its clock every minute, so a longer gap is a leap, or time switched off. */
+/** A server looks at its clock every minute. After a gap this long, the clock is in doubt. */
 export const LEAP = DAY;
 /** Several servers' clocks, or one that is being corrected, may differ by this much. */
 export const DRIFT = 10 * MINUTE;
-/** Long enough for someone to notice over a weekend. */
-export const DOUBT_DAYS = 3;
 
 /** Whether the clock has run steadily for long enough to delete things by it. */
 export async function isClockTrusted(
@@ -25,7 +23,7 @@ export async function isClockTrusted(
     .executeTakeFirst();
   return (
     run !== undefined &&
-    now >= run.startedAt + DOUBT_DAYS * DAY &&
+    now >= run.doubtUntil &&
     now >= run.seenAt - DRIFT &&
     now <= run.seenAt + LEAP
   );

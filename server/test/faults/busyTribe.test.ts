@@ -1,5 +1,8 @@
 // How long others wait is measured in bench/stalls.ts. These tests hold what keeps that short.
-import {expect, vi} from 'vitest';
+import {once} from 'node:events';
+import {connect} from 'node:net';
+import {expect, onTestFinished, vi} from 'vitest';
+import {Turns} from '../../src/platform/http/turns';
 import {everythingStored} from '../database';
 import {many, newNotices} from '../people';
 import {drawPicture, photoForm} from '../photos';
@@ -126,6 +129,43 @@ test("another person's picture does not wait behind one account's queue", async 
     ...queue,
   ]);
   expect(order.indexOf(ben)).toBeLessThan(4);
+});
+
+test("an account's requests wait behind its eight, and are checked again or dropped when their turn comes", async ({
+  world,
+}) => {
+  const tribe = await world.createTribe();
+  const ana = await tribe.addStudent();
+  const {id} = await tribe.addClass();
+  const entered = vi.spyOn(Turns.prototype, 'take');
+  onTestFinished(() => entered.mockRestore());
+  const start = (line, length = 0) => {
+    const socket = connect(new URL(world.url).port, '127.0.0.1');
+    socket.write(
+      `${line} HTTP/1.1\r\nhost: studio\r\nauthorization: Bearer ${ana.token}\r\ncontent-type: application/json\r\ncontent-length: ${length}\r\n\r\n`,
+    );
+    return socket;
+  };
+  const halfSent = Array.from({length: 8}, () => start('PATCH /api/v1/me', 99));
+  await expect.poll(() => entered).toHaveBeenCalledTimes(8);
+  const abandoned = start('GET /api/v1/me/classes?to=2028-03-01T00:00Z');
+  const waiting = ana.outcome('GET', `/classes/${id}`);
+  await expect.poll(() => entered).toHaveBeenCalledTimes(10);
+  await once(abandoned.end().resume(), 'close');
+
+  // She changes tribe. The abandoned request would have laid out a year of the new one's class.
+  const other = await world.createTribe();
+  await world.services.write(({db}) =>
+    db
+      .updateTable('memberships')
+      .set({tribeId: other.id})
+      .where('id', '=', ana.membershipId)
+      .execute(),
+  );
+  await other.addClass({repeatWeekly: true});
+  for (const socket of halfSent) socket.destroy();
+  expect(await waiting).toBe('404 not_found');
+  expect((await ana.get('/me/classes')).items).toHaveLength(8);
 });
 
 async function tribeWithHistory(world) {

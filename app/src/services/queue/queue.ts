@@ -32,6 +32,7 @@ import {QUEUE_UPGRADES} from './upgrades';
 const TRY_LATER: FailureCode[] = [
   'unauthorized',
   'too_many_requests',
+  'too_many_today',
   'unexpected',
 ];
 

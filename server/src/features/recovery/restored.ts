@@ -4,6 +4,7 @@ import {homeZoneOf} from '../../platform/access/caller';
 import type {Transaction} from '../../platform/database/transaction';
 import type {Job} from '../../platform/feature';
 import {notifyEach} from '../notices/notify';
+import {lockRuns} from './clockRuns';
 
 /** What a backup would bring back to life, though it may have been ended since. */
 const WAYS_IN = [
@@ -15,19 +16,21 @@ const WAYS_IN = [
   'mails',
 ] as const;
 
-/** About when the backup was made. */
-async function lastSeenAt({db, now}: Transaction): Promise<number> {
-  const {seenAt} = await db
-    .selectFrom('clockRuns')
-    .select(eb => eb.fn.max<number | null>('seenAt').as('seenAt'))
-    .executeTakeFirstOrThrow();
-  return Math.min(seenAt ?? now, now);
+/** On PostgreSQL. pg_restore writes every row anew, so that this one no longer names its own transaction. */
+async function markOrigin({db}: Transaction): Promise<void> {
+  await db
+    .insertInto('origin')
+    .values({id: 'this', writtenBy: sql`txid_current() % 4294967296`})
+    .onConflict(conflict => conflict.doNothing())
+    .execute();
 }
 
 /** Call on a database that has come from a backup, before anyone uses it. Gives the time that it went back to. */
 export async function endOldAccess(tx: Transaction): Promise<number> {
   const {db} = tx;
   for (const table of WAYS_IN) await db.deleteFrom(table).execute();
+  await db.deleteFrom('origin').execute();
+  if (tx.engine === 'postgres') await markOrigin(tx);
   await db.updateTable('publicProfiles').set({enabled: 0}).execute();
   await db
     .updateTable('notices')
@@ -35,7 +38,8 @@ export async function endOldAccess(tx: Transaction): Promise<number> {
     .where('mailDue', '=', 1)
     .execute();
 
-  const savedAt = await lastSeenAt(tx);
+  const {runs} = await lockRuns(tx);
+  const savedAt = Math.min(runs[0].seenAt, tx.now);
   const everyone = await db.selectFrom('users').selectAll().execute();
   await notifyEach(
     tx,
@@ -45,6 +49,7 @@ export async function endOldAccess(tx: Transaction): Promise<number> {
       facts: {date: localDate(savedAt, homeZoneOf(user))},
     })),
   );
+  tx.signals.push({kind: 'missed', everywhere: true});
   return savedAt;
 }
 
@@ -53,7 +58,6 @@ export const WENT_BACK = [
   'All else is as it was then: accounts and members removed since are back, and so are old passwords, addresses, permissions, invitation codes and messages that were taken down.',
 ].join('\n');
 
-/** pg_restore writes every row anew, so the row that names its own transaction no longer does. */
 export const noticePostgresRestore: Job = async ({read, write, log}) => {
   if (read.engine !== 'postgres') return;
   const wasRestored = await write(async tx => {
@@ -63,11 +67,7 @@ export const noticePostgresRestore: Job = async ({read, write, log}) => {
       .returning('id')
       .executeTakeFirst();
     if (copied) await endOldAccess(tx);
-    await tx.db
-      .insertInto('origin')
-      .values({id: 'this', writtenBy: sql`txid_current() % 4294967296`})
-      .onConflict(conflict => conflict.doNothing())
-      .execute();
+    await markOrigin(tx);
     return copied !== undefined;
   });
   if (wasRestored)

@@ -92,7 +92,9 @@ export async function deleteClass(
     if (used) throw new Refusal('class_in_use');
   }
   await tx.db.deleteFrom('classes').where('id', 'in', ids).execute();
-  if (series) await endSeries(tx, series, chosen.occurrence - 1);
+  if (series && chosen.occurrence === 0)
+    await tx.db.deleteFrom('classSeries').where('id', '=', series.id).execute();
+  else if (series) await endSeries(tx, series, chosen.occurrence - 1);
   await withdrawClassNotices(
     tx,
     ['class_cancelled', 'class_changed', 'class_restored', 'check_in_removed'],

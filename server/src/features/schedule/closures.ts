@@ -127,7 +127,10 @@ export async function addClosure(
   const end = instantOf(addDays(to, 1), tribe.timezone);
   requirePlausibleStart(end, tx.now, 'to');
   const others = await closuresOf(tx, tribe, tx.now);
-  refuseOver('closures', others.length + 1);
+  refuseOver(
+    'closures',
+    others.filter(other => other.from !== from || other.to !== to).length + 1,
+  );
   const toCome = await countWeeksToCome(tx, tribe, closure, others);
   await tx.db
     .deleteFrom('closures')

@@ -8,8 +8,12 @@ import {Refusal} from '../refusal';
 /** Stops one runaway client from filling the database. Each server counts for itself. */
 export function createWriteRate(): (userId: string, now: number) => void {
   const windows = [
-    {length: MINUTE, max: WRITES_PER_MINUTE},
-    {length: DAY, max: WRITES_PER_DAY},
+    {
+      length: MINUTE,
+      max: WRITES_PER_MINUTE,
+      refusal: 'too_many_requests' as const,
+    },
+    {length: DAY, max: WRITES_PER_DAY, refusal: 'too_many_today' as const},
   ].map(window => ({...window, number: 0, writes: new Map<string, number>()}));
 
   return (userId, now) => {
@@ -18,7 +22,7 @@ export function createWriteRate(): (userId: string, now: number) => void {
       if (number !== window.number) window.writes.clear();
       window.number = number;
       const count = (window.writes.get(userId) ?? 0) + 1;
-      if (count > window.max) throw new Refusal('too_many_requests');
+      if (count > window.max) throw new Refusal(window.refusal);
       window.writes.set(userId, count);
     }
   };

@@ -1,6 +1,7 @@
 import {onceFields} from '@group-fitness/domain/api/fields';
 import {check} from '@group-fitness/domain/api/issues';
 import type {Access} from '@group-fitness/domain/api/route';
+import type {Route} from '@group-fitness/domain/api/routes';
 import {API_PREFIX, SERVER_TIME_HEADER} from '@group-fitness/domain/protocol';
 import type {FastifyInstance, FastifyReply, FastifyRequest} from 'fastify';
 import type {z} from 'zod';
@@ -13,7 +14,7 @@ import {digest} from '../tokens';
 import type {Handlers} from './handler';
 import {doOnce, type AnyOnceHandler} from './once';
 import {jsonSchemaOf, routeTable, type RouteEntry} from './routeTable';
-import {Turns} from './turns';
+import {Turns, type Turn} from './turns';
 
 interface Admission {
   caller?: Caller;
@@ -27,8 +28,12 @@ declare module 'fastify' {
   }
   interface FastifyRequest {
     admission: Admission | null;
+    turn: Turn | null;
   }
 }
+
+/** These work for someone who has made too many changes. */
+const WAYS_OUT: Route[] = ['POST /auth/sign-out', 'DELETE /me'];
 
 /** The options of an address that anyone may open. */
 export const PUBLIC_PAGE = {config: {access: 'public'}} as const;
@@ -96,7 +101,7 @@ export function serveApi(
 ): void {
   const countWrite = createWriteRate();
   const turns = new Turns(services.read.engine);
-  http.decorateRequest('admission', null);
+  http.decorateRequest('admission', null).decorateRequest('turn', null);
 
   for (const entry of routeTable) {
     const handle = handlers[entry.route] as
@@ -129,12 +134,17 @@ export function serveApi(
         tidyIds(request.params as Record<string, string>);
         const {caller, now} = await admit(request, reply);
         if (!caller) return;
-        if (isWrite) countWrite(caller.id, now);
+        if (isWrite && !WAYS_OUT.includes(entry.route))
+          countWrite(caller.id, now);
+        if (!takesTurns) return;
+        request.turn = await turns.take(caller.id, reply.raw);
         // Access may have ended during the wait.
-        if (takesTurns && (await turns.takeUntilSent(caller.id, reply.raw)))
+        if (request.turn.waited && !reply.raw.destroyed)
           await admit(request, reply);
       },
       async handler(request, reply) {
+        // Its caller hung up while it waited, and its turn has passed on.
+        if (request.turn?.waited && reply.raw.destroyed) return reply.hijack();
         reply.code(entry.successStatus);
         const call = {
           ...(request.admission as Required<Admission>),
@@ -154,9 +164,13 @@ export function serveApi(
                 call,
                 request.body ? parse(onceFields, request.body).id : undefined,
               );
-        const answer = await (entry.table && isWrite && takesTurns
-          ? turns.write(call.tribe.id, work)
-          : work());
+        const working = Promise.resolve(
+          entry.table && isWrite && takesTurns
+            ? turns.write(call.tribe.id, work)
+            : work(),
+        );
+        request.turn?.lastsFor(working);
+        const answer = await working;
         if (entry.produces) reply.type(entry.produces);
         return reply.send(answer);
       },

@@ -37,8 +37,13 @@ export interface Tables
     answer: string | null;
     doneAt: number;
   };
-  /** Each stretch in which the clock went on without a leap. The first starts at 0. */
-  clockRuns: {startedAt: number; seenAt: number};
+  /** Each stretch in which a server ran and its clock did not leap. The first starts at 0. */
+  clockRuns: {
+    startedAt: number;
+    seenAt: number;
+    /** Until then, nothing is deleted for its age. */
+    doubtUntil: number;
+  };
   /** On PostgreSQL, one row with the number of the transaction that wrote it. */
   origin: {id: string; writtenBy: number};
   /** What an operator's command announced, as JSON, until a server passes it on. */
