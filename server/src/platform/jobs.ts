@@ -4,6 +4,8 @@ import type {Job} from './feature';
 import type {Services} from './services';
 
 const LOOK_EVERY = 1000;
+/** Requests that waited for the large change go first. */
+const WAKE_AFTER = 100;
 
 export interface JobRunner {
   /** Runs each job now, after its current run if it has one. */
@@ -32,7 +34,9 @@ export function createJobRunner(
   bus.subscribe(signal => {
     if (signal.kind !== 'job') return;
     const woken = runs.find(({name}) => name === signal.name);
-    if (woken?.oneAtATime.pendingCount === 0) void woken.run();
+    setTimeout(() => {
+      if (woken?.oneAtATime.pendingCount === 0) void woken.run();
+    }, WAKE_AFTER).unref();
   });
 
   // A timer set for the next minute of a wrong clock would sleep until the right one got there.

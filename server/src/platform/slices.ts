@@ -3,7 +3,8 @@ import type {Services} from './services';
 
 import {setTimeout as pause} from 'node:timers/promises';
 
-const LONGEST_REST = 50;
+const REST_FACTOR = 2;
+const LONGEST_REST = 150;
 
 /** About as many as can be written without anyone else noticing the wait. */
 export const ROWS_PER_SLICE = 300;
@@ -20,7 +21,9 @@ export async function inSlices(
     const start = performance.now();
     if (!(await write(slice))) return;
     // A request can need many turns of the event loop, and should not meet a slice in each.
-    await pause(Math.min(performance.now() - start, LONGEST_REST));
+    await pause(
+      Math.min(REST_FACTOR * (performance.now() - start), LONGEST_REST),
+    );
   }
 }
 

@@ -9,7 +9,11 @@ const ONE = sql<number>`1`;
 /** The tables that can be large, children first, with how many rows each of theirs takes along. The rest go by cascade. */
 const PARTS = [
   ['notices', ONE],
-  ['classes', sql<number>`1 + booked + waiting + "checkedIn" + corrections`],
+  // Each of these rows is in indexes by person, far from the others.
+  [
+    'classes',
+    sql<number>`1 + 2 * (booked + waiting + "checkedIn" + corrections)`,
+  ],
   ['fees', ONE],
   ['messages', ONE],
   ['posts', ONE],

@@ -7,7 +7,7 @@ import {GIVE_UP_AFTER, queueMail} from '../../platform/mail/queue';
 import {firstSlice, inSlices} from '../../platform/slices';
 import {noticesWithNames, toNotice} from './views';
 
-const NOTICES_PER_SLICE = 50;
+const NOTICES_PER_SLICE = 25;
 /** A class takes about this many characters of a notice's facts, and wording it as long as writing a row. */
 const CLASS_LENGTH = 200;
 

@@ -1,4 +1,4 @@
-import {setImmediate as nextTurn} from 'node:timers/promises';
+import {setTimeout as pause} from 'node:timers/promises';
 import {Readable} from 'node:stream';
 import {wasAddedLater} from '@group-fitness/domain/attendance';
 import {instantOf, localDateTime} from '@group-fitness/domain/time';
@@ -19,6 +19,7 @@ const COLUMNS = [
   'Entered by',
 ];
 const CLASSES_PER_READ = 50;
+const REST = 2;
 
 const toCsv = (lines: string[][], bom = false): string =>
   stringify(lines, {
@@ -39,7 +40,7 @@ async function* chunks(
   let position: Position | undefined;
   for (;;) {
     // SQLite answers without giving way, and so does a socket that has room.
-    await nextTurn();
+    await pause(REST);
     const found = await db
       .selectFrom('classes')
       .select(['id', 'startsAt', 'discipline', 'booked', 'checkedIn'])

@@ -1,11 +1,13 @@
+import {statSync} from 'node:fs';
+import {join} from 'node:path';
 import {setTimeout as pause} from 'node:timers/promises';
 import {sql} from 'kysely';
 import {expect} from 'vitest';
-import {test} from '../../../test/worldTest';
+import {test, worldWith} from '../../../test/worldTest';
 import {loggedError} from '../loggedError';
 import {readSettings} from '../settings';
 import {openEngine} from './open';
-import {openSqlite} from './sqlite';
+import {openSqlite, SQLITE_FILE} from './sqlite';
 import {statement} from './statement';
 
 test('a database from a newer version is refused untouched', async ({
@@ -250,4 +252,17 @@ test('two transactions that lock in opposite orders both commit', async ({
   expect(
     await read.db.selectFrom('throttles').select('count').execute(),
   ).toEqual([{count: 2}, {count: 2}]);
+});
+
+test("SQLite's log is folded into the database soon after a large commit", async () => {
+  const {services, dataDir} = await worldWith({env: {DATABASE_URL: ''}});
+  await services.write(({db}) =>
+    db
+      .insertInto('commandSignals')
+      .values({id: 'a', signals: '[]'.padEnd(8_000_000)})
+      .execute(),
+  );
+  await expect
+    .poll(() => statSync(join(dataDir, SQLITE_FILE)).size)
+    .toBeGreaterThan(8_000_000);
 });

@@ -3,13 +3,14 @@ import {join} from 'node:path';
 import {setImmediate as nextTurn} from 'node:timers/promises';
 import Sqlite from 'better-sqlite3';
 import type {QueryResult} from 'kysely';
+import {checkpointLater} from './checkpoints';
 import type {Engine, Query, RunQuery} from './engine';
 
 export const SQLITE_FILE = 'group-fitness.db';
 const MAX_PREPARED = 1000;
 /** After this many ms a group takes no more, since nothing else runs until it ends. */
-const LONGEST_GROUP = 20;
-const PAGES_PER_CHECKPOINT = 2000;
+const LONGEST_GROUP = 10;
+
 const CACHE_KILOBYTES = 64 * 1024;
 
 type Execute = (parameters: Query['parameters']) => QueryResult<unknown>;
@@ -74,6 +75,7 @@ function groupCommits(
           new Sqlite.SqliteError('The transaction was undone', 'SQLITE_IOERR'),
         );
   const waiting: Waiting[] = [];
+  const committed = checkpointLater(writer);
   let draining = false;
 
   /** Starts with the one in `group`, and adds those that wait behind it. */
@@ -99,6 +101,7 @@ function groupCommits(
       if (performance.now() < endAt) group.push(...waiting.splice(0, 1));
     }
     await exec('commit');
+    committed();
     for (const answer of answers) answer();
   }
 
@@ -155,7 +158,7 @@ export function openSqlite(folder: string | null): Engine {
   writer.pragma('secure_delete = ON');
   // Each savepoint copies the pages that it changes, by default to a file.
   writer.pragma('temp_store = MEMORY');
-  writer.pragma(`wal_autocheckpoint = ${PAGES_PER_CHECKPOINT}`);
+
   writer.pragma(`cache_size = -${CACHE_KILOBYTES}`);
   const write = runnerFor(writer);
   // A second connection would lose its cache at every commit. A group ends within its turn of the event loop.

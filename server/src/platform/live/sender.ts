@@ -8,7 +8,7 @@ import {keepLatest, type Letter} from './letters';
 const MAX_UNSENT_BYTES = 256 * 1024;
 const REST = 250;
 const HURRIED_REST = 50;
-const SOCKETS_PER_TURN = 50;
+const SOCKETS_PER_TURN = 25;
 
 const inSlices = pLimit(SOCKETS_PER_TURN);
 
